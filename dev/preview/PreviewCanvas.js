@@ -1,0 +1,65 @@
+/**
+ * The stand-in for the GL canvas. Query parameters of the page configure it:
+ *
+ *   canvas=none   draws nothing and mounts no scene component
+ *   frameRate=N   draws at most N frames a second, because software GL is slow
+ *
+ * `window.canvasState` is the React Three Fiber state (`gl`, `scene`, `camera`) of the canvas that
+ * drew last.
+ */
+import { Canvas, useFrame, useThree } from '@react-three/fiber';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { WebGLRenderer } from 'three';
+import { createRestrictedGlContext } from './restrictedGlContext.js';
+
+const queryParameters = new URLSearchParams(window.location.search);
+const maxFrameRate = Number(queryParameters.get('frameRate'));
+
+function StatePublisher() {
+  useFrame((state) => {
+    window.canvasState = state;
+  });
+  return null;
+}
+
+function FrameRateLimiter() {
+  const invalidate = useThree((state) => state.invalidate);
+  useEffect(() => {
+    const intervalId = setInterval(() => invalidate(), 1000 / maxFrameRate);
+    return () => clearInterval(intervalId);
+  }, [invalidate]);
+  return null;
+}
+
+function WebGlCanvas({ children, style, pointerEvents, gl, frameloop = 'always', ...canvasProps }) {
+  const isLimited = maxFrameRate > 0 && frameloop === 'always';
+
+  function createRenderer({ canvas, ...defaultOptions }) {
+    const options = { ...defaultOptions, ...gl };
+    const context = createRestrictedGlContext(canvas, options);
+    return new WebGLRenderer({ ...options, canvas, context });
+  }
+
+  return (
+    <View style={[{ flex: 1, pointerEvents }, style]}>
+      <Canvas
+        {...canvasProps}
+        gl={createRenderer}
+        frameloop={isLimited ? 'demand' : frameloop}
+        resize={{ offsetSize: true }}
+        style={{ position: 'absolute', pointerEvents }}
+      >
+        <StatePublisher />
+        {isLimited && <FrameRateLimiter />}
+        {children}
+      </Canvas>
+    </View>
+  );
+}
+
+function EmptyCanvas({ style, pointerEvents }) {
+  return <View style={[{ flex: 1, pointerEvents }, style]} />;
+}
+
+export const PreviewCanvas = queryParameters.get('canvas') === 'none' ? EmptyCanvas : WebGlCanvas;
