@@ -1,10 +1,7 @@
 const CANVAS_SIZE = 1024;
-const COLUMN_COUNT = 12;
 
-/** Dimensions of the mark, as fractions of its outer radius. */
-const OUTER_RING = { radius: 0.915, width: 0.17 };
-const INNER_RING = { radius: 0.305, width: 0.17 };
-const COLONNADE = { radius: 0.61, columnRadius: 0.088 };
+/** The outer radius of the mark in the coordinates of `drawMark`. */
+const MARK_RADIUS = 100;
 
 const DEFINITIONS = `
   <linearGradient id="background" x1="0.1" y1="0" x2="0.9" y2="1">
@@ -16,42 +13,33 @@ const DEFINITIONS = `
     <stop offset="0" stop-color="#D9B8FF" stop-opacity="0.55"/>
     <stop offset="1" stop-color="#8A5CFF" stop-opacity="0"/>
   </radialGradient>
-  <linearGradient id="rings" gradientUnits="userSpaceOnUse" x1="0" y1="-200" x2="0" y2="380">
+  <linearGradient id="rings" gradientUnits="userSpaceOnUse" x1="0" y1="-50" x2="0" y2="100">
     <stop offset="0" stop-color="#FFFFFF"/>
     <stop offset="1" stop-color="#E2DAFF"/>
   </linearGradient>
-  <linearGradient id="columns" gradientUnits="userSpaceOnUse" x1="-120" y1="-220" x2="120" y2="220">
+  <linearGradient id="figure" gradientUnits="userSpaceOnUse" x1="-14" y1="-24" x2="14" y2="80">
     <stop offset="0" stop-color="#FFEBC4"/>
-    <stop offset="1" stop-color="#FFA9A0"/>
+    <stop offset="1" stop-color="#FF94A8"/>
   </linearGradient>
   <filter id="shadow" x="-25%" y="-25%" width="150%" height="150%">
     <feDropShadow dx="0" dy="14" stdDeviation="16" flood-color="#14005C" flood-opacity="0.45"/>
   </filter>`;
 
-function drawRing({ radius, width }, markRadius, paint) {
-  return `<circle r="${radius * markRadius}" fill="none" stroke="${paint}" stroke-width="${width * markRadius}"/>`;
-}
-
-function drawColumns(markRadius, paint) {
-  return Array.from({ length: COLUMN_COUNT }, (_, columnIndex) => {
-    const angle = (2 * Math.PI * columnIndex) / COLUMN_COUNT;
-    const x = (COLONNADE.radius * markRadius * Math.sin(angle)).toFixed(2);
-    const y = (COLONNADE.radius * markRadius * Math.cos(angle)).toFixed(2);
-    return `<circle cx="${x}" cy="${y}" r="${COLONNADE.columnRadius * markRadius}" fill="${paint}"/>`;
-  }).join('');
-}
-
-function drawMark(markRadius, isMonochrome) {
-  const ringPaint = isMonochrome ? '#FFFFFF' : 'url(#rings)';
-  return [
-    drawRing(OUTER_RING, markRadius, ringPaint),
-    drawRing(INNER_RING, markRadius, ringPaint),
-    drawColumns(markRadius, isMonochrome ? '#FFFFFF' : 'url(#columns)'),
-  ].join('');
+function drawMark(radius, isMonochrome) {
+  return `<g transform="scale(${radius / MARK_RADIUS})">
+    <g fill="${isMonochrome ? '#FFFFFF' : 'url(#figure)'}">
+      <circle r="21"/>
+      <path d="M-29 88V60a29 29 0 0 1 58 0V88Z"/>
+    </g>
+    <g fill="none" stroke="${isMonochrome ? '#FFFFFF' : 'url(#rings)'}" stroke-width="16">
+      <circle r="92"/>
+      <path d="M-54 74V0a54 54 0 0 1 108 0V74"/>
+    </g>
+  </g>`;
 }
 
 /**
- * Returns the SVG of the mark: the floor plan of a rotunda, with twelve columns between two rings.
+ * Returns the SVG of the mark: a ring and a concentric portal arch around a figure.
  *
  * @param {{ markScale: number, hasBackground?: boolean, isMonochrome?: boolean }} options
  *   `markScale` is the diameter of the mark as a fraction of the image width.
