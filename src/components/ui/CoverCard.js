@@ -1,0 +1,81 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { colors, durationsMs, gradients, opacities, radii, spacing } from '../../global/theme.js';
+import { Text } from './Text.js';
+
+export const COVER_CARD_HEIGHT = 128;
+const LARGE_COVER_CARD_HEIGHT = 176;
+
+/**
+ * An image with `badge` at its top and `title`, `subtitle` and `action` (a pill Button) along its
+ * bottom. `onPress` makes the rest of the card a button. `greyed` removes the image's colour.
+ */
+export function CoverCard({
+  imageUrl,
+  title,
+  subtitle,
+  badge,
+  action,
+  large = false,
+  greyed = false,
+  onPress,
+  accessibilityLabel = title,
+  style,
+}) {
+  return (
+    <View style={[styles.card, large && styles.largeCard, style]}>
+      <Image
+        aria-hidden
+        source={imageUrl}
+        transition={durationsMs.quick}
+        style={[StyleSheet.absoluteFill, greyed && styles.fadedImage]}
+      />
+      <LinearGradient colors={gradients.coverShade} style={StyleSheet.absoluteFill} />
+      {greyed && <View style={[StyleSheet.absoluteFill, styles.desaturation]} />}
+      {onPress && (
+        <Pressable
+          role="button"
+          aria-label={accessibilityLabel}
+          onPress={onPress}
+          style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
+        />
+      )}
+      <View style={styles.badge}>{badge}</View>
+      <View style={styles.footer}>
+        <View style={styles.texts}>
+          <Text variant={large ? 'heading' : 'cardTitle'} color={colors.white} numberOfLines={2}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="metadata" color={colors.white} numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {action}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: COVER_CARD_HEIGHT,
+    justifyContent: 'space-between',
+    gap: spacing.small,
+    padding: spacing.small,
+    overflow: 'hidden',
+    isolation: 'isolate',
+    borderRadius: radii.card,
+    backgroundColor: colors.brandTint,
+  },
+  largeCard: { minHeight: LARGE_COVER_CARD_HEIGHT, padding: spacing.medium },
+  fadedImage: { opacity: opacities.disabled },
+  // iOS has no grayscale filter, but both platforms have this blend mode.
+  desaturation: { backgroundColor: colors.muted, mixBlendMode: 'saturation' },
+  pressed: { backgroundColor: colors.onBrandBorder },
+  badge: { pointerEvents: 'none' },
+  footer: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
+  texts: { flex: 1, paddingLeft: spacing.tiny, pointerEvents: 'none' },
+});

@@ -1,0 +1,96 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, opacities, sizes, spacing } from '../../global/theme.js';
+import { Icon } from './Icon.js';
+import { IconTile } from './IconTile.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/**
+ * One row of a ListGroup or PagedList.
+ *
+ * From start to end: `icon` or `leading`; `title` (with `titleAccessory`), `subtitle` and
+ * `children`; `value` and `accessory`; a chevron; `trailing`. All but `trailing` belong to the
+ * row's own press target, so buttons go in `trailing` and badges in `accessory`.
+ */
+export function ListRow({
+  title,
+  titleAccessory,
+  subtitle,
+  icon,
+  destructive = false,
+  tone = destructive ? 'error' : 'action',
+  leading,
+  value,
+  accessory,
+  trailing,
+  onPress,
+  chevron = Boolean(onPress) && !trailing && !destructive,
+  disabled = false,
+  children,
+  style,
+  ...contentProps
+}) {
+  const Content = onPress ? Touchable : View;
+  return (
+    <View style={[styles.row, style]}>
+      <Content
+        style={[styles.content, disabled && styles.disabled]}
+        {...(onPress && { onPress, disabled })}
+        {...contentProps}
+      >
+        {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+        <View style={styles.texts}>
+          <View style={styles.titleRow}>
+            <Text
+              variant="bodyStrong"
+              color={destructive ? colors.error : colors.heading}
+              numberOfLines={2}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            {titleAccessory}
+          </View>
+          {Boolean(subtitle) && <Text variant="metadata">{subtitle}</Text>}
+          {children}
+        </View>
+        {value !== undefined && (
+          <Text variant="metadata" numberOfLines={1} style={styles.value}>
+            {value}
+          </Text>
+        )}
+        {accessory}
+        {chevron && <Icon name="chevron-right" color={colors.muted} />}
+      </Content>
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.medium,
+    minHeight: sizes.row,
+    padding: spacing.medium,
+  },
+  texts: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
+  title: { flexShrink: 1 },
+  value: { maxWidth: '45%' },
+  trailing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.tiny,
+    paddingRight: spacing.medium,
+  },
+  disabled: { opacity: opacities.disabled },
+});

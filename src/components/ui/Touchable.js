@@ -1,0 +1,17 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { opacities } from '../../global/theme.js';
+
+/** A Pressable with the button role that dims while it is pressed. */
+export function Touchable({ style, ...pressableProps }) {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: opacities.pressed },
+});

@@ -1,0 +1,7 @@
+/** The AsyncStorage keys of the data layer. */
+export const STORAGE_KEYS = {
+  accessToken: 'rotunda.accessToken',
+  queryCache: 'rotunda.queryCache',
+  pendingLink: 'rotunda.pendingLink',
+  draftPrefix: 'rotunda.draft',
+};
