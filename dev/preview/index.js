@@ -1,7 +1,8 @@
-import { Canvas } from '@react-three/fiber';
 import { registerRootComponent } from 'expo';
 import { App } from '../../src/App.js';
+import { PreviewCanvas } from './PreviewCanvas.js';
+import { previewFiles } from './previewFiles.js';
 
-const previewServices = { Canvas };
+const previewServices = { Canvas: PreviewCanvas, files: previewFiles };
 
 registerRootComponent(() => <App services={previewServices} />);
