@@ -1,0 +1,96 @@
+import { Layer } from '../builder/styles.js';
+import { SIDES, getPolarPoint } from '../math/points.js';
+import { RADIANS_PER_DEGREE, createRange } from '../math/scalars.js';
+import { TIMBER, WHITE } from './palette.js';
+import { addBox, addLathe } from './primitives.js';
+
+export const SEAT_HEIGHT = 0.46;
+export const SEAT_SPACING = 0.8;
+
+/** The distance from a seat's front edge to the pelvis, which leaves the shins clear of the edge. */
+export const PELVIS_INSET = 0.26;
+
+const BENCH_HALF_DEPTH = 0.28;
+const BENCH_BASE_HEIGHT = 0.38;
+
+/** Returns the centres of the seats that fit in `length`, as fractions of it. */
+function getSeatFractions(length) {
+  const seatCount = Math.floor(length / SEAT_SPACING);
+  return createRange(seatCount).map((index) => (index + 0.5) / seatCount);
+}
+
+/** Registers as many seats as fit on an arc around the builder's origin, without geometry. */
+export function addSeatArc(
+  builder,
+  { radius, y = 0, startBearing, endBearing, facesOutwards = false },
+) {
+  const sweep = endBearing - startBearing;
+  for (const fraction of getSeatFractions(sweep * RADIANS_PER_DEGREE * radius)) {
+    const bearing = startBearing + sweep * fraction;
+    builder.layout.addSeat({
+      position: getPolarPoint(radius, bearing, y),
+      yaw: (facesOutwards ? 180 : 0) - bearing,
+    });
+  }
+}
+
+/** Adds a bench on an arc around the builder's origin, with its obstacle and seats. */
+export function addCurvedBench(
+  builder,
+  {
+    radius,
+    startBearing,
+    endBearing,
+    facesOutwards,
+    baseColor = WHITE,
+    seatStyle = { color: TIMBER },
+    segmentLength = 1,
+  },
+) {
+  const length = (endBearing - startBearing) * RADIANS_PER_DEGREE * radius;
+  const sweep = { startBearing, endBearing, segmentCount: Math.ceil(length / segmentLength) };
+  const innerRadius = radius - BENCH_HALF_DEPTH;
+  const outerRadius = radius + BENCH_HALF_DEPTH;
+  const baseProfile = [
+    [outerRadius - 0.1, 0],
+    [outerRadius - 0.02, BENCH_BASE_HEIGHT],
+    [innerRadius + 0.02, BENCH_BASE_HEIGHT],
+    [innerRadius + 0.1, 0],
+  ];
+  const seatProfile = [
+    [outerRadius, BENCH_BASE_HEIGHT],
+    [outerRadius, SEAT_HEIGHT],
+    [innerRadius, SEAT_HEIGHT],
+    [innerRadius, BENCH_BASE_HEIGHT],
+  ];
+  addLathe(builder, { profile: baseProfile, color: baseColor, ...sweep });
+  addLathe(builder, { profile: seatProfile, layer: Layer.PROP, ...seatStyle, ...sweep });
+  builder.layout.addObstacle({
+    shape: { type: 'arc', innerRadius, outerRadius, startBearing, endBearing },
+    height: SEAT_HEIGHT,
+  });
+  addSeatArc(builder, { radius, startBearing, endBearing, facesOutwards });
+}
+
+/** Adds a straight bench along X whose seats face +Z, with its obstacle and seats. */
+export function addBench(
+  builder,
+  { position, yaw, length, baseColor = WHITE, seatStyle = { color: TIMBER } },
+) {
+  const bench = builder.createChild({ position, yaw });
+  const depth = 2 * BENCH_HALF_DEPTH;
+  for (const side of SIDES) {
+    const size = [0.3, BENCH_BASE_HEIGHT, depth - 0.08];
+    addBox(bench, { position: [side * (length / 2 - 0.4), 0, 0], size, color: baseColor });
+  }
+  addBox(bench, {
+    position: [0, BENCH_BASE_HEIGHT, 0],
+    size: [length, SEAT_HEIGHT - BENCH_BASE_HEIGHT, depth],
+    layer: Layer.PROP,
+    ...seatStyle,
+  });
+  bench.layout.addObstacle({ shape: { type: 'box', width: length, depth }, height: SEAT_HEIGHT });
+  for (const fraction of getSeatFractions(length)) {
+    bench.layout.addSeat({ position: [(fraction - 0.5) * length, 0, 0] });
+  }
+}
