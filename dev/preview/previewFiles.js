@@ -3,10 +3,11 @@ import { Asset } from 'expo-asset';
 
 const objectUrlsByCacheKey = new Map();
 
-async function downloadFile(url, { cacheKey = url, onProgress, signal } = {}) {
+async function downloadFile(url, { cacheKey = url, headers, onProgress, signal } = {}) {
   if (!objectUrlsByCacheKey.has(cacheKey)) {
     const response = await axios.get(url, {
       responseType: 'blob',
+      headers,
       signal,
       onDownloadProgress: ({ loaded }) => onProgress?.(loaded),
     });

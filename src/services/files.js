@@ -31,10 +31,11 @@ function evictOldestFiles() {
  * @param {string} url
  * @param {object} [options]
  * @param {string} [options.cacheKey] Identifies the bytes when `url` does not, as with a signed URL.
+ * @param {Record<string, string>} [options.headers]
  * @param {(receivedBytes: number) => void} [options.onProgress]
  * @param {AbortSignal} [options.signal]
  */
-async function downloadFile(url, { cacheKey = url, onProgress, signal } = {}) {
+async function downloadFile(url, { cacheKey = url, headers, onProgress, signal } = {}) {
   const directory = getCacheDirectory();
   const keyHash = await digestStringAsync(CryptoDigestAlgorithm.SHA256, cacheKey);
   const cachedFile = new File(directory, keyHash + CACHED_EXTENSION);
@@ -45,6 +46,7 @@ async function downloadFile(url, { cacheKey = url, onProgress, signal } = {}) {
   const partialFile = new File(directory, randomUUID() + PARTIAL_EXTENSION);
   try {
     const downloadedFile = await File.downloadFileAsync(url, partialFile, {
+      headers,
       signal,
       onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
     });

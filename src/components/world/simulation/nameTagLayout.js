@@ -1,0 +1,107 @@
+import { POSITION_STRIDE } from '@rotunda/protocol/positions.js';
+
+export const MAX_VISIBLE_TAG_COUNT = 10;
+export const MAX_TAG_DISTANCE = 22;
+
+/** Heights above an avatar's origin at which a label clears its head. */
+export const STANDING_LABEL_HEIGHT = 1.92;
+export const SEATED_LABEL_HEIGHT = 1.56;
+
+const TAG_GAP = 2;
+const MAX_CANDIDATE_COUNT = 2 * MAX_VISIBLE_TAG_COUNT;
+
+/** Ranks a speaking avatar before every silent one. */
+const SPEAKING_RANK_OFFSET = 1000;
+/** Hysteresis in metres: without it, two tags at a similar depth would alternate. */
+const VISIBLE_RANK_OFFSET = 1;
+
+function findOverlappingTag(placedTags, tag) {
+  return placedTags.find(
+    (placedTag) =>
+      Math.abs(placedTag.x - tag.x) < (placedTag.width + tag.width) / 2 + TAG_GAP &&
+      tag.y > placedTag.y - placedTag.height &&
+      tag.y - tag.height < placedTag.y,
+  );
+}
+
+/** Inserts `tag` into `candidates`, which is sorted by rank and has a bounded length. */
+function insertCandidate(candidates, tag) {
+  let index = candidates.length;
+  while (index > 0 && candidates[index - 1].rank > tag.rank) index -= 1;
+  if (index === MAX_CANDIDATE_COUNT) return;
+  candidates.splice(index, 0, tag);
+  if (candidates.length > MAX_CANDIDATE_COUNT) candidates.pop();
+}
+
+/** Chooses the name tags to show (speaking, then nearest) and positions them without overlaps. */
+export function createNameTagLayout({ poses, cameraRig }) {
+  const tags = [];
+  let visibleTags = [];
+
+  /**
+   * @param {object} options
+   * @param {number} options.avatarIndex
+   * @param {number} options.width
+   * @param {number} options.height
+   * @param {boolean} options.isSeated
+   * @param {boolean} options.isSpeaking
+   * @param {(left: number, top: number) => void} options.show Called on each frame that shows it.
+   * @param {() => void} options.hide
+   * @returns {() => void} Removes the tag.
+   */
+  function addTag(options) {
+    // A new tag counts as visible, so the next update calls either `show` or `hide`.
+    const tag = { ...options, x: 0, y: 0, rank: 0, isVisible: true };
+    tags.push(tag);
+    visibleTags.push(tag);
+    return () => {
+      tags.splice(tags.indexOf(tag), 1);
+      visibleTags = visibleTags.filter((visibleTag) => visibleTag !== tag);
+    };
+  }
+
+  function listCandidates() {
+    const { values } = poses;
+    const { width, height } = cameraRig.viewport;
+    const { x: cameraX, z: cameraZ } = cameraRig.camera.position;
+    const candidates = [];
+    for (const tag of tags) {
+      const offset = tag.avatarIndex * POSITION_STRIDE;
+      const x = values[offset];
+      const z = values[offset + 2];
+      if (!tag.isSpeaking && Math.hypot(x - cameraX, z - cameraZ) > MAX_TAG_DISTANCE) continue;
+
+      const labelHeight = tag.isSeated ? SEATED_LABEL_HEIGHT : STANDING_LABEL_HEIGHT;
+      const point = cameraRig.projectPoint(x, values[offset + 1] + labelHeight, z);
+      if (!point || point.x < 0 || point.x > width || point.y < 0 || point.y > height) continue;
+
+      tag.x = Math.min(Math.max(point.x, tag.width / 2), width - tag.width / 2);
+      tag.y = point.y;
+      tag.rank = point.depth;
+      if (tag.isSpeaking) tag.rank -= SPEAKING_RANK_OFFSET;
+      if (tag.isVisible) tag.rank -= VISIBLE_RANK_OFFSET;
+      insertCandidate(candidates, tag);
+    }
+    return candidates;
+  }
+
+  function update() {
+    const placedTags = [];
+    for (const tag of listCandidates()) {
+      if (placedTags.length === MAX_VISIBLE_TAG_COUNT) break;
+      const overlappingTag = findOverlappingTag(placedTags, tag);
+      if (overlappingTag) tag.y = overlappingTag.y - overlappingTag.height - TAG_GAP;
+      if (!overlappingTag || !findOverlappingTag(placedTags, tag)) placedTags.push(tag);
+    }
+
+    for (const tag of visibleTags) tag.isVisible = false;
+    for (const tag of placedTags) {
+      tag.isVisible = true;
+      tag.show(tag.x - tag.width / 2, tag.y - tag.height);
+    }
+    for (const tag of visibleTags) if (!tag.isVisible) tag.hide();
+    visibleTags = placedTags;
+  }
+
+  return { addTag, update };
+}

@@ -1,0 +1,106 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { SERVER_EVENTS } from '@rotunda/protocol/socketEvents.js';
+import { createWalkableArea } from '@rotunda/protocol/walkableArea.js';
+import { LOCAL_EVENTS } from '../state/coreSlices.js';
+import { worldReducer } from '../state/worldReducer.js';
+import { createAvatarGestures } from './avatarGestures.js';
+import { FIRST_CHARACTER_INDEX, createAvatarPoses } from './avatarPoses.js';
+import { createCameraRig } from './cameraRig.js';
+import { createEmitter } from './emitter.js';
+import { createMovement } from './movement.js';
+import { createTapDispatcher } from './tapDispatcher.js';
+
+const FRAME_EVENT = Symbol('frame');
+
+function isSameView(previousState, state) {
+  return (
+    previousState.layout !== null &&
+    previousState.location.id === state.location.id &&
+    previousState.session?.id === state.session?.id &&
+    (previousState.participantIndex === null) === (state.participantIndex === null)
+  );
+}
+
+/**
+ * Creates everything that the renderer draws: a Redux store with the world state, and the
+ * per-frame values that stay outside it. Its only input is `applyEvent`, so a live session, a
+ * recording and a draft drive it alike. It uses neither GL nor React.
+ */
+export function createWorld() {
+  // The default middleware would scan the whole layout on each event in development builds.
+  const store = configureStore({ reducer: worldReducer, middleware: () => [], devTools: false });
+  const emitter = createEmitter();
+  const poses = createAvatarPoses();
+  const gestures = createAvatarGestures();
+  const movement = createMovement();
+  const cameraRig = createCameraRig();
+  /** The time of animation and interpolation. A `rate` of 0 pauses both, but not the viewer. */
+  const clock = { timeSeconds: 0, rate: 1 };
+  let walkableArea = null;
+
+  function getWalkableArea() {
+    return walkableArea;
+  }
+
+  function loadSnapshot(snapshot, previousState) {
+    const state = store.getState();
+    const { layout, participantIndex } = state;
+    const hasAvatar = participantIndex !== null;
+    if (layout !== previousState.layout) walkableArea = createWalkableArea(layout);
+    movement.setEnvironment({ layout, walkableArea, hasAvatar });
+    cameraRig.setEnvironment({ layout, walkableArea, hasAvatar });
+
+    poses.reset(snapshot.positions ?? '');
+    layout.characters.forEach((pose, index) => poses.setPose(FIRST_CHARACTER_INDEX + index, pose));
+    if (hasAvatar) movement.setPose(poses.getPose(participantIndex));
+    if (isSameView(previousState, state)) return;
+
+    if (!hasAvatar) movement.setPose(layout.spawnPoints[0]);
+    cameraRig.resetBehind(movement.pose);
+  }
+
+  function applyEvent(eventName, payload) {
+    const previousState = store.getState();
+    if (eventName === SERVER_EVENTS.positions) {
+      poses.applyFrame(payload);
+    } else if (eventName === SERVER_EVENTS.teleport) {
+      movement.setPose(payload);
+      cameraRig.turnTo(payload.yaw);
+    } else {
+      store.dispatch({ type: eventName, payload });
+    }
+    if (eventName === SERVER_EVENTS.sessionSnapshot) loadSnapshot(payload, previousState);
+    emitter.emit(eventName, payload);
+  }
+
+  function update(deltaSeconds) {
+    const { layout, participantIndex } = store.getState();
+    if (layout === null) return;
+    const scaledSeconds = deltaSeconds * clock.rate;
+    clock.timeSeconds += scaledSeconds;
+    poses.update(scaledSeconds);
+    gestures.update(scaledSeconds);
+
+    const isWalking = movement.update(deltaSeconds, cameraRig.orbit.yaw);
+    if (participantIndex !== null) poses.setPose(participantIndex, movement.pose, isWalking);
+    cameraRig.update(movement.pose, deltaSeconds);
+    emitter.emit(FRAME_EVENT, deltaSeconds);
+  }
+
+  return {
+    store,
+    poses,
+    gestures,
+    movement,
+    cameraRig,
+    clock,
+    taps: createTapDispatcher({ store, poses, cameraRig, getWalkableArea }),
+    getWalkableArea,
+    applyEvent,
+    update,
+    reset: () => applyEvent(LOCAL_EVENTS.reset),
+    setSpeakingIndexes: (avatarIndexes) => applyEvent(LOCAL_EVENTS.speakingChanged, avatarIndexes),
+    subscribeToEvent: emitter.subscribe,
+    subscribeToFrames: (listener) => emitter.subscribe(FRAME_EVENT, listener),
+  };
+}

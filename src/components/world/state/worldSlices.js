@@ -1,0 +1,30 @@
+import {
+  connectionSlice,
+  messagesSlice,
+  participantsSlice,
+  sessionSlice,
+  speakingIndexesSlice,
+} from './coreSlices.js';
+
+/**
+ * The keys of the world state. A snapshot sets each key to its own value for that key, or to
+ * `initialState` when it has none, unless the slice has a handler for `session:snapshot`.
+ *
+ * `handlers` maps an event name to a pure function `(state, payload) => nextState`. A live session
+ * subscribes to every event named there.
+ *
+ * @type {Record<string, { initialState: unknown, handlers?: Record<string, Function> }>}
+ */
+export const WORLD_SLICES = {
+  connection: connectionSlice,
+  layout: { initialState: null },
+  location: { initialState: null },
+  messages: messagesSlice,
+  participantIndex: { initialState: null },
+  participants: participantsSlice,
+  session: sessionSlice,
+  speakingIndexes: speakingIndexesSlice,
+};
+
+/** Session events that change no state. Components receive them with `useWorldEvent`. */
+export const TRANSIENT_EVENT_NAMES = [];
