@@ -8,6 +8,8 @@
  * @property {number} [seed]
  * @property {{ position: number[], target: number[], fieldOfView: number }} coverCamera
  * @property {string[]} [screenColors] Four colours, dark to light, of the cover's screen picture.
+ * @property {{ filePath: string, width: number, height: number, camera: object }[]} [extraImages]
+ *   Further JPEG renders, with paths relative to the repository.
  * @property {(builder: import('./builder/sceneBuilder.js').SceneBuilder) => void} addContent
  */
 

@@ -68,3 +68,15 @@ export function getRoundedRectanglePoints(width, height, cornerRadius, cornerSeg
     ]),
   );
 }
+
+/** Splits each edge of a closed `[x, y]` outline into equal parts of about `edgeLength`. */
+export function subdivideOutline(outline, edgeLength) {
+  return outline.flatMap(([x, y], index) => {
+    const [nextX, nextY] = outline[(index + 1) % outline.length];
+    const partCount = Math.max(1, Math.round(Math.hypot(nextX - x, nextY - y) / edgeLength));
+    return createRange(partCount).map((partIndex) => [
+      x + ((nextX - x) * partIndex) / partCount,
+      y + ((nextY - y) * partIndex) / partCount,
+    ]);
+  });
+}

@@ -1,0 +1,29 @@
+/** Builds the committed art: `npm run build:art [-- NAME...]`. Without names, it builds everything. */
+
+import path from 'node:path';
+import { buildBrandImages } from './brand/buildBrandImages.js';
+import { buildScene } from './scenes/buildScene.js';
+import { PLAZA_SCENES } from './scenes/plazas/plazaScenes.js';
+
+const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
+
+const BUILD_TARGETS = new Map([
+  ...PLAZA_SCENES.map((definition) => [
+    definition.id,
+    () => buildScene(definition, ROOT_DIRECTORY),
+  ]),
+  ['brand', () => buildBrandImages(path.join(ROOT_DIRECTORY, 'assets'))],
+]);
+
+const targetNames = [...BUILD_TARGETS.keys()];
+const requestedNames = process.argv.slice(2);
+const unknownName = requestedNames.find((name) => !BUILD_TARGETS.has(name));
+if (unknownName !== undefined) {
+  console.error(`NAME must be one of ${targetNames.join(', ')}, received ${unknownName}`);
+  process.exit(1);
+}
+
+for (const name of requestedNames.length > 0 ? requestedNames : targetNames) {
+  console.log(`Building ${name}`);
+  await BUILD_TARGETS.get(name)();
+}
