@@ -1,13 +1,41 @@
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ServicesContext } from './global/services.js';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { AppProviders } from './AppProviders.js';
+import { useStartup } from './components/startup/useStartup.js';
+import { ErrorBoundary } from './components/ui/ErrorBoundary.js';
+import { subscribeToSignOut } from './data/accessToken.js';
+import { clearQueryCache } from './data/queryClient.js';
+import { startLinkCapture } from './routes/deepLinks.js';
+import { RootNavigator } from './routes/RootNavigator.js';
+import { createStore, resetStore } from './store.js';
+
+preventAutoHideAsync();
 
 export function App({ services }) {
+  const [store] = useState(createStore);
+  const isReady = useStartup(services.apiUrl);
+
+  useEffect(startLinkCapture, []);
+  useEffect(
+    () =>
+      subscribeToSignOut(() => {
+        store.dispatch(resetStore());
+        services.files.clearCache();
+      }),
+    [services, store],
+  );
+
+  // The state that caused a render error would cause it again.
+  function resetState() {
+    store.dispatch(resetStore());
+    clearQueryCache();
+  }
+
   return (
-    <ServicesContext value={services}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider />
-      </GestureHandlerRootView>
-    </ServicesContext>
+    <AppProviders services={services} store={store}>
+      <StatusBar style="light" />
+      <ErrorBoundary onReset={resetState}>{isReady && <RootNavigator />}</ErrorBoundary>
+    </AppProviders>
   );
 }

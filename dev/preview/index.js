@@ -1,8 +1,20 @@
 import { registerRootComponent } from 'expo';
 import { App } from '../../src/App.js';
+import { resolveApiUrl } from '../../src/services/apiUrl.js';
 import { PreviewCanvas } from './PreviewCanvas.js';
 import { previewFiles } from './previewFiles.js';
+import { PreviewSafeAreaProvider } from './PreviewSafeAreaProvider.js';
 
-const previewServices = { Canvas: PreviewCanvas, files: previewFiles };
+// The `apiUrl` query parameter lets one export run against any server.
+const configuredApiUrl =
+  new URLSearchParams(window.location.search).get('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL;
+
+const previewServices = {
+  apiUrl: resolveApiUrl(configuredApiUrl, window.location.host),
+  Canvas: PreviewCanvas,
+  files: previewFiles,
+  orientation: { setRotationAllowed: () => {} },
+  SafeAreaProvider: PreviewSafeAreaProvider,
+};
 
 registerRootComponent(() => <App services={previewServices} />);

@@ -1,5 +1,15 @@
 import { Canvas } from '@react-three/fiber/native';
+import Constants from 'expo-constants';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { resolveApiUrl } from './apiUrl.js';
 import { files } from './files.js';
+import { orientation } from './orientation.js';
 
 /** The adapters that need a phone. Components get them from `useServices()`. */
-export const deviceServices = { Canvas, files };
+export const deviceServices = {
+  apiUrl: resolveApiUrl(process.env.EXPO_PUBLIC_API_URL, Constants.expoConfig?.hostUri),
+  Canvas,
+  files,
+  orientation,
+  SafeAreaProvider,
+};

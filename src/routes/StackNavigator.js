@@ -1,0 +1,34 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useServices } from '../global/services.js';
+import { colors } from '../global/theme.js';
+
+const Stack = createStackNavigator();
+
+/** A stack of `screens`, which are entries as in stackScreens.js. It starts on the first. */
+export function StackNavigator({ screens }) {
+  const { orientation } = useServices();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+      {screens.map(({ name, component, isScene = false, options }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            ...(isScene && { gestureEnabled: false }),
+            ...options,
+            ...(isMotionReduced && { animation: 'none' }),
+          }}
+          listeners={{ focus: () => orientation.setRotationAllowed(isScene) }}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, backgroundColor: colors.surface },
+});

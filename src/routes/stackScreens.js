@@ -1,0 +1,18 @@
+/**
+ * The screens that open over the tabs.
+ *
+ * @type {{
+ *   name: string,
+ *   component: import('react').ComponentType,
+ *   path?: string,
+ *   isScene?: boolean,
+ *   isPublic?: boolean,
+ *   options?: import('@react-navigation/stack').StackNavigationOptions,
+ * }[]}
+ * `path` is a deep link pattern such as `events/:eventId`. `isScene` marks a 3D screen, which may
+ * rotate and has no swipe-back gesture. An `isPublic` screen also opens before sign-in.
+ */
+export const STACK_SCREENS = [];
+
+/** The first entry whose `isRequired(user)` is true replaces the tabs. Deep links wait for it. */
+export const REQUIRED_SCREENS = [];

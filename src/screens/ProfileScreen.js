@@ -1,0 +1,11 @@
+import { AccountSection } from '../components/profile/AccountSection.js';
+import { ProfileHeader } from '../components/profile/ProfileHeader.js';
+import { TabScreen } from '../components/ui/TabScreen.js';
+
+export function ProfileScreen() {
+  return (
+    <TabScreen header={<ProfileHeader />}>
+      <AccountSection />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { CodeStep } from '../components/auth/CodeStep.js';
+import { EmailStep } from '../components/auth/EmailStep.js';
+import { SignInFrame } from '../components/auth/SignInFrame.js';
+
+export function SignInScreen() {
+  const [email, setEmail] = useState('');
+  const [isCodeSent, setIsCodeSent] = useState(false);
+
+  function handleCodeSent(recipientEmail) {
+    setEmail(recipientEmail);
+    setIsCodeSent(true);
+  }
+
+  return (
+    <SignInFrame>
+      {isCodeSent ? (
+        <CodeStep email={email} onChangeEmail={() => setIsCodeSent(false)} />
+      ) : (
+        <EmailStep initialEmail={email} onCodeSent={handleCodeSent} />
+      )}
+    </SignInFrame>
+  );
+}

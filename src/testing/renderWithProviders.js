@@ -1,0 +1,54 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { render } from '@testing-library/react-native';
+import { AppProviders } from '../AppProviders.js';
+import { OverlayProvider } from '../components/ui/OverlayProvider.js';
+import { CurrentUserContext } from '../data/currentUser.js';
+import { createStore } from '../store.js';
+import { buildUser } from './buildUser.js';
+import { createTestServices } from './createTestServices.js';
+
+const Stack = createStackNavigator();
+
+function EmptyScreen() {
+  return null;
+}
+
+/**
+ * Renders `element` with the app's providers as the route 'Subject', above an empty route 'Tabs'.
+ *
+ * @param {import('react').ReactElement} element
+ * @param {object} [options]
+ * @param {object | null} [options.user] What `useCurrentUser` returns.
+ * @param {object} [options.services] Added to the default test services.
+ * @param {object} [options.preloadedState] The initial Redux state.
+ * @param {object} [options.params] What `useRoute().params` returns.
+ * @param {string[]} [options.routeNames] Empty screens that `element` may navigate to.
+ * @returns The render result, with `store` and `navigation` (see `getCurrentRoute`).
+ */
+export async function renderWithProviders(
+  element,
+  { user = buildUser(), services, preloadedState, params, routeNames = [] } = {},
+) {
+  const store = createStore(preloadedState);
+  const navigation = createNavigationContainerRef();
+  const initialState = { routes: [{ name: 'Tabs' }, { name: 'Subject', params }] };
+
+  const result = await render(
+    <AppProviders services={createTestServices(services)} store={store}>
+      <CurrentUserContext value={user}>
+        <NavigationContainer ref={navigation} initialState={initialState}>
+          <OverlayProvider>
+            <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+              <Stack.Screen name="Subject">{() => element}</Stack.Screen>
+              {['Tabs', ...routeNames].map((name) => (
+                <Stack.Screen key={name} name={name} component={EmptyScreen} />
+              ))}
+            </Stack.Navigator>
+          </OverlayProvider>
+        </NavigationContainer>
+      </CurrentUserContext>
+    </AppProviders>,
+  );
+  return { ...result, store, navigation };
+}

@@ -1,0 +1,30 @@
+import '@shopify/flash-list/jestSetup.js';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { clearAccessToken } from '../data/accessToken.js';
+import { setApiUrl } from '../data/apiClient.js';
+import { setIsOffline } from '../data/connectivity.js';
+import { queryClient } from '../data/queryClient.js';
+import { mockApi } from './mockApi.js';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock.js'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock.js'),
+);
+
+// Garbage collection timers would keep the Jest process running.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+beforeEach(async () => {
+  setApiUrl('http://127.0.0.1');
+  mockApi({});
+  setIsOffline(false);
+  queryClient.clear();
+  await clearAccessToken();
+  await AsyncStorage.clear();
+});
