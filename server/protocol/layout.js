@@ -67,10 +67,12 @@ function getVolume({ bounds }) {
  * Returns the smallest region that contains `position`, or null.
  *
  * @param {Region[]} regions
+ * @param {Region['kind']} [kind] Limits the search to regions of one kind.
  */
-export function findActiveRegion(regions, position) {
+export function findActiveRegion(regions, position, kind) {
   let activeRegion = null;
   for (const region of regions) {
+    if (kind !== undefined && region.kind !== kind) continue;
     if (!containsPoint(region.bounds, position)) continue;
     if (activeRegion === null || getVolume(region) < getVolume(activeRegion)) activeRegion = region;
   }

@@ -1,0 +1,1178 @@
+# Generated from src/**/openapi.yaml by `npm run build:openapi`. Edit those files.
+openapi: 3.0.3
+info:
+  title: Rotunda API
+  version: 1.0.0
+  description: An error is `{ error, message }`. A record that the caller may not see returns 404. A
+    list is `{ items, nextCursor }`, paged by `cursor` and `limit`. Text lengths count code points
+    after trimming.
+security:
+  - bearerAuth: []
+paths:
+  /auth/code:
+    post:
+      operationId: sendSignInCode
+      summary: Email a one-time sign-in code
+      description: A new code voids the previous one. An address gets five codes in 10 minutes.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - email
+              additionalProperties: false
+              properties:
+                email:
+                  type: string
+                  maxLength: 400
+      responses:
+        "204":
+          description: The email was sent.
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/verify:
+    post:
+      operationId: verifySignInCode
+      summary: Exchange a sign-in code for an access token
+      description: The first sign-in creates a free user.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - email
+                - code
+              additionalProperties: false
+              properties:
+                email:
+                  type: string
+                  maxLength: 400
+                code:
+                  type: string
+                  maxLength: 100
+      responses:
+        "200":
+          description: The user is signed in.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SignInResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      summary: Revoke this access token and close its sockets
+      x-allow-inactive-account: true
+      responses:
+        "204":
+          description: The token is revoked.
+        default:
+          $ref: "#/components/responses/Error"
+  /sessions/{sessionId}/bans:
+    parameters:
+      - $ref: "#/components/parameters/SessionId"
+    post:
+      operationId: banUser
+      summary: Kick a user and ban them from the session (hosts)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - userId
+              additionalProperties: false
+              properties:
+                userId:
+                  $ref: "#/components/schemas/Id"
+      responses:
+        "204":
+          description: The user is banned.
+        default:
+          $ref: "#/components/responses/Error"
+    get:
+      operationId: listBans
+      summary: List the banned users (hosts)
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of bans.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - userId
+                        - displayName
+                        - avatar
+                        - createdAt
+                      additionalProperties: false
+                      properties:
+                        userId:
+                          $ref: "#/components/schemas/Id"
+                        displayName:
+                          type: string
+                        avatar:
+                          $ref: "#/components/schemas/Avatar"
+                        createdAt:
+                          $ref: "#/components/schemas/Timestamp"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /sessions/{sessionId}/bans/{userId}:
+    parameters:
+      - $ref: "#/components/parameters/SessionId"
+      - $ref: "#/components/parameters/UserId"
+    delete:
+      operationId: unbanUser
+      summary: Lift a ban (hosts)
+      responses:
+        "204":
+          description: The user can join again.
+        default:
+          $ref: "#/components/responses/Error"
+  /health:
+    get:
+      operationId: getHealth
+      summary: Check that this node is ready
+      security: []
+      responses:
+        "200":
+          description: The node accepts requests and reaches the database.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - status
+                properties:
+                  status:
+                    type: string
+                    enum:
+                      - ready
+        default:
+          $ref: "#/components/responses/Error"
+  /flags:
+    get:
+      operationId: getFlags
+      summary: Get the feature flags
+      responses:
+        "200":
+          description: The state of each flag.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - apartment
+                properties:
+                  apartment:
+                    type: boolean
+        default:
+          $ref: "#/components/responses/Error"
+  /sessions/{sessionId}/invites:
+    parameters:
+      - $ref: "#/components/parameters/SessionId"
+    post:
+      operationId: createInvite
+      summary: Create an invite link that lasts seven days (hosts)
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+      responses:
+        "201":
+          description: The invite. Its token is not stored and cannot be read again.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - id
+                  - createdAt
+                  - expiresAt
+                  - token
+                  - url
+                properties:
+                  id:
+                    $ref: "#/components/schemas/Id"
+                  createdAt:
+                    $ref: "#/components/schemas/Timestamp"
+                  expiresAt:
+                    $ref: "#/components/schemas/Timestamp"
+                  token:
+                    type: string
+                  url:
+                    type: string
+        default:
+          $ref: "#/components/responses/Error"
+    get:
+      operationId: listInvites
+      summary: List the invite links that still work (hosts)
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of invites, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - id
+                        - createdAt
+                        - expiresAt
+                      additionalProperties: false
+                      properties:
+                        id:
+                          $ref: "#/components/schemas/Id"
+                        createdAt:
+                          $ref: "#/components/schemas/Timestamp"
+                        expiresAt:
+                          $ref: "#/components/schemas/Timestamp"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /sessions/{sessionId}/invites/{inviteId}:
+    parameters:
+      - $ref: "#/components/parameters/SessionId"
+      - name: inviteId
+        in: path
+        required: true
+        schema:
+          $ref: "#/components/schemas/Id"
+    delete:
+      operationId: revokeInvite
+      summary: Revoke an invite link (hosts)
+      responses:
+        "204":
+          description: The link no longer works.
+        default:
+          $ref: "#/components/responses/Error"
+  /invites/{token}:
+    parameters:
+      - $ref: "#/components/parameters/InviteToken"
+    get:
+      operationId: resolveInvite
+      summary: Get the session that an invite is for
+      responses:
+        "200":
+          description: Join this session with the token as `inviteToken`.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - session
+                properties:
+                  session:
+                    $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Error"
+  /invite/{token}:
+    parameters:
+      - $ref: "#/components/parameters/InviteToken"
+    get:
+      operationId: getInvitePage
+      summary: The page that an invite link opens in a browser
+      security: []
+      responses:
+        "200":
+          description: A page with a deep link to the app.
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          $ref: "#/components/responses/Error"
+  /locations:
+    get:
+      operationId: listLocations
+      summary: List the four plazas, then the published locations that the user may see
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of locations.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Location"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /locations/{locationId}:
+    parameters:
+      - $ref: "#/components/parameters/LocationId"
+    get:
+      operationId: getLocation
+      summary: Get a published location
+      responses:
+        "200":
+          description: The location.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Location"
+        default:
+          $ref: "#/components/responses/Error"
+  /assets/scenes/{sceneId}/{fileName}:
+    get:
+      operationId: getSceneFile
+      summary: Download the model or cover of a stock scene
+      security: []
+      parameters:
+        - name: sceneId
+          in: path
+          required: true
+          schema:
+            type: string
+        - name: fileName
+          in: path
+          required: true
+          schema:
+            type: string
+            enum:
+              - scene.glb
+              - cover.jpg
+        - $ref: "#/components/parameters/AssetVersion"
+      responses:
+        "200":
+          description: The file.
+          content:
+            model/gltf-binary:
+              schema:
+                type: string
+                format: binary
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Error"
+  /sessions:
+    get:
+      operationId: listLiveSessions
+      summary: List the open hosted sessions that the user may see
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          $ref: "#/components/responses/SessionPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createSession
+      summary: Create a session (plus and enterprise)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - title
+                - locationId
+                - visibility
+              additionalProperties: false
+              properties:
+                title:
+                  type: string
+                  maxLength: 400
+                  description: 1 to 80 characters.
+                locationId:
+                  $ref: "#/components/schemas/Id"
+                visibility:
+                  $ref: "#/components/schemas/Visibility"
+                password:
+                  type: string
+                  maxLength: 400
+                  description: 4 to 128 characters.
+                maxParticipants:
+                  type: integer
+                  minimum: 2
+                  maximum: 100
+                persistent:
+                  type: boolean
+                allowNonHostLocation:
+                  type: boolean
+                allowNonHostContent:
+                  type: boolean
+      responses:
+        "201":
+          $ref: "#/components/responses/Session"
+        default:
+          $ref: "#/components/responses/Error"
+  /me/sessions:
+    get:
+      operationId: listUserSessions
+      summary: List the sessions that the user hosts, and the persistent ones that they have joined
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          $ref: "#/components/responses/SessionPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /sessions/{sessionId}:
+    parameters:
+      - $ref: "#/components/parameters/SessionId"
+    get:
+      operationId: getSession
+      summary: Get a session that is not closed
+      responses:
+        "200":
+          $ref: "#/components/responses/Session"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateSession
+      summary: Change the settings or the location
+      description: A participant who is not the host may send `locationId` alone, when
+        `allowNonHostLocation` is true or they are a co-host.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              minProperties: 1
+              additionalProperties: false
+              properties:
+                title:
+                  type: string
+                  maxLength: 400
+                  description: 1 to 80 characters.
+                locationId:
+                  $ref: "#/components/schemas/Id"
+                visibility:
+                  $ref: "#/components/schemas/Visibility"
+                password:
+                  type: string
+                  maxLength: 400
+                  description: 4 to 128 characters.
+                maxParticipants:
+                  type: integer
+                  minimum: 2
+                  maximum: 100
+                persistent:
+                  type: boolean
+                allowNonHostLocation:
+                  type: boolean
+                allowNonHostContent:
+                  type: boolean
+      responses:
+        "200":
+          $ref: "#/components/responses/Session"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: endSession
+      summary: Close a session for everyone (host)
+      responses:
+        "204":
+          description: The session is closed.
+        default:
+          $ref: "#/components/responses/Error"
+  /sessions/{sessionId}/join:
+    parameters:
+      - $ref: "#/components/parameters/SessionId"
+    post:
+      operationId: joinSession
+      summary: Check access and reserve capacity for 30 seconds
+      description: The third wrong password returns `wrong_password` with `retryAfterSeconds`. Until then
+        every password returns `rate_limited`. A user who resumes a dropped connection needs no
+        password.
+      requestBody:
+        $ref: "#/components/requestBodies/Join"
+      responses:
+        "200":
+          $ref: "#/components/responses/JoinResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /locations/{locationId}/join:
+    parameters:
+      - $ref: "#/components/parameters/LocationId"
+    post:
+      operationId: joinLocation
+      summary: Reserve capacity in a hostless session of a location
+      requestBody:
+        $ref: "#/components/requestBodies/Join"
+      responses:
+        "200":
+          $ref: "#/components/responses/JoinResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /sign-image:
+    get:
+      operationId: getSignImage
+      summary: Render text as a texture for a sign or an idle screen
+      parameters:
+        - name: style
+          in: query
+          required: true
+          description: "`title` is text in `color` on a transparent background. `label` is white text on a
+            plate of `color`. `screen` is a title card tinted with `color`."
+          schema:
+            type: string
+            enum:
+              - title
+              - label
+              - screen
+        - name: text
+          in: query
+          required: true
+          allowReserved: true
+          schema:
+            type: string
+            maxLength: 200
+        - name: caption
+          in: query
+          allowReserved: true
+          allowEmptyValue: true
+          schema:
+            type: string
+            maxLength: 200
+        - name: color
+          in: query
+          allowReserved: true
+          schema:
+            type: string
+            pattern: ^#[0-9A-Fa-f]{6}$
+            default: "#4900FF"
+        - name: aspectRatio
+          in: query
+          required: true
+          description: Width divided by height.
+          schema:
+            type: number
+            minimum: 0.25
+            maximum: 24
+      responses:
+        "200":
+          description: An image whose long edge is 1024 pixels.
+          content:
+            image/png:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Error"
+  /me:
+    get:
+      operationId: getCurrentUser
+      summary: Get the signed-in user
+      x-allow-inactive-account: true
+      responses:
+        "200":
+          $ref: "#/components/responses/User"
+        default:
+          $ref: "#/components/responses/Error"
+  /me/avatar:
+    put:
+      operationId: saveAvatar
+      summary: Save the display name and avatar
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - displayName
+                - bodyPreset
+                - skinTone
+                - outfitId
+              additionalProperties: false
+              properties:
+                displayName:
+                  type: string
+                  maxLength: 200
+                  description: 2 to 32 characters.
+                bodyPreset:
+                  $ref: "#/components/schemas/BodyPreset"
+                skinTone:
+                  $ref: "#/components/schemas/SkinTone"
+                hairColor:
+                  $ref: "#/components/schemas/HairColor"
+                outfitId:
+                  $ref: "#/components/schemas/OutfitId"
+                outfitColor:
+                  $ref: "#/components/schemas/OutfitColor"
+      responses:
+        "200":
+          $ref: "#/components/responses/User"
+        default:
+          $ref: "#/components/responses/Error"
+components:
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+  parameters:
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema:
+        type: string
+        maxLength: 1000
+    Limit:
+      name: limit
+      in: query
+      schema:
+        type: integer
+        minimum: 1
+        maximum: 100
+        default: 30
+    Search:
+      name: search
+      in: query
+      allowEmptyValue: true
+      allowReserved: true
+      schema:
+        type: string
+        maxLength: 100
+    InviteToken:
+      name: token
+      in: path
+      required: true
+      schema:
+        type: string
+        pattern: ^[A-Za-z0-9_-]{1,200}$
+    LocationId:
+      name: locationId
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/Id"
+    AssetVersion:
+      name: version
+      in: query
+      description: A content hash that makes the URL cacheable.
+      schema:
+        type: string
+    SessionId:
+      name: sessionId
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/Id"
+    UserId:
+      name: userId
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/Id"
+  responses:
+    Error:
+      description: The request was refused.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/Error"
+    Session:
+      description: The session.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/Session"
+    SessionPage:
+      description: A page of sessions, newest first.
+      content:
+        application/json:
+          schema:
+            type: object
+            required:
+              - items
+              - nextCursor
+            properties:
+              items:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Session"
+              nextCursor:
+                $ref: "#/components/schemas/NextCursor"
+    JoinResult:
+      description: Send `session:join` on a socket connected to `realtimeUrl`.
+      content:
+        application/json:
+          schema:
+            type: object
+            required:
+              - session
+              - realtimeUrl
+            additionalProperties: false
+            properties:
+              session:
+                $ref: "#/components/schemas/Session"
+              realtimeUrl:
+                type: string
+    User:
+      description: The signed-in user.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/User"
+  schemas:
+    Id:
+      type: string
+      format: uuid
+    Timestamp:
+      type: string
+      format: date-time
+    NextCursor:
+      type: string
+      nullable: true
+      description: Null on the last page.
+    Scope:
+      type: string
+      enum:
+        - public
+        - org
+        - private
+    Error:
+      type: object
+      required:
+        - error
+        - message
+      additionalProperties: false
+      properties:
+        error:
+          type: string
+          description: A code from `protocol/errorCodes.js`.
+        message:
+          type: string
+        retryAfterSeconds:
+          type: integer
+          description: Also sent as `Retry-After`.
+        details:
+          type: object
+          additionalProperties: true
+    SignInResult:
+      type: object
+      required:
+        - token
+        - user
+      additionalProperties: false
+      properties:
+        token:
+          type: string
+        user:
+          $ref: "#/components/schemas/User"
+    LocationKind:
+      type: string
+      enum:
+        - plaza
+        - client
+        - apartment
+    Bounds:
+      type: object
+      description: The minimum corner and the size in metres, y up. The upper edges are excluded.
+      required:
+        - x
+        - y
+        - z
+        - w
+        - h
+        - d
+      additionalProperties: false
+      properties:
+        x:
+          type: number
+        y:
+          type: number
+        z:
+          type: number
+        w:
+          type: number
+        h:
+          type: number
+        d:
+          type: number
+    Region:
+      type: object
+      required:
+        - id
+        - name
+        - kind
+        - bounds
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        kind:
+          type: string
+          enum:
+            - outfit
+            - table
+        bounds:
+          $ref: "#/components/schemas/Bounds"
+        outfitOverrideId:
+          type: string
+          nullable: true
+    LocationSummary:
+      type: object
+      required:
+        - id
+        - name
+        - kind
+        - coverUrl
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        kind:
+          $ref: "#/components/schemas/LocationKind"
+        coverUrl:
+          type: string
+    Location:
+      type: object
+      required:
+        - id
+        - name
+        - kind
+        - scope
+        - version
+        - ownerId
+        - ownerOrgId
+        - ownerOrgName
+        - brandColor
+        - participantCount
+        - sceneId
+        - sceneUrl
+        - sceneSizeBytes
+        - coverUrl
+        - regions
+        - characters
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        kind:
+          $ref: "#/components/schemas/LocationKind"
+        scope:
+          $ref: "#/components/schemas/Scope"
+        version:
+          type: integer
+        ownerId:
+          type: string
+          format: uuid
+          nullable: true
+        ownerOrgId:
+          type: string
+          format: uuid
+          nullable: true
+        ownerOrgName:
+          type: string
+          nullable: true
+        brandColor:
+          type: string
+          nullable: true
+        participantCount:
+          type: integer
+          description: The people in its hostless sessions.
+        sceneId:
+          type: string
+        sceneUrl:
+          type: string
+        sceneSizeBytes:
+          type: integer
+          description: Before compression.
+        coverUrl:
+          type: string
+        regions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Region"
+        characters:
+          type: array
+          items:
+            type: object
+            required:
+              - id
+              - name
+            additionalProperties: false
+            properties:
+              id:
+                type: string
+              name:
+                type: string
+    Visibility:
+      type: string
+      enum:
+        - public
+        - org
+        - private
+        - password
+    Session:
+      type: object
+      required:
+        - id
+        - kind
+        - title
+        - locationId
+        - location
+        - hostId
+        - hostName
+        - orgId
+        - visibility
+        - maxParticipants
+        - participantCount
+        - persistent
+        - allowNonHostLocation
+        - allowNonHostContent
+        - state
+        - lastEmptyAt
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        kind:
+          type: string
+          enum:
+            - hostless
+            - hosted
+            - apartment
+            - event
+        title:
+          type: string
+        locationId:
+          $ref: "#/components/schemas/Id"
+        location:
+          $ref: "#/components/schemas/LocationSummary"
+        hostId:
+          type: string
+          format: uuid
+          nullable: true
+        hostName:
+          type: string
+          nullable: true
+        orgId:
+          type: string
+          format: uuid
+          nullable: true
+        visibility:
+          $ref: "#/components/schemas/Visibility"
+        maxParticipants:
+          type: integer
+        participantCount:
+          type: integer
+        persistent:
+          type: boolean
+        allowNonHostLocation:
+          type: boolean
+        allowNonHostContent:
+          type: boolean
+        state:
+          type: string
+          enum:
+            - open
+            - empty
+            - closed
+        lastEmptyAt:
+          type: string
+          format: date-time
+          nullable: true
+    Tier:
+      type: string
+      enum:
+        - free
+        - plus
+        - enterprise
+    BodyPreset:
+      type: string
+      enum:
+        - sidePart
+        - bob
+        - curls
+        - hijab
+        - longWaves
+        - beard
+    SkinTone:
+      type: string
+      enum:
+        - tone1
+        - tone2
+        - tone3
+        - tone4
+        - tone5
+        - tone6
+        - tone7
+        - tone8
+    HairColor:
+      type: string
+      enum:
+        - hair1
+        - hair2
+        - hair3
+        - hair4
+        - hair5
+        - hair6
+        - hair7
+        - hair8
+    OutfitId:
+      type: string
+      enum:
+        - suit
+        - blazer
+        - knit
+        - shirt
+        - dress
+        - hoodie
+    OutfitColor:
+      type: string
+      enum:
+        - color1
+        - color2
+        - color3
+    Avatar:
+      type: object
+      nullable: true
+      description: Null until the user has saved an avatar.
+      required:
+        - bodyPreset
+        - skinTone
+        - hairColor
+        - outfitId
+        - outfitColor
+      additionalProperties: false
+      properties:
+        bodyPreset:
+          $ref: "#/components/schemas/BodyPreset"
+        skinTone:
+          $ref: "#/components/schemas/SkinTone"
+        hairColor:
+          $ref: "#/components/schemas/HairColor"
+        outfitId:
+          $ref: "#/components/schemas/OutfitId"
+        outfitColor:
+          $ref: "#/components/schemas/OutfitColor"
+    User:
+      type: object
+      required:
+        - id
+        - authId
+        - email
+        - displayName
+        - orgId
+        - organisation
+        - tier
+        - isOrgAdmin
+        - isOperator
+        - isSuspended
+        - isDeletionPending
+        - createdAt
+        - avatar
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        authId:
+          type: string
+        email:
+          type: string
+        displayName:
+          type: string
+          description: Empty until the user has saved an avatar.
+        orgId:
+          type: string
+          format: uuid
+          nullable: true
+        organisation:
+          type: object
+          nullable: true
+          required:
+            - id
+            - name
+            - plan
+          properties:
+            id:
+              $ref: "#/components/schemas/Id"
+            name:
+              type: string
+            plan:
+              type: string
+              enum:
+                - plus
+                - enterprise
+        tier:
+          $ref: "#/components/schemas/Tier"
+        isOrgAdmin:
+          type: boolean
+        isOperator:
+          type: boolean
+        isSuspended:
+          type: boolean
+        isDeletionPending:
+          type: boolean
+        createdAt:
+          $ref: "#/components/schemas/Timestamp"
+        avatar:
+          $ref: "#/components/schemas/Avatar"
+  requestBodies:
+    Join:
+      required: false
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            properties:
+              password:
+                type: string
+                maxLength: 400
+              inviteToken:
+                type: string
+                maxLength: 200

@@ -1,0 +1,63 @@
+import { CHAT_HISTORY_COUNT, CHAT_RATE_LIMIT, CHAT_TEXT_LENGTH, DAY_MS } from '#protocol/limits.js';
+import { SERVER_EVENTS } from '#protocol/socketEvents.js';
+import { broadcastEvent } from '../liveSessions/liveSession.js';
+import { getTimeAfter } from '../platform/clock.js';
+import { parseText } from '../platform/validation.js';
+import { consumeRateLimit } from '../rateLimits/service.js';
+import { getPublicProfile } from '../users/publicProfile.js';
+import { findRecentMessages, insertMessage } from './queries.js';
+
+const HOSTLESS_RETENTION_MS = DAY_MS;
+
+function formatMessage({ id, sessionId, senderId, text, sentAt }, sender) {
+  const { displayName, avatar } = getPublicProfile(sender);
+  return { id, sessionId, senderId, senderName: displayName, senderAvatar: avatar, text, sentAt };
+}
+
+/** Checks the length and rate limits that chat messages and AI prompts share, and returns the text. */
+export async function acceptChatText(context, user, rawText) {
+  const text = parseText(rawText, CHAT_TEXT_LENGTH, 'A message');
+  await consumeRateLimit(context, {
+    key: `chat:${user.id}`,
+    limit: CHAT_RATE_LIMIT.messageCount,
+    windowMs: CHAT_RATE_LIMIT.windowMs,
+    message: "You're sending messages too quickly. Wait a few seconds.",
+  });
+  return text;
+}
+
+export async function sendMessage(context, participant, rawText) {
+  const { clock, database, hooks } = context;
+  const { liveSession } = participant;
+  const { user } = participant.socket.data;
+  const draft = { text: await acceptChatText(context, user, rawText), excludedUserIds: [] };
+  const overrides = await hooks.run('chatMessageSending', {
+    liveSession,
+    participant,
+    text: draft.text,
+  });
+  const { text, excludedUserIds } = Object.assign(draft, ...overrides);
+
+  const row = await insertMessage(database, {
+    sessionId: liveSession.id,
+    senderId: user.id,
+    text,
+    sentAt: clock.now(),
+    expiresAt:
+      liveSession.session.kind === 'hostless' ? getTimeAfter(clock, HOSTLESS_RETENTION_MS) : null,
+  });
+  const message = formatMessage(row, user);
+  broadcastEvent(liveSession, SERVER_EVENTS.chatMessage, message, { excludedUserIds });
+  return message;
+}
+
+/** Returns the history that a joiner sees, oldest first. */
+export async function listRecentMessages({ clock, database }, { liveSession }) {
+  const { session } = liveSession;
+  const rows = await findRecentMessages(database, {
+    session,
+    now: clock.now(),
+    limit: CHAT_HISTORY_COUNT,
+  });
+  return rows.reverse().map((row) => formatMessage(row, row));
+}

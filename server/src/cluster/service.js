@@ -1,0 +1,40 @@
+import { StartupError } from '../platform/startup.js';
+import {
+  deleteNode,
+  deleteOtherNodesAtUrl,
+  findLeases,
+  upsertHeartbeat,
+  upsertLease,
+} from './queries.js';
+
+const UNDEFINED_TABLE_SQLSTATE = '42P01';
+
+export function sendHeartbeat({ config, database, node }) {
+  return upsertHeartbeat(database, node.id, config.nodeUrl);
+}
+
+/** An earlier row with this node's URL is from before a restart, so its leases are freed at once. */
+export async function joinCluster(context) {
+  try {
+    await sendHeartbeat(context);
+  } catch (error) {
+    if (error.code !== UNDEFINED_TABLE_SQLSTATE) throw error;
+    throw new StartupError('The database has no schema. Run `npm run migrate` in server/.');
+  }
+  await deleteOtherNodesAtUrl(context.database, context.node.id, context.config.nodeUrl);
+}
+
+export function leaveCluster({ database, node }) {
+  return deleteNode(database, node.id);
+}
+
+/**
+ * Returns the lease of a session, after taking it if no live node holds it.
+ *
+ * @returns {Promise<{ nodeId: string, nodeUrl: string, epoch: number }>}
+ */
+export async function acquireLease({ database, node }, sessionId) {
+  await upsertLease(database, sessionId, node.id);
+  const [lease] = await findLeases(database, [sessionId]);
+  return lease;
+}

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { toCamelCase } from './platform/camelCase.js';
+import { StartupError } from './platform/startup.js';
+
+const portSchema = z.coerce.number().int().min(1).max(65_535);
+const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
+const listSchema = z
+  .string()
+  .default('')
+  .transform((text) => text.split(/[\s,]+/).filter(Boolean));
+
+/** Environment variables. The config object has the same names in camelCase. */
+const settingsSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: portSchema.default(3000),
+  PUBLIC_URL: httpUrlSchema,
+  NODE_URL: httpUrlSchema.optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string(),
+  SIGNING_SECRET: z.string().min(32),
+  STORAGE_DIRECTORY: z.string(),
+  VOICE_PORT: portSchema.default(40_000),
+  VOICE_ANNOUNCED_ADDRESS: z.string().optional(),
+  VOICE_PROCESS_COUNT: z.coerce.number().int().min(1).max(64).default(1),
+  TURN_URLS: listSchema,
+  TURN_SECRET: z.string().optional(),
+  AI_BASE_URL: httpUrlSchema.optional(),
+  AI_MODEL: z.string().optional(),
+  STREAM_TRUSTED_HOSTS: listSchema,
+  CORS_ORIGINS: listSchema,
+  TRUSTED_PROXIES: listSchema,
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  VALIDATE_RESPONSES: z.stringbool().default(false),
+});
+
+function parseSettings(schema, environment) {
+  const settings = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value !== ''),
+  );
+  const { data, error } = schema.safeParse(settings);
+  if (error) {
+    const problems = error.issues.map(({ path: [name], message }) =>
+      name in settings ? `${name} is invalid (${message})` : `${name} is not set`,
+    );
+    throw new StartupError(`${problems.join('; ')}. See "Settings" in server/README.md.`);
+  }
+  return Object.fromEntries(
+    Object.entries(data).map(([name, value]) => [toCamelCase(name), value]),
+  );
+}
+
+export function loadConfig(environment) {
+  const config = parseSettings(settingsSchema, environment);
+  return { ...config, nodeUrl: config.nodeUrl ?? config.publicUrl };
+}
+
+/** For the commands that need only the database. */
+export function loadDatabaseUrl(environment) {
+  return parseSettings(settingsSchema.pick({ DATABASE_URL: true }), environment).databaseUrl;
+}

@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import http from 'node:http';
+import express from 'express';
+import { joinCluster, leaveCluster } from './cluster/service.js';
+import { FEATURES } from './features.js';
+import { configureApp } from './http/configureApp.js';
+import { releaseAllLiveSessions } from './liveSessions/lifecycle.js';
+import { systemClock } from './platform/clock.js';
+import { connectClient, createDatabase } from './platform/database.js';
+import { createHooks } from './platform/hooks.js';
+import { createJobs } from './platform/jobs.js';
+import { createLogger } from './platform/logger.js';
+import { StartupError } from './platform/startup.js';
+import { createStorage } from './platform/storage.js';
+import { createSweeps } from './platform/sweeps.js';
+import { createChangeNotifier } from './realtime/changeNotifier.js';
+import { acceptConnections } from './realtime/connections.js';
+import { createSocketServer } from './realtime/socketServer.js';
+import { loadSceneCatalog } from './scenes/catalog.js';
+
+/**
+ * The first argument of every service function.
+ *
+ * @typedef {object} Context
+ * @property {ReturnType<typeof import('./config.js').loadConfig>} config
+ * @property {import('./platform/clock.js').Clock} clock
+ * @property {import('./platform/mailer.js').Mailer} mailer
+ * @property {object} [replyProvider] Replaces the provider that the settings select for AI characters.
+ * @property {import('pino').Logger} logger
+ * @property {ReturnType<typeof createDatabase>} database
+ * @property {import('flydrive').Disk} storage
+ * @property {ReturnType<typeof createJobs>} jobs
+ * @property {ReturnType<typeof createSweeps>} sweeps
+ * @property {ReturnType<typeof createHooks>} hooks
+ * @property {ReturnType<typeof createChangeNotifier>} changes
+ * @property {import('express').Router} router
+ * @property {import('socket.io').Server} io
+ * @property {Map<string, Function>} socketHandlers
+ * @property {Map<string, import('./scenes/catalog.js').Scene>} scenes
+ * @property {Map<string, import('./liveSessions/liveSession.js').LiveSession>} liveSessions
+ * @property {{ id: string, isDraining: boolean }} node
+ */
+
+async function listen(httpServer, { host, port }) {
+  try {
+    await once(httpServer.listen(port, host), 'listening');
+  } catch (error) {
+    throw new StartupError(`Cannot listen on ${host}:${port} (${error.code}). Set HOST and PORT.`);
+  }
+}
+
+export function createServer({ config, mailer, replyProvider, clock = systemClock }) {
+  const logger = createLogger(config);
+  const app = express();
+  const httpServer = http.createServer(app);
+  const { io, closeSocketServer } = createSocketServer(httpServer, config, logger);
+
+  /** @type {Context} */
+  const context = {
+    config,
+    clock,
+    mailer,
+    replyProvider,
+    logger,
+    database: createDatabase(config, logger),
+    storage: createStorage(config),
+    jobs: createJobs(config, logger),
+    sweeps: createSweeps(logger),
+    hooks: createHooks(io, logger),
+    changes: createChangeNotifier(io),
+    router: express.Router({ caseSensitive: true }),
+    io,
+    socketHandlers: new Map(),
+    scenes: loadSceneCatalog(config),
+    liveSessions: new Map(),
+    node: { id: randomUUID(), isDraining: false },
+  };
+  for (const registerFeature of FEATURES) registerFeature(context);
+  configureApp(app, context);
+  acceptConnections(context);
+
+  async function start() {
+    await (await connectClient(config.databaseUrl)).end();
+    await joinCluster(context);
+    await context.jobs.start();
+    await context.hooks.run('serverStarting');
+    await listen(httpServer, config);
+    context.sweeps.start();
+  }
+
+  /** Hands the live sessions over, so that their participants can resume on another node. */
+  async function stop() {
+    context.node.isDraining = true;
+    await context.sweeps.stop();
+    await releaseAllLiveSessions(context);
+    await leaveCluster(context);
+    await context.hooks.notify('serverStopping');
+    await context.jobs.stop();
+    context.changes.flush();
+    await closeSocketServer();
+    await context.database.close();
+  }
+
+  return { context, start, stop };
+}

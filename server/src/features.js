@@ -1,0 +1,30 @@
+import { registerAuth } from './auth/register.js';
+import { registerBanRoutes } from './bans/routes.js';
+import { registerChat } from './chat/register.js';
+import { registerCluster } from './cluster/register.js';
+import { registerFlagRoutes } from './flags/routes.js';
+import { registerInviteRoutes } from './invites/routes.js';
+import { registerLiveSessions } from './liveSessions/register.js';
+import { registerLocationRoutes } from './locations/routes.js';
+import { registerRateLimits } from './rateLimits/register.js';
+import { registerSceneRoutes } from './scenes/routes.js';
+import { registerSessions } from './sessions/register.js';
+import { registerSignImageRoutes } from './signImages/routes.js';
+import { registerUserRoutes } from './users/routes.js';
+
+/** Each function takes the context and adds a feature's routes, socket events, hooks, sweeps and jobs. */
+export const FEATURES = [
+  registerCluster,
+  registerRateLimits,
+  registerAuth,
+  registerUserRoutes,
+  registerFlagRoutes,
+  registerSceneRoutes,
+  registerSignImageRoutes,
+  registerLocationRoutes,
+  registerLiveSessions,
+  registerSessions,
+  registerInviteRoutes,
+  registerBanRoutes,
+  registerChat,
+];

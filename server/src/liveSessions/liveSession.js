@@ -1,0 +1,102 @@
+import { EventEmitter } from 'node:events';
+import { Mutex } from 'async-mutex';
+import { createPositionTable } from '#protocol/positions.js';
+import { SERVER_EVENTS } from '#protocol/socketEvents.js';
+
+/**
+ * What every participant receives about a participant. Features add fields with `updateParticipant`.
+ *
+ * @typedef {object} ParticipantState
+ * @property {number} participantIndex
+ * @property {string} userId
+ * @property {string} displayName
+ * @property {object} avatar
+ * @property {'host' | 'coHost' | 'speaker' | 'participant'} role
+ * @property {boolean} muted
+ * @property {string | null} seatId
+ * @property {string | null} outfitOverrideId
+ * @property {string | null} tableRegionId
+ *
+ * @typedef {object} Participant
+ * @property {ParticipantState} state
+ * @property {LiveSession} liveSession
+ * @property {import('socket.io').Socket} socket `socket.data.user` is the current user.
+ * @property {import('#protocol/layout.js').Pose} pose
+ * @property {import('#protocol/layout.js').Pose | null} pendingPose Applied by the next tick.
+ *
+ * A session in the memory of its owner node, while anyone is connected or can resume.
+ *
+ * @typedef {object} LiveSession
+ * @property {string} id
+ * @property {number} epoch
+ * @property {object | null} session The row from `findSession`; null until it is loaded.
+ * @property {object} location The row from `findLocation`.
+ * @property {import('#protocol/layout.js').Layout} layout
+ * @property {Map<string, Participant>} participants By user id.
+ * @property {Int16Array} positions
+ * @property {Int16Array} broadcastPositions The table that the participants have.
+ * @property {Mutex} mutex Orders joins, leaves, settings changes and session events.
+ * @property {EventEmitter} events Synchronous: 'broadcast' (eventName, payload),
+ *   'participantUpdated' (participant, changes) and 'tick'. A listener must not throw.
+ */
+
+/** @returns {LiveSession} */
+export function createLiveSession({ io }, sessionId) {
+  const roomName = `session:${sessionId}`;
+  return {
+    id: sessionId,
+    epoch: 0,
+    session: null,
+    location: null,
+    layout: null,
+    participants: new Map(),
+    positions: createPositionTable(),
+    broadcastPositions: createPositionTable(),
+    mutex: new Mutex(),
+    events: new EventEmitter(),
+    roomName,
+    // Without `local`, every broadcast would be a PostgreSQL NOTIFY.
+    room: io.local.to(roomName),
+  };
+}
+
+/** Sends an event to the participants of a session. */
+export function broadcastEvent(liveSession, eventName, payload, { excludedUserIds = [] } = {}) {
+  const excludedSocketIds = excludedUserIds
+    .filter((userId) => liveSession.participants.has(userId))
+    .map((userId) => liveSession.participants.get(userId).socket.id);
+  liveSession.room.except(excludedSocketIds).emit(eventName, payload);
+  liveSession.events.emit('broadcast', eventName, payload);
+}
+
+export function broadcastParticipants(liveSession, { updated = [], removedIndexes = [] }) {
+  broadcastEvent(liveSession, SERVER_EVENTS.participants, { updated, removedIndexes });
+}
+
+/** Applies the same `changes` to the state of several participants, in one broadcast. */
+export function updateParticipants(liveSession, participants, changes) {
+  const changedParticipants = participants.filter(({ state }) =>
+    Object.entries(changes).some(([key, value]) => state[key] !== value),
+  );
+  if (changedParticipants.length === 0) return;
+  for (const participant of changedParticipants)
+    participant.state = { ...participant.state, ...changes };
+  broadcastParticipants(liveSession, { updated: changedParticipants.map(({ state }) => state) });
+  for (const participant of changedParticipants) {
+    liveSession.events.emit('participantUpdated', participant, changes);
+  }
+}
+
+export function updateParticipant(participant, changes) {
+  updateParticipants(participant.liveSession, [participant], changes);
+}
+
+/** Runs `callback(liveSession)` under the session's mutex, if the session is live on this node. */
+export async function withLiveSession(context, sessionId, callback) {
+  const liveSession = context.liveSessions.get(sessionId);
+  return liveSession?.mutex.runExclusive(() => {
+    const isLive =
+      context.liveSessions.get(sessionId) === liveSession && liveSession.session !== null;
+    return isLive ? callback(liveSession) : undefined;
+  });
+}

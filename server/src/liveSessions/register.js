@@ -1,0 +1,61 @@
+import { POSITION_TICK_MS, SECOND_MS } from '#protocol/limits.js';
+import { findUserSockets } from '../realtime/rooms.js';
+import { getPublicProfile } from '../users/publicProfile.js';
+import { leaveSession } from './leaveSession.js';
+import { withEachLiveSession } from './lifecycle.js';
+import { updateParticipant, withLiveSession } from './liveSession.js';
+import { runTick } from './positions.js';
+import { refreshLiveSession } from './refreshLiveSession.js';
+import { registerSessionSocketHandlers } from './socketHandlers.js';
+import { expireReservations, releaseStaleConnections } from './sweeps.js';
+
+function registerTickTimer({ hooks, liveSessions, logger }) {
+  let tickTimer;
+  hooks.add('serverStarting', () => {
+    tickTimer = setInterval(() => {
+      for (const liveSession of liveSessions.values()) {
+        try {
+          runTick(liveSession);
+        } catch (error) {
+          logger.error({ err: error, sessionId: liveSession.id }, 'Tick failed');
+        }
+      }
+    }, POSITION_TICK_MS);
+  });
+  hooks.add('serverStopping', () => clearInterval(tickTimer));
+}
+
+async function leaveOtherSessions(context, { userId, sessionId }) {
+  for (const socket of findUserSockets(context.io, userId)) {
+    if (socket.data.participant?.liveSession.id !== sessionId) {
+      await leaveSession(context, socket, 'joinedElsewhere');
+    }
+  }
+}
+
+function applyUserChange(context, socket) {
+  const { participant, user } = socket.data;
+  return withLiveSession(context, participant?.liveSession.id, async (liveSession) => {
+    if (socket.data.participant === participant)
+      updateParticipant(participant, getPublicProfile(user));
+    await refreshLiveSession(context, liveSession);
+  });
+}
+
+export function registerLiveSessions(context) {
+  const { hooks, sweeps } = context;
+  const refreshSession = (liveSession) => refreshLiveSession(context, liveSession);
+  registerSessionSocketHandlers(context);
+  registerTickTimer(context);
+
+  hooks.add('sessionChanged', ({ sessionId }) =>
+    withLiveSession(context, sessionId, refreshSession),
+  );
+  hooks.add('userJoinedSession', (payload) => leaveOtherSessions(context, payload));
+  hooks.add('socketUserChanged', ({ socket }) => applyUserChange(context, socket));
+
+  sweeps.add('staleConnections', 3 * SECOND_MS, () => releaseStaleConnections(context));
+  sweeps.add('reservations', SECOND_MS, () => expireReservations(context));
+  // Covers lost `sessionChanged` messages.
+  sweeps.add('sessionSettings', 15 * SECOND_MS, () => withEachLiveSession(context, refreshSession));
+}

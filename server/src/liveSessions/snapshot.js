@@ -1,0 +1,42 @@
+import { createPositionTable, encodePositions } from '#protocol/positions.js';
+import { formatLocation } from '../locations/service.js';
+import { formatSession } from '../sessions/formatSession.js';
+
+const EMPTY_POSITION_TABLE = createPositionTable();
+
+export function formatLiveSession(context, liveSession) {
+  return formatSession(context, {
+    ...liveSession.session,
+    state: 'open',
+    participantCount: liveSession.participants.size,
+  });
+}
+
+/** The part of the snapshot that is the same for everyone. */
+export function createSharedSnapshot(context, liveSession) {
+  return {
+    session: formatLiveSession(context, liveSession),
+    location: formatLocation(context, liveSession.location),
+    layout: liveSession.layout,
+    participants: [...liveSession.participants.values()].map(({ state }) => state),
+    positions: encodePositions(EMPTY_POSITION_TABLE, liveSession.broadcastPositions),
+  };
+}
+
+/**
+ * Calls `send` with everything that the participant needs, and subscribes them to the session's
+ * events. Nothing is awaited between reading the position table and sending it, so the next delta
+ * frame applies to exactly this snapshot.
+ */
+export async function sendSnapshot(context, participant, send) {
+  const { liveSession, socket } = participant;
+  const featureParts = await context.hooks.run('sessionSnapshot', { liveSession, participant });
+  if (socket.connected) socket.join(liveSession.roomName);
+  send(
+    Object.assign(
+      createSharedSnapshot(context, liveSession),
+      { participantIndex: participant.state.participantIndex, serverTime: context.clock.now() },
+      ...featureParts,
+    ),
+  );
+}

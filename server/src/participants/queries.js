@@ -1,0 +1,142 @@
+/** Counts the connections and valid reservations of everyone but the host and `userId`. */
+export async function countOtherNonHosts(database, { session, userId, now }) {
+  const { count } = await database.queryOne(
+    `SELECT count(*) FROM participants
+     WHERE session_id = $1 AND user_id <> $2 AND user_id IS DISTINCT FROM $3
+       AND (node_id IS NOT NULL OR reservation_expires_at > $4)`,
+    [session.id, userId, session.hostId, now],
+  );
+  return count;
+}
+
+/** Leaves the row of a connected user unchanged. */
+export function upsertReservation(database, { sessionId, userId, expiresAt }) {
+  return database.query(
+    `INSERT INTO participants (session_id, user_id, reservation_expires_at) VALUES ($1, $2, $3)
+     ON CONFLICT (session_id, user_id) DO UPDATE SET reservation_expires_at = $3
+       WHERE participants.node_id IS NULL`,
+    [sessionId, userId, expiresAt],
+  );
+}
+
+/** The reservation sweep then deletes them and runs the `reservationExpired` hook. */
+export function expireOtherReservations(database, { sessionId, userId, now }) {
+  return database.query(
+    `UPDATE participants SET reservation_expires_at = $3
+     WHERE user_id = $2 AND session_id <> $1 AND reservation_expires_at > $3`,
+    [sessionId, userId, now],
+  );
+}
+
+/** Returns the connections and valid reservations of a session. */
+export function findParticipants(database, sessionId, now) {
+  return database.query(
+    'SELECT * FROM participants WHERE session_id = $1 AND (node_id IS NOT NULL OR reservation_expires_at > $2)',
+    [sessionId, now],
+  );
+}
+
+/** Returns the stored role and ban state of each participant. */
+export function findParticipantAccess(database, sessionId) {
+  return database.query(
+    `SELECT user_id, coalesce(role, 'participant') AS role, session_bans.user_id IS NOT NULL AS is_banned
+     FROM participants
+     LEFT JOIN session_members USING (session_id, user_id)
+     LEFT JOIN session_bans USING (session_id, user_id)
+     WHERE session_id = $1`,
+    [sessionId],
+  );
+}
+
+export function markConnected(database, { sessionId, userId, nodeId, participantIndex, now }) {
+  return database.query(
+    `UPDATE participants
+     SET node_id = $3, reservation_expires_at = NULL, participant_index = $4,
+       joined_at = coalesce(joined_at, $5)
+     WHERE session_id = $1 AND user_id = $2`,
+    [sessionId, userId, nodeId, participantIndex, now],
+  );
+}
+
+/** The `nodeId` condition stops a former owner from changing a row that another node has claimed. */
+export function markDisconnected(
+  database,
+  { sessionId, userId, nodeId, expiresAt, position, seatId },
+) {
+  return database.query(
+    `UPDATE participants SET node_id = NULL, reservation_expires_at = $4, position = $5, seat_id = $6
+     WHERE session_id = $1 AND user_id = $2 AND node_id = $3`,
+    [sessionId, userId, nodeId, expiresAt, position, seatId],
+  );
+}
+
+export function deleteConnection(database, { sessionId, userId, nodeId }) {
+  return database.query(
+    'DELETE FROM participants WHERE session_id = $1 AND user_id = $2 AND node_id = $3',
+    [sessionId, userId, nodeId],
+  );
+}
+
+export function deleteReservation(database, sessionId, userId) {
+  return database.query(
+    'DELETE FROM participants WHERE session_id = $1 AND user_id = $2 AND node_id IS NULL',
+    [sessionId, userId],
+  );
+}
+
+export function deleteSessionParticipants(database, sessionId) {
+  return database.query('DELETE FROM participants WHERE session_id = $1', [sessionId]);
+}
+
+export function clearSavedPositions(database, sessionId) {
+  return database.query(
+    'UPDATE participants SET position = NULL, seat_id = NULL WHERE session_id = $1',
+    [sessionId],
+  );
+}
+
+/** Skips the sessions that another live node owns, so that the owner sees each expiry. */
+export function deleteExpiredReservations(database, nodeId, now) {
+  return database.query(
+    `DELETE FROM participants
+     WHERE reservation_expires_at <= $2 AND NOT EXISTS (
+       SELECT FROM session_leases lease JOIN live_nodes ON live_nodes.id = lease.node_id
+       WHERE lease.session_id = participants.session_id AND lease.node_id <> $1)
+     RETURNING session_id, user_id, joined_at`,
+    [nodeId, now],
+  );
+}
+
+/** Returns the connections that `nodeId` should hold, and those of nodes that no longer exist. */
+export function findOwnAndOrphanedConnections(database, nodeId) {
+  return database.query(
+    `SELECT session_id, user_id, node_id, position, seat_id FROM participants
+     WHERE node_id = $1 OR node_id NOT IN (SELECT id FROM nodes UNION ALL SELECT $1)`,
+    [nodeId],
+  );
+}
+
+/** Sets `state` from the number of connections. */
+export function refreshSessionState(database, sessionId, now) {
+  return database.query(
+    `UPDATE sessions
+     SET state = next.state, last_empty_at = CASE WHEN next.state = 'empty' THEN $2 ELSE last_empty_at END
+     FROM (
+       SELECT CASE WHEN count(*) > 0 THEN 'open' ELSE 'empty' END AS state
+       FROM participants WHERE session_id = $1 AND node_id IS NOT NULL
+     ) next
+     WHERE id = $1 AND sessions.state NOT IN ('closed', next.state)`,
+    [sessionId, now],
+  );
+}
+
+/** Moves a session to the published version of its location, unless someone can still resume. */
+export function adoptPublishedVersion(database, sessionId) {
+  return database.query(
+    `UPDATE sessions SET location_version = published_version
+     FROM locations
+     WHERE sessions.id = $1 AND locations.id = location_id AND location_version <> published_version
+       AND NOT EXISTS (SELECT FROM participants WHERE session_id = $1 AND joined_at IS NOT NULL)`,
+    [sessionId],
+  );
+}

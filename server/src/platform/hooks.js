@@ -1,0 +1,101 @@
+/**
+ * Hooks let a feature take part in another feature's operation without an import cycle. Each entry
+ * shows the payload. A hook with a `liveSession` runs on the owner node, while that session's
+ * mutex is held.
+ */
+const HOOK_NAMES = new Set([
+  // No payload. Before the port opens, and after the live sessions are released.
+  'serverStarting',
+  'serverStopping',
+
+  // { user, session }. Return true to grant access to a private session.
+  'privateSessionAccess',
+  // { user, session, membership }. Throw an ApiError to refuse a REST join that is not a resume.
+  'beforeSessionJoin',
+  // { user, session, changes }. Throw an ApiError to refuse the settings change.
+  'beforeSessionUpdate',
+  // { sessionId }. After the row is closed, on the node that closed it.
+  'sessionClosed',
+  // { transaction, sessionId }. Deletes the rows that a location change resets.
+  'sessionLocationChanging',
+
+  // { liveSession }
+  'liveSessionLoaded',
+  // { liveSession, previousSession }. Before the participants receive the new settings.
+  'liveSessionUpdated',
+  // { liveSession, reason: 'empty' | 'closed' | 'leaseLost' | 'shutdown' }
+  'liveSessionReleased',
+  // { liveSession, participant }. Return the keys to add to that participant's snapshot.
+  'sessionSnapshot',
+  // { liveSession, participant, isResumed }
+  'participantJoined',
+  // { liveSession, participant, reason }. The reasons are in liveSessions/leaveSession.js.
+  'participantLeft',
+  // { liveSession, userId }. A dropped connection did not resume in time.
+  'reservationExpired',
+  // { liveSession, participant, text }. Return { text?, excludedUserIds? }, or throw to refuse.
+  'chatMessageSending',
+
+  // On all nodes. { sessionId }: the session row, a member's role or a ban changed.
+  'sessionChanged',
+  // On all nodes. { userId }: the user row or the user's access tokens changed.
+  'userChanged',
+  // On all nodes. { userId, sessionId }: the user's connections to other sessions must end.
+  'userJoinedSession',
+  // { socket }. `socket.data.user` was reloaded and differs from its previous value.
+  'socketUserChanged',
+
+  // { transaction, userId, orgId, successorId }. Passes what a leaving member holds for the
+  // organisation to `successorId`.
+  'organisationAssetsTransferring',
+  // { user }. Before the user row is deleted. Erases what no ON DELETE CASCADE reaches, such as
+  // files. Must be idempotent.
+  'userErasing',
+]);
+
+const CLUSTER_EVENT = 'hook';
+
+export function createHooks(io, logger) {
+  const handlersByName = new Map([...HOOK_NAMES].map((name) => [name, []]));
+
+  function getHandlers(name) {
+    if (!HOOK_NAMES.has(name)) throw new RangeError(`name must be in HOOK_NAMES, received ${name}`);
+    return handlersByName.get(name);
+  }
+
+  function add(name, handler) {
+    getHandlers(name).push(handler);
+  }
+
+  /** Runs the handlers in order and returns their results. The first error stops the operation. */
+  async function run(name, payload) {
+    const results = [];
+    for (const handler of getHandlers(name)) results.push(await handler(payload));
+    return results;
+  }
+
+  /** Runs every handler for a change that has already happened. Errors are logged. */
+  async function notify(name, payload) {
+    for (const handler of getHandlers(name)) {
+      try {
+        await handler(payload);
+      } catch (error) {
+        logger.error({ err: error, hook: name }, 'Hook handler failed');
+      }
+    }
+  }
+
+  /**
+   * Like `notify`, on every node. Delivery to other nodes is at most once and is not awaited, so
+   * store the change first and send only ids. Never call it while holding a session's mutex.
+   */
+  async function notifyAllNodes(name, payload) {
+    io.serverSideEmit(CLUSTER_EVENT, name, payload);
+    await notify(name, payload);
+  }
+
+  // A node of a newer version can send a name that this node lacks.
+  io.on(CLUSTER_EVENT, (name, payload) => HOOK_NAMES.has(name) && notify(name, payload));
+
+  return { add, run, notify, notifyAllNodes };
+}

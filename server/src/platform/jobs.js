@@ -1,0 +1,57 @@
+import { PgBoss } from 'pg-boss';
+
+const POOL_SIZE = 3;
+const STOP_TIMEOUT_MS = 10_000;
+
+/**
+ * The job queue. Any node can take a job and a failed job is retried, so a handler must be
+ * idempotent and must not rely on a live session. Job data holds ids only.
+ */
+export function createJobs(config, logger) {
+  const boss = new PgBoss({
+    connectionString: config.databaseUrl,
+    max: POOL_SIZE,
+    schedule: false,
+  });
+  boss.on('error', (error) => logger.warn({ err: error }, 'Job queue failed'));
+  const queues = new Map();
+
+  /**
+   * @param {string} name
+   * @param {(data: object, job: import('pg-boss').Job) => Promise<void>} handler
+   * @param {import('pg-boss').QueueOptions} [queueOptions]
+   */
+  function define(name, handler, queueOptions = {}) {
+    queues.set(name, { handler, queueOptions, workerId: null });
+  }
+
+  async function enqueue(name, data, sendOptions) {
+    const jobId = await boss.send(name, data, sendOptions);
+    boss.notifyWorker(queues.get(name).workerId);
+    return jobId;
+  }
+
+  async function runJob(name, job) {
+    try {
+      await queues.get(name).handler(job.data, job);
+    } catch (error) {
+      logger.error({ err: error, queue: name, jobId: job.id }, 'Job failed');
+      throw error;
+    } finally {
+      // Fetches the next job without waiting for the polling interval.
+      boss.notifyWorker(queues.get(name).workerId);
+    }
+  }
+
+  async function start() {
+    await boss.start();
+    for (const [name, queue] of queues) {
+      await boss.createQueue(name, queue.queueOptions);
+      queue.workerId = await boss.work(name, { includeMetadata: true }, ([job]) =>
+        runJob(name, job),
+      );
+    }
+  }
+
+  return { define, enqueue, start, stop: () => boss.stop({ timeout: STOP_TIMEOUT_MS }) };
+}

@@ -1,0 +1,14 @@
+import nodemailer from 'nodemailer';
+
+const SMTP_TIMEOUT_MS = 10_000;
+
+/**
+ * @typedef {{ sendMail: (message: import('nodemailer').SendMailOptions) => Promise<unknown> }} Mailer
+ * @returns {Mailer}
+ */
+export function createSmtpMailer({ smtpUrl, mailFrom }) {
+  return nodemailer.createTransport(
+    { url: smtpUrl, connectionTimeout: SMTP_TIMEOUT_MS, greetingTimeout: SMTP_TIMEOUT_MS },
+    { from: mailFrom, disableFileAccess: true, disableUrlAccess: true },
+  );
+}

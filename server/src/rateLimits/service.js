@@ -1,0 +1,44 @@
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { getSecondsUntil, getTimeAfter } from '../platform/clock.js';
+import { signValues } from '../platform/crypto.js';
+import { ApiError } from '../platform/errors.js';
+import { findEarliestExpiry, insertAction } from './queries.js';
+
+/**
+ * Counts one action in a sliding window that all nodes share, or throws `rate_limited`.
+ *
+ * @param {{ key: string, limit: number, windowMs: number, message: string }} rateLimit
+ */
+export async function consumeRateLimit(
+  { clock, config, database },
+  { key, limit, windowMs, message },
+) {
+  const keyHash = signValues(config, 'rateLimit', key);
+  const now = clock.now();
+  const expiresAt = getTimeAfter(clock, windowMs);
+  if (await insertAction(database, { keyHash, limit, now, expiresAt })) return;
+
+  const retryAfterSeconds = getSecondsUntil(
+    clock,
+    await findEarliestExpiry(database, keyHash, now),
+  );
+  throw new ApiError('rate_limited', message, { retryAfterSeconds });
+}
+
+/**
+ * Creates middleware with a fixed-window limit in this node's memory, for high limits that protect
+ * the node itself.
+ *
+ * @param {{ limit: number, windowMs: number, getKey: (request: object) => string }} options
+ */
+export function createRequestLimiter({ limit, windowMs, getKey }) {
+  const limiter = new RateLimiterMemory({ points: limit, duration: windowMs / 1000 });
+  return async (request, _response, next) => {
+    await limiter.consume(getKey(request)).catch(({ msBeforeNext }) => {
+      throw new ApiError('rate_limited', 'Too many requests. Try again in a few minutes.', {
+        retryAfterSeconds: Math.ceil(msBeforeNext / 1000),
+      });
+    });
+    next();
+  };
+}

@@ -1,0 +1,35 @@
+import { randomBytes } from 'node:crypto';
+import { connectClient } from '../../src/platform/database.js';
+import { applyMigrations } from '../../src/platform/migrations.js';
+
+const DEFAULT_DATABASE_URL = 'postgres://localhost/rotunda_dev';
+
+export function getDatabaseUrl() {
+  return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+}
+
+function replaceDatabaseName(databaseUrl, databaseName) {
+  return Object.assign(new URL(databaseUrl), { pathname: databaseName }).href;
+}
+
+/** Runs `callback(client)` on the `postgres` database of the server that `databaseUrl` names. */
+export async function withMaintenanceClient(databaseUrl, callback) {
+  const client = await connectClient(replaceDatabaseName(databaseUrl, 'postgres'));
+  try {
+    return await callback(client);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Creates a migrated database on the `DATABASE_URL` server. */
+export async function createTestDatabase() {
+  const serverUrl = getDatabaseUrl();
+  const databaseName = `rotunda_test_${randomBytes(8).toString('hex')}`;
+  const runStatement = (text) => withMaintenanceClient(serverUrl, (client) => client.query(text));
+  const url = replaceDatabaseName(serverUrl, databaseName);
+
+  await runStatement(`CREATE DATABASE ${databaseName}`);
+  await applyMigrations(url);
+  return { url, drop: () => runStatement(`DROP DATABASE ${databaseName} WITH (FORCE)`) };
+}

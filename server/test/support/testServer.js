@@ -1,0 +1,85 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+import supertest from 'supertest';
+import { loadConfig } from '../../src/config.js';
+import { createServer } from '../../src/createServer.js';
+import { LOOPBACK_ADDRESS, findFreePort } from './ports.js';
+import { createTestClock } from './testClock.js';
+import { createTestDatabase } from './testDatabase.js';
+import { createOrganisation, createUser } from './testUsers.js';
+
+/** Returns the environment variables of a server on a free loopback port. */
+export async function createTestSettings({ databaseUrl, storageDirectory }) {
+  const port = await findFreePort();
+  return {
+    DATABASE_URL: databaseUrl,
+    HOST: LOOPBACK_ADDRESS,
+    PORT: String(port),
+    PUBLIC_URL: `http://${LOOPBACK_ADDRESS}:${port}`,
+    SMTP_URL: `smtp://${LOOPBACK_ADDRESS}:${await findFreePort()}`,
+    MAIL_FROM: 'Rotunda <rotunda@example.com>',
+    SIGNING_SECRET: 'test-signing-secret-of-32-characters',
+    STORAGE_DIRECTORY: storageDirectory,
+    VOICE_PORT: String(await findFreePort()),
+    VOICE_ANNOUNCED_ADDRESS: LOOPBACK_ADDRESS,
+    CORS_ORIGINS: '*',
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
+    VALIDATE_RESPONSES: 'true',
+  };
+}
+
+/**
+ * Starts the real server in this process, with its own database and storage directory. Without a
+ * `mailer`, messages are collected in `sentEmails`.
+ *
+ * @param {{ settings?: Record<string, string>, mailer?: object, replyProvider?: object }} [options]
+ */
+export async function startTestServer({ settings, ...dependencies } = {}) {
+  const database = await createTestDatabase();
+  const storageDirectory = await mkdtemp(path.join(os.tmpdir(), 'rotunda-storage-'));
+  const defaultSettings = await createTestSettings({ databaseUrl: database.url, storageDirectory });
+  const config = loadConfig({ ...defaultSettings, ...settings });
+  const clock = createTestClock();
+  const sentEmails = [];
+  const mailer = { sendMail: async (message) => sentEmails.push(message) };
+
+  async function startInstance() {
+    const instance = createServer({ config, clock, mailer, ...dependencies });
+    await instance.start();
+    return instance;
+  }
+
+  let instance = await startInstance();
+
+  const server = {
+    url: config.publicUrl,
+    clock,
+    sentEmails,
+    anonymous: supertest(config.publicUrl),
+    get context() {
+      return instance.context;
+    },
+    createUser: (attributes) => createUser(server, attributes),
+    createOrganisation: (attributes) => createOrganisation(server, attributes),
+
+    /** Moves the clock forward and applies the deadlines that have passed. */
+    async advanceTime(durationMs) {
+      clock.advance(durationMs);
+      await instance.context.sweeps.runAll();
+    },
+
+    /** Replaces the server with a new one on the same database, port and clock. */
+    async restart() {
+      await instance.stop();
+      instance = await startInstance();
+    },
+
+    async stop() {
+      await instance.stop();
+      await database.drop();
+      await rm(storageDirectory, { recursive: true, force: true });
+    },
+  };
+  return server;
+}
