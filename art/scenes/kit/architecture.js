@@ -26,7 +26,7 @@ export function getArchPoints({ width, height, cornerRadius = width / 2, cornerS
 }
 
 /**
- * Adds an arch around a `width` by `height` opening at the builder's origin, and its two jambs as
+ * Adds an arch around a `width` by `height` opening at the builder's origin, and its jambs and top as
  * obstacles. `innerStyle` overrides the style of the face that lines the opening.
  */
 export function addArch(
@@ -69,6 +69,11 @@ export function addArch(
     const shape = { type: 'box', x: (side * (width + thickness)) / 2, width: thickness, depth };
     builder.layout.addObstacle({ shape, height });
   }
+  builder.layout.addObstacle({
+    shape: { type: 'box', width, depth },
+    y: height,
+    height: thickness,
+  });
 }
 
 /** Adds a tapered column with a base and a flared capital, and its obstacle. */

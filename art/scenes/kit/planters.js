@@ -9,6 +9,7 @@ import { addLathe } from './primitives.js';
 
 const PLANTER_HEIGHT = 0.47;
 const HEDGE_HEIGHT = 1.25;
+const HEDGE_DEPTH = 0.7;
 
 /** Adds a round planter with a timber rim and 5 bushes, and its obstacle. */
 export function addRoundPlanter(builder, { position, radius, flowerColor, color = WHITE }) {
@@ -65,9 +66,28 @@ export function addLongPlanter(
   );
 }
 
+function createHedgeStyle(random) {
+  return {
+    color: ({ position }) =>
+      mixColors('#2f6040', '#7fae4c', position.y * 0.5 + random.getNumber(0, 0.25)),
+    layer: Layer.PROP,
+    shading: Shading.FOLIAGE_CORE,
+  };
+}
+
+/** Adds a clipped hedge along X, and its obstacle. */
+export function addHedge(builder, { position, length }) {
+  addSolidBox(builder, {
+    position,
+    size: [length, HEDGE_HEIGHT, HEDGE_DEPTH],
+    cellSize: 3,
+    ...createHedgeStyle(builder.random),
+  });
+}
+
 /** Adds a clipped hedge on an arc whose inner face is at `radius`, and its obstacle. */
 export function addCurvedHedge(builder, { radius, startBearing = 0, endBearing = 360 }) {
-  const outerRadius = radius + 0.7;
+  const outerRadius = radius + HEDGE_DEPTH;
   addLathe(builder, {
     profile: [
       [outerRadius, 0],
@@ -79,10 +99,7 @@ export function addCurvedHedge(builder, { radius, startBearing = 0, endBearing =
     segmentCount: Math.ceil((endBearing - startBearing) / 6),
     startBearing,
     endBearing,
-    color: ({ position }) =>
-      mixColors('#2f6040', '#7fae4c', position.y * 0.5 + builder.random.getNumber(0, 0.25)),
-    layer: Layer.PROP,
-    shading: Shading.FOLIAGE_CORE,
+    ...createHedgeStyle(builder.random),
   });
   const shape = { type: 'arc', innerRadius: radius, outerRadius, startBearing, endBearing };
   builder.layout.addObstacle({ shape, height: HEDGE_HEIGHT });

@@ -134,3 +134,13 @@ export function addPortal(builder, { destination, frameColor = WHITE }) {
     targetLocationId: PLAZA_LOCATION_IDS[destination] ?? null,
   });
 }
+
+/** Adds portals at `radius` that face the builder's origin. `bearings` is keyed by destination. */
+export function addPortalArc(builder, { radius, bearings, frameColor, layer }) {
+  for (const [destination, bearing] of Object.entries(bearings)) {
+    addPortal(builder.createPolarChild(radius, bearing, { scale: 0.92, layer }), {
+      destination,
+      frameColor,
+    });
+  }
+}

@@ -12,6 +12,7 @@ export const PELVIS_INSET = 0.26;
 
 const BENCH_HALF_DEPTH = 0.28;
 const BENCH_BASE_HEIGHT = 0.38;
+const BACKREST_HEIGHT = 0.76;
 
 /** Returns the centres of the seats that fit in `length`, as fractions of it. */
 function getSeatFractions(length) {
@@ -20,16 +21,13 @@ function getSeatFractions(length) {
 }
 
 /** Registers as many seats as fit on an arc around the builder's origin, without geometry. */
-export function addSeatArc(
-  builder,
-  { radius, y = 0, startBearing, endBearing, facesOutwards = false },
-) {
+export function addSeatArc(builder, { radius, y = 0, startBearing, endBearing }) {
   const sweep = endBearing - startBearing;
   for (const fraction of getSeatFractions(sweep * RADIANS_PER_DEGREE * radius)) {
     const bearing = startBearing + sweep * fraction;
     builder.layout.addSeat({
       position: getPolarPoint(radius, bearing, y),
-      yaw: (facesOutwards ? 180 : 0) - bearing,
+      yaw: -bearing,
     });
   }
 }
@@ -41,14 +39,13 @@ export function addCurvedBench(
     radius,
     startBearing,
     endBearing,
-    facesOutwards,
     baseColor = WHITE,
     seatStyle = { color: TIMBER },
-    segmentLength = 1,
+    hasBackrest = false,
   },
 ) {
   const length = (endBearing - startBearing) * RADIANS_PER_DEGREE * radius;
-  const sweep = { startBearing, endBearing, segmentCount: Math.ceil(length / segmentLength) };
+  const sweep = { startBearing, endBearing, segmentCount: Math.ceil(length) };
   const innerRadius = radius - BENCH_HALF_DEPTH;
   const outerRadius = radius + BENCH_HALF_DEPTH;
   const baseProfile = [
@@ -65,11 +62,62 @@ export function addCurvedBench(
   ];
   addLathe(builder, { profile: baseProfile, color: baseColor, ...sweep });
   addLathe(builder, { profile: seatProfile, layer: Layer.PROP, ...seatStyle, ...sweep });
+  if (hasBackrest) {
+    const backrestProfile = [
+      [outerRadius, SEAT_HEIGHT],
+      [outerRadius + 0.08, BACKREST_HEIGHT],
+      [outerRadius + 0.01, BACKREST_HEIGHT],
+      [outerRadius - 0.08, SEAT_HEIGHT],
+    ];
+    addLathe(builder, { profile: backrestProfile, layer: Layer.PROP, ...seatStyle, ...sweep });
+  }
   builder.layout.addObstacle({
     shape: { type: 'arc', innerRadius, outerRadius, startBearing, endBearing },
     height: SEAT_HEIGHT,
   });
-  addSeatArc(builder, { radius, startBearing, endBearing, facesOutwards });
+  addSeatArc(builder, { radius, startBearing, endBearing });
+}
+
+/** Adds, for each of `radii`, a curved bench on both sides of an aisle along the builder's +Z axis. */
+export function addBenchRows(builder, { radii, aisleWidth, benchLength, ...benchOptions }) {
+  for (const radius of radii) {
+    const aisleDegrees = aisleWidth / 2 / radius / RADIANS_PER_DEGREE;
+    const benchDegrees = benchLength / radius / RADIANS_PER_DEGREE;
+    for (const startBearing of [180 - aisleDegrees - benchDegrees, 180 + aisleDegrees]) {
+      addCurvedBench(builder, {
+        radius,
+        startBearing,
+        endBearing: startBearing + benchDegrees,
+        ...benchOptions,
+      });
+    }
+  }
+}
+
+/** Adds a round chair that faces +Z, with its obstacle and seat. */
+export function addTubChair(builder, { position, yaw, color = WHITE }) {
+  const chair = builder.createChild({ position, yaw, layer: Layer.PROP });
+  const baseProfile = [
+    [0.2, 0],
+    [0.3, SEAT_HEIGHT],
+    [0, SEAT_HEIGHT],
+  ];
+  const backProfile = [
+    [0.3, SEAT_HEIGHT],
+    [0.39, BACKREST_HEIGHT],
+    [0.33, BACKREST_HEIGHT],
+    [0.26, SEAT_HEIGHT],
+  ];
+  addLathe(chair, { profile: baseProfile, segmentCount: 12, color });
+  addLathe(chair, {
+    profile: backProfile,
+    segmentCount: 6,
+    startBearing: -90,
+    endBearing: 90,
+    color,
+  });
+  chair.layout.addObstacle({ shape: { type: 'circle', radius: 0.3 }, height: SEAT_HEIGHT });
+  chair.layout.addSeat();
 }
 
 /** Adds a straight bench along X whose seats face +Z, with its obstacle and seats. */

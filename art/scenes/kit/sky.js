@@ -107,3 +107,21 @@ export function addCumulusCloud(builder, cloud) {
     });
   }
 }
+
+/** Distributes `cloudCount` stratus clouds around the horizon, between two elevations. */
+export function addStratusClouds(
+  builder,
+  { cloudCount, minElevation, maxElevation, ...appearance },
+) {
+  const { random } = builder;
+  for (const index of createRange(cloudCount)) {
+    addStratusCloud(builder, {
+      bearing: (index * 360) / cloudCount + random.getNumber(0, 10),
+      elevation: random.getNumber(minElevation, maxElevation),
+      width: random.getNumber(14, 22),
+      height: random.getNumber(1.2, 2.2),
+      ellipseCount: 4,
+      ...appearance,
+    });
+  }
+}

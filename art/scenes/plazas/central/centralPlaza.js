@@ -1,10 +1,9 @@
 import { Layer } from '../../builder/styles.js';
 import { addHills, addSkyline } from '../../kit/horizon.js';
 import { addLogoPylon } from '../../kit/logoPylon.js';
-import { addPortal } from '../../kit/portal.js';
-import { addSkyDome, addStratusCloud } from '../../kit/sky.js';
+import { addPortalArc } from '../../kit/portal.js';
+import { addSkyDome, addStratusClouds } from '../../kit/sky.js';
 import { ORIGIN } from '../../math/points.js';
-import { createRange } from '../../math/scalars.js';
 import { addArrivalArea } from '../arrival.js';
 import { TERRACE } from './dimensions.js';
 import { addGardens } from './gardens.js';
@@ -29,19 +28,15 @@ const GUIDE = {
 };
 
 function addBackdrop(builder) {
-  const { random } = builder;
-  const cloudStyle = { litColor: '#fbe3e0', shadeColor: '#ffcdb0', alpha: 0.6, ellipseCount: 4 };
   addSkyDome(builder, { nadirColor: '#ffd2a0' });
-  for (const index of createRange(10)) {
-    addStratusCloud(builder, {
-      bearing: index * 36 + random.getNumber(-8, 0),
-      elevation: random.getNumber(9, 24),
-      width: random.getNumber(14, 22),
-      height: random.getNumber(1.4, 2.4),
-      ...cloudStyle,
-    });
-  }
-  addStratusCloud(builder, { bearing: 9, elevation: 27, width: 16, height: 1.8, ...cloudStyle });
+  addStratusClouds(builder, {
+    cloudCount: 11,
+    minElevation: 11,
+    maxElevation: 28,
+    litColor: '#fbe3e0',
+    shadeColor: '#ffcdb0',
+    alpha: 0.6,
+  });
   addHills(builder, {
     radius: 520,
     height: 70,
@@ -78,9 +73,7 @@ function addContent(builder) {
   addGardens(builder.createChild({ seed: 5 }));
   addTerrace(builder.createChild({ position: [0, 0, TERRACE.z], layer: Layer.PROP, seed: 6 }));
 
-  for (const [destination, bearing] of Object.entries(PORTAL_BEARINGS)) {
-    addPortal(builder.createPolarChild(29, bearing, { scale: 0.92 }), { destination });
-  }
+  addPortalArc(builder, { radius: 29, bearings: PORTAL_BEARINGS });
   addLogoPylon(builder, { position: [-7.6, 0, 22.4], yaw: 35 });
   addArrivalArea(builder, { position: [0, 0, 30.5], landmarkPosition: ORIGIN, guide: GUIDE });
 }
