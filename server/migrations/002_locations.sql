@@ -15,6 +15,7 @@ CREATE TABLE locations (
 );
 CREATE INDEX ON locations (sequence_number) WHERE scope = 'public' AND published_version IS NOT NULL;
 CREATE INDEX ON locations (owner_id, sequence_number);
+CREATE UNIQUE INDEX ON locations (owner_id) WHERE kind = 'apartment';
 CREATE INDEX ON locations (owner_org_id, sequence_number);
 
 -- Immutable, so a live session keeps the version that it started with.

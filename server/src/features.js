@@ -1,5 +1,7 @@
+import { registerApartments } from './apartments/register.js';
 import { registerAuth } from './auth/register.js';
 import { registerBanRoutes } from './bans/routes.js';
+import { registerCharacterSocketHandlers } from './characters/socketHandlers.js';
 import { registerChat } from './chat/register.js';
 import { registerCluster } from './cluster/register.js';
 import { registerFlagRoutes } from './flags/routes.js';
@@ -27,4 +29,6 @@ export const FEATURES = [
   registerInviteRoutes,
   registerBanRoutes,
   registerChat,
+  registerCharacterSocketHandlers,
+  registerApartments,
 ];

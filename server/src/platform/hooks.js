@@ -35,6 +35,8 @@ const HOOK_NAMES = new Set([
   'reservationExpired',
   // { liveSession, participant, text }. Return { text?, excludedUserIds? }, or throw to refuse.
   'chatMessageSending',
+  // { user, timeZone }. Return the facts that an AI character may tell this user.
+  'characterFacts',
 
   // On all nodes. { sessionId }: the session row, a member's role or a ban changed.
   'sessionChanged',

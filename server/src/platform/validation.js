@@ -40,3 +40,11 @@ export function assertScopeAvailable(user, scope) {
     );
   }
 }
+
+export function isTimeZone(timeZone) {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
