@@ -1,7 +1,7 @@
 /** The sRGB colours of avatars, shared by the portrait, the 3D renderer and the mesh generator. */
 
-export const SKIN_COLOR_NAMES = ['skin', 'lip', 'blush'];
-export const HAIR_COLOR_NAMES = ['hair', 'brow', 'iris', 'scarf', 'underscarf'];
+const SKIN_COLOR_NAMES = ['skin', 'lip', 'blush'];
+const HAIR_COLOR_NAMES = ['hair', 'brow', 'iris'];
 const OUTFIT_COLOR_NAMES = [
   'outerGarment',
   'trim',
@@ -12,7 +12,7 @@ const OUTFIT_COLOR_NAMES = [
   'sole',
 ];
 
-export const FIXED_PALETTE = {
+const FIXED_PALETTE = {
   white: '#ffffff',
   black: '#1c1519',
   mouth: '#5a1f28',
@@ -21,13 +21,16 @@ export const FIXED_PALETTE = {
   silver: '#e4e9ef',
 };
 
-/** Columns of the palette texture. The shader resolves `bareLimb` to a skin or cloth colour. */
+/** Columns of the palette texture. The meshes store indices into this list. */
 export const COLOR_NAMES = [
   ...SKIN_COLOR_NAMES,
   ...HAIR_COLOR_NAMES,
+  'scarf',
+  'underscarf',
   ...OUTFIT_COLOR_NAMES,
   ...Object.keys(FIXED_PALETTE),
-  'bareLimb',
+  'forearm',
+  'lowerLeg',
 ];
 export const PALETTE_INDEX = Object.fromEntries(COLOR_NAMES.map((name, index) => [name, index]));
 
@@ -52,30 +55,26 @@ export const SKIN_PALETTES = {
 };
 
 export const HAIR_PALETTES = {
-  hair1: parseHairPalette('#54351f #3a2416 #4f7d92'),
+  hair1: parseHairPalette('#54351f #3a2416 #6b4423'),
   hair2: parseHairPalette('#322a33 #1f1b22 #5a3720'),
   hair3: parseHairPalette('#33251f #181110 #5b3519'),
-  hair4: parseHairPalette('#86603c #573b23 #6b4423'),
+  hair4: parseHairPalette('#8f6a42 #573b23 #4f7d92'),
   hair5: parseHairPalette('#a8532a #73381d #4f8055'),
   hair6: parseHairPalette('#b9bbc2 #77767c #62452c'),
   hair7: parseHairPalette('#d9b06a #94703c #4f7fa8'),
   hair8: parseHairPalette('#6e2637 #41171f #5a3720'),
 };
 
-function createScarfPalette(scarf, underscarf) {
-  return { ...HAIR_PALETTES.hair3, scarf, underscarf };
-}
-
-/** With the hijab preset, `hairColor` selects the scarf. */
+/** With the hijab preset, `hairColor` selects the scarf, and the brows are always dark. */
 export const SCARF_PALETTES = {
-  hair1: createScarfPalette('#c9747c', '#f6e7dc'),
-  hair2: createScarfPalette('#3f8f94', '#e9f0ee'),
-  hair3: createScarfPalette('#7d6fb0', '#efe9f6'),
-  hair4: createScarfPalette('#34343f', '#d9d5dc'),
-  hair5: createScarfPalette('#b9623f', '#f6e7dc'),
-  hair6: createScarfPalette('#e6dccd', '#a58f78'),
-  hair7: createScarfPalette('#d6a548', '#f8efdc'),
-  hair8: createScarfPalette('#3b5390', '#e6ebf6'),
+  hair1: { scarf: '#c9747c', underscarf: '#f6e7dc' },
+  hair2: { scarf: '#3f8f94', underscarf: '#e9f0ee' },
+  hair3: { scarf: '#7d6fb0', underscarf: '#efe9f6' },
+  hair4: { scarf: '#34343f', underscarf: '#d9d5dc' },
+  hair5: { scarf: '#b9623f', underscarf: '#f6e7dc' },
+  hair6: { scarf: '#e6dccd', underscarf: '#a58f78' },
+  hair7: { scarf: '#d6a548', underscarf: '#f8efdc' },
+  hair8: { scarf: '#3b5390', underscarf: '#e6ebf6' },
 };
 
 /** Override outfits have one colourway. */
@@ -120,14 +119,27 @@ export const OUTFIT_PALETTES = {
 
 const PORTRAIT_BACKGROUND_COLOR = '#ebe6ff';
 
-/** Returns the colours of `avatar` by colour name. */
+/** Returns whether `bodyPreset` covers the hair with a scarf, and the arms and legs with cloth. */
+export function hasScarf(bodyPreset) {
+  return bodyPreset === 'hijab';
+}
+
+/** Returns the colours of an avatar by colour name. */
 export function getAvatarColors({ bodyPreset, skinTone, hairColor, outfitId, outfitColor }) {
-  const headPalettes = bodyPreset === 'hijab' ? SCARF_PALETTES : HAIR_PALETTES;
-  const outfitPalettes = OUTFIT_PALETTES[outfitId];
+  const skinPalette = SKIN_PALETTES[skinTone];
+  const outfitPalette = OUTFIT_PALETTES[outfitId][outfitColor] ?? OUTFIT_PALETTES[outfitId].color1;
+  const presetPalette = hasScarf(bodyPreset)
+    ? {
+        ...HAIR_PALETTES.hair3,
+        forearm: outfitPalette.outerGarment,
+        lowerLeg: outfitPalette.trousers,
+      }
+    : { ...HAIR_PALETTES[hairColor], forearm: skinPalette.skin, lowerLeg: skinPalette.skin };
   return {
-    ...SKIN_PALETTES[skinTone],
-    ...headPalettes[hairColor],
-    ...(outfitPalettes[outfitColor] ?? outfitPalettes.color1),
+    ...skinPalette,
+    ...SCARF_PALETTES[hairColor],
+    ...outfitPalette,
+    ...presetPalette,
     ...FIXED_PALETTE,
     portraitBackground: PORTRAIT_BACKGROUND_COLOR,
   };
