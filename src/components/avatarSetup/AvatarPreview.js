@@ -1,0 +1,71 @@
+import { useRef } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useServices } from '../../global/services.js';
+import { colors, sizes, spacing } from '../../global/theme.js';
+import { AvatarPortrait } from '../avatars/AvatarPortrait.js';
+import { useAvatarAssets } from '../avatars/useAvatarAssets.js';
+import { Button } from '../ui/Button.js';
+import { Text } from '../ui/Text.js';
+import { AvatarPreviewScene, PREVIEW_CAMERA } from './AvatarPreviewScene.js';
+
+const INITIAL_YAW = 0.2;
+const YAW_RADIANS_PER_POINT = 0.014;
+
+/** The live 3D view of `avatar`. Its portrait is shown until the meshes have loaded. */
+export function AvatarPreview({ avatar, framing }) {
+  const { avatarAssets, error, retry } = useAvatarAssets();
+  if (avatarAssets) {
+    return <RotatablePreview avatarAssets={avatarAssets} avatar={avatar} framing={framing} />;
+  }
+
+  return (
+    <View style={styles.placeholder}>
+      <AvatarPortrait avatar={avatar} size={sizes.portraitLarge} />
+      {error ? (
+        <>
+          <Text role="alert" variant="label" color={colors.onBrand} align="center">
+            The 3D preview didn't load.
+          </Text>
+          <Button pill variant="onBrand" icon="refresh" label="Try again" onPress={() => retry()} />
+        </>
+      ) : (
+        <ActivityIndicator aria-label="Loading the 3D preview" color={colors.onBrand} />
+      )}
+    </View>
+  );
+}
+
+function RotatablePreview(sceneProps) {
+  const { Canvas } = useServices();
+  const isMotionReduced = useReducedMotion();
+  const yawRef = useRef(INITIAL_YAW);
+  const dragGesture = usePanGesture({
+    runOnJS: true,
+    onUpdate: (event) => {
+      yawRef.current += event.changeX * YAW_RADIANS_PER_POINT;
+    },
+  });
+
+  return (
+    <GestureDetector gesture={dragGesture}>
+      <View accessible role="img" aria-label="3D preview of your avatar" style={styles.fill}>
+        <Canvas flat camera={PREVIEW_CAMERA} pointerEvents="none">
+          <AvatarPreviewScene {...sceneProps} yawRef={yawRef} isMotionReduced={isMotionReduced} />
+        </Canvas>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  placeholder: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.small,
+    paddingHorizontal: sizes.screenPadding,
+  },
+});

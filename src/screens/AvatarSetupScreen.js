@@ -1,0 +1,59 @@
+import { DISPLAY_NAME_LENGTH } from '@rotunda/protocol/limits.js';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { AppearanceOptions } from '../components/avatarSetup/AppearanceOptions.js';
+import { AvatarPreview } from '../components/avatarSetup/AvatarPreview.js';
+import { AvatarSetupHeader } from '../components/avatarSetup/AvatarSetupHeader.js';
+import { useAvatarForm } from '../components/avatarSetup/useAvatarForm.js';
+import { Button } from '../components/ui/Button.js';
+import { FieldError } from '../components/ui/FieldError.js';
+import { Panel } from '../components/ui/Panel.js';
+import { ScrollBody } from '../components/ui/ScrollBody.js';
+import { TextField } from '../components/ui/TextField.js';
+import { colors, sizes, spacing } from '../global/theme.js';
+
+/** Creates the avatar on the first run, and edits it from Profile. */
+export function AvatarSetupScreen() {
+  const form = useAvatarForm();
+  const { avatar } = form.values;
+
+  const footer = (
+    <>
+      <FieldError message={form.submitError} />
+      <Button
+        label={form.isEditing ? 'Save changes' : 'Save and explore'}
+        loading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <AvatarSetupHeader isEditing={form.isEditing}>
+        <AvatarPreview avatar={avatar} framing={form.framing} />
+      </AvatarSetupHeader>
+      <Panel style={styles.panel}>
+        <ScrollBody footer={footer} contentStyle={styles.content}>
+          <TextField
+            ref={form.nameInputRef}
+            label="Display name"
+            placeholder="The name others will see"
+            maxCharacters={DISPLAY_NAME_LENGTH.max}
+            autoCapitalize="words"
+            autoComplete="name"
+            autoCorrect={false}
+            returnKeyType="done"
+            {...form.getFieldProps('displayName')}
+          />
+          <AppearanceOptions avatar={avatar} onChange={form.setAvatarField} />
+        </ScrollBody>
+      </Panel>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  panel: { flex: 1, marginTop: -sizes.panelOverlap },
+  content: { gap: spacing.medium },
+});
