@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import http from 'node:http';
 import express from 'express';
+import { HOUR_MS } from '#protocol/limits.js';
 import { joinCluster, leaveCluster } from './cluster/service.js';
 import { FEATURES } from './features.js';
 import { configureApp } from './http/configureApp.js';
@@ -18,6 +19,9 @@ import { createChangeNotifier } from './realtime/changeNotifier.js';
 import { acceptConnections } from './realtime/connections.js';
 import { createSocketServer } from './realtime/socketServer.js';
 import { loadSceneCatalog } from './scenes/catalog.js';
+
+/** Node's default of five minutes would end a 200 MB upload on a mobile connection. */
+const REQUEST_TIMEOUT_MS = HOUR_MS;
 
 /**
  * The first argument of every service function.
@@ -53,7 +57,7 @@ async function listen(httpServer, { host, port }) {
 export function createServer({ config, mailer, replyProvider, clock = systemClock }) {
   const logger = createLogger(config);
   const app = express();
-  const httpServer = http.createServer(app);
+  const httpServer = http.createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, app);
   const { io, closeSocketServer } = createSocketServer(httpServer, config, logger);
 
   /** @type {Context} */

@@ -47,6 +47,15 @@ const HOOK_NAMES = new Set([
   // { socket }. `socket.data.user` was reloaded and differs from its previous value.
   'socketUserChanged',
 
+  // { user, item }. Return true to let the user read another user's private content item.
+  'privateContentAccess',
+  // { user, item, scope }. Before an item is narrowed to `scope`, or deleted (`scope` is null).
+  // Return the names of the sessions, locations or recordings that would lose it, as a string
+  // array: the caller gets `in_use` and must confirm. Throw an ApiError to refuse outright.
+  'beforeContentRestriction',
+  // On all nodes. { contentId, isDeleted }: the title or scope changed, or the item was deleted.
+  'contentChanged',
+
   // { transaction, userId, orgId, successorId }. Passes what a leaving member holds for the
   // organisation to `successorId`.
   'organisationAssetsTransferring',
