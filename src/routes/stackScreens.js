@@ -1,3 +1,5 @@
+import { AvatarSetupScreen } from '../screens/AvatarSetupScreen.js';
+
 /**
  * The screens that open over the tabs.
  *
@@ -12,7 +14,9 @@
  * `path` is a deep link pattern such as `events/:eventId`. `isScene` marks a 3D screen, which may
  * rotate and has no swipe-back gesture. An `isPublic` screen also opens before sign-in.
  */
-export const STACK_SCREENS = [];
+export const STACK_SCREENS = [{ name: 'EditAvatar', component: AvatarSetupScreen }];
 
 /** The first entry whose `isRequired(user)` is true replaces the tabs. Deep links wait for it. */
-export const REQUIRED_SCREENS = [];
+export const REQUIRED_SCREENS = [
+  { name: 'AvatarSetup', component: AvatarSetupScreen, isRequired: (user) => !user.avatar },
+];
