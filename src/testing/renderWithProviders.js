@@ -1,6 +1,12 @@
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
+import {
+  createNavigationContainerRef,
+  createNavigatorFactory,
+  NavigationContainer,
+  StackRouter,
+  useNavigationBuilder,
+} from '@react-navigation/native';
 import { render } from '@testing-library/react-native';
+import { Fragment } from 'react';
 import { AppProviders } from '../AppProviders.js';
 import { OverlayProvider } from '../components/ui/OverlayProvider.js';
 import { CurrentUserContext } from '../data/currentUser.js';
@@ -8,7 +14,22 @@ import { createStore } from '../store.js';
 import { buildUser } from './buildUser.js';
 import { createTestServices } from './createTestServices.js';
 
-const Stack = createStackNavigator();
+/** A stack without cards, whose transition timers would update state outside `act`. */
+function TestStackNavigator(navigatorProps) {
+  const { state, descriptors, NavigationContent } = useNavigationBuilder(
+    StackRouter,
+    navigatorProps,
+  );
+  return (
+    <NavigationContent>
+      {state.routes.map(({ key }) => (
+        <Fragment key={key}>{descriptors[key].render()}</Fragment>
+      ))}
+    </NavigationContent>
+  );
+}
+
+const Stack = createNavigatorFactory(TestStackNavigator)();
 
 function EmptyScreen() {
   return null;
@@ -39,7 +60,7 @@ export async function renderWithProviders(
       <CurrentUserContext value={user}>
         <NavigationContainer ref={navigation} initialState={initialState}>
           <OverlayProvider>
-            <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+            <Stack.Navigator>
               <Stack.Screen name="Subject">{() => element}</Stack.Screen>
               {['Tabs', ...routeNames].map((name) => (
                 <Stack.Screen key={name} name={name} component={EmptyScreen} />

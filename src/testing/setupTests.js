@@ -1,5 +1,6 @@
 import '@shopify/flash-list/jestSetup.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
 import { clearAccessToken } from '../data/accessToken.js';
 import { setApiUrl } from '../data/apiClient.js';
 import { setIsOffline } from '../data/connectivity.js';
@@ -12,6 +13,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock.js'),
 );
+
+// The first render of a file loads React Native's modules, which can exceed the default of 1 s.
+configure({ asyncUtilTimeout: 20_000 });
 
 // Garbage collection timers would keep the Jest process running.
 const { queries, mutations } = queryClient.getDefaultOptions();

@@ -1,6 +1,8 @@
+import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import heroImage from '../../../assets/images/signInHero.jpg';
 import { colors, gradients, sizes, spacing } from '../../global/theme.js';
 import { Logo } from '../ui/Logo.js';
 import { Panel } from '../ui/Panel.js';
@@ -24,6 +26,7 @@ export function SignInFrame({ children }) {
           { paddingTop: insets.top + spacing.medium, minHeight: isCollapsed ? 0 : expandedHeight },
         ]}
       >
+        <Image aria-hidden source={heroImage} style={StyleSheet.absoluteFill} />
         <LinearGradient colors={gradients.brandFade} style={StyleSheet.absoluteFill} />
         {isCollapsed ? (
           <Logo withName />

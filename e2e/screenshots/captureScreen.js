@@ -1,0 +1,32 @@
+import path from 'node:path';
+
+const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
+const PHONE_VIEWPORTS = [
+  { width: 390, height: 844 },
+  { width: 360, height: 640 },
+];
+const LAYOUT_FRAME_COUNT = 4;
+
+/** Runs in the page: waits for its images, and for the layout that follows a resize. */
+async function waitUntilDrawn(frameCount) {
+  await Promise.allSettled(
+    [...document.images].map((image) => Object.assign(image, { loading: 'eager' }).decode()),
+  );
+  for (let frameIndex = 0; frameIndex < frameCount; frameIndex += 1) {
+    await new Promise(requestAnimationFrame);
+  }
+}
+
+/** Saves `screenshots/<width>x<height>/<name>.png` for each viewport. */
+export async function captureScreen(page, name, viewports = PHONE_VIEWPORTS) {
+  const originalViewport = page.viewportSize();
+  for (const viewport of viewports) {
+    await page.setViewportSize(viewport);
+    await page.evaluate(waitUntilDrawn, LAYOUT_FRAME_COUNT);
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, `${viewport.width}x${viewport.height}`, `${name}.png`),
+      animations: 'disabled',
+    });
+  }
+  await page.setViewportSize(originalViewport);
+}

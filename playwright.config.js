@@ -1,0 +1,26 @@
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './e2e/support/chromium.js';
+
+const STEP_TIMEOUT_MS = 20_000;
+
+export default defineConfig({
+  testDir: 'e2e',
+  testIgnore: '**/screenshots/**',
+  globalSetup: path.join(import.meta.dirname, 'e2e/support/exportPreview.js'),
+  workers: 1,
+  retries: 0,
+  forbidOnly: true,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: STEP_TIMEOUT_MS },
+  use: {
+    launchOptions: getLaunchOptions(),
+    actionTimeout: STEP_TIMEOUT_MS,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    screenshot: 'only-on-failure',
+  },
+});
