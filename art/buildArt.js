@@ -1,6 +1,7 @@
 /** Builds the committed art: `npm run build:art [-- NAME...]`. Without names, it builds everything. */
 
 import path from 'node:path';
+import { buildAvatars } from './avatars/buildAvatars.js';
 import { buildBrandImages } from './brand/buildBrandImages.js';
 import { buildScene } from './scenes/buildScene.js';
 import { PLAZA_SCENES } from './scenes/plazas/plazaScenes.js';
@@ -12,6 +13,7 @@ const BUILD_TARGETS = new Map([
     definition.id,
     () => buildScene(definition, ROOT_DIRECTORY),
   ]),
+  ['avatars', buildAvatars],
   ['brand', () => buildBrandImages(path.join(ROOT_DIRECTORY, 'assets'))],
 ]);
 
