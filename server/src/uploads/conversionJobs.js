@@ -1,0 +1,132 @@
+import { mkdir, readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '#protocol/limits.js';
+import {
+  findContentItem,
+  findUnfinishedItemsChangedBefore,
+  markItemFailed,
+  markItemReady,
+} from '../content/queries.js';
+import { notifyContentLists } from '../content/service.js';
+import {
+  getFileKey,
+  getItemPrefix,
+  getOriginalKey,
+  getUploadPrefix,
+} from '../content/storageKeys.js';
+import { ConversionError } from '../conversion/conversionError.js';
+import { runConverter } from '../conversion/runConverter.js';
+import { copyFromStorage, copyToStorage, withTemporaryDirectory } from '../files/localFiles.js';
+import { getTimeAfter } from '../platform/clock.js';
+
+/** Videos have their own queue, so that a long film never delays an image. */
+const VIDEO_QUEUE = { name: 'convertVideo', timeoutMs: HOUR_MS };
+const DEFAULT_QUEUE = { name: 'convertContent', timeoutMs: 5 * MINUTE_MS };
+const STORAGE_TRANSFER_TIMEOUT_MS = 5 * MINUTE_MS;
+const RETRY_LIMIT = 2;
+const PROCESSING_TIMEOUT_MS = 12 * HOUR_MS;
+const SERVER_FAILURE_REASON =
+  'Something went wrong on our side while preparing this file. Upload it again.';
+
+function getQueue(item) {
+  return item.type === 'video' ? VIDEO_QUEUE : DEFAULT_QUEUE;
+}
+
+export function enqueueConversion({ jobs }, item, format) {
+  return jobs.enqueue(getQueue(item).name, { contentId: item.id, uploadId: item.uploadId, format });
+}
+
+/** Converts the original, stores the output files and returns the item's measurements. */
+function convertOriginal(context, item, { format, signal }) {
+  return withTemporaryDirectory(async (directory) => {
+    const inputPath = path.join(directory, 'original');
+    const outputDirectory = path.join(directory, 'output');
+    await mkdir(outputDirectory);
+    await copyFromStorage(context, getOriginalKey(item), inputPath);
+    const result = await runConverter(
+      { type: item.type, format, inputPath, outputDirectory },
+      { timeoutMs: getQueue(item).timeoutMs, signal },
+    );
+    let sizeBytes = 0;
+    for (const fileName of await readdir(outputDirectory)) {
+      const filePath = path.join(outputDirectory, fileName);
+      sizeBytes += await copyToStorage(context, filePath, getFileKey(item, fileName));
+    }
+    return { ...result, sizeBytes };
+  });
+}
+
+/** Deletes the files of this upload that the item's current row does not use. */
+async function finishConversion(context, item) {
+  const { database, storage } = context;
+  const currentItem = await findContentItem(database, item.id);
+  if (!currentItem) {
+    await storage.deleteAll(getItemPrefix(item));
+    return;
+  }
+  if (currentItem.state === 'ready' && currentItem.uploadId === item.uploadId) {
+    await storage.delete(getOriginalKey(item));
+  } else {
+    await storage.deleteAll(getUploadPrefix(item));
+  }
+  notifyContentLists(context, currentItem);
+}
+
+async function runConversionJob(
+  context,
+  { contentId, uploadId, format },
+  { isLastAttempt, signal },
+) {
+  const { clock, database, logger } = context;
+  const item = await findContentItem(database, contentId);
+  if (item?.uploadId !== uploadId) return;
+  try {
+    if (item.state === 'processing') {
+      const result = await convertOriginal(context, item, { format, signal });
+      await markItemReady(database, item, result, clock.now());
+    }
+  } catch (error) {
+    const isInputError = error instanceof ConversionError;
+    if (!isInputError && !isLastAttempt) throw error;
+    logger[isInputError ? 'info' : 'error']({ err: error, contentId }, 'Conversion failed');
+    await markItemFailed(
+      database,
+      item,
+      isInputError ? error.message : SERVER_FAILURE_REASON,
+      clock.now(),
+    );
+  }
+  await finishConversion(context, item);
+}
+
+export function defineConversionJobs(context) {
+  // A stopping node ends its converters, and the queue retries their jobs.
+  const shutdown = new AbortController();
+  context.hooks.add('serverStopping', () => shutdown.abort());
+
+  for (const { name, timeoutMs } of [VIDEO_QUEUE, DEFAULT_QUEUE]) {
+    context.jobs.define(
+      name,
+      (data, job) =>
+        runConversionJob(context, data, {
+          isLastAttempt: job.retryCount >= RETRY_LIMIT,
+          signal: shutdown.signal,
+        }),
+      {
+        retryLimit: RETRY_LIMIT,
+        retryDelay: 5,
+        expireInSeconds: (timeoutMs + STORAGE_TRANSFER_TIMEOUT_MS) / SECOND_MS,
+      },
+    );
+  }
+}
+
+/** Covers a job that was never queued, or whose node crashed on every attempt. */
+export async function failStalledConversions(context) {
+  const { clock, database } = context;
+  const cutoff = getTimeAfter(clock, -PROCESSING_TIMEOUT_MS);
+  for (const item of await findUnfinishedItemsChangedBefore(database, ['processing'], cutoff)) {
+    await markItemFailed(database, item, SERVER_FAILURE_REASON, clock.now());
+    await finishConversion(context, item);
+  }
+}
