@@ -318,6 +318,7 @@ paths:
       - $ref: "#/components/parameters/InviteToken"
     get:
       operationId: getInvitePage
+      x-eov-allow-unknown-query-parameters: true
       summary: The page that an invite link opens in a browser
       security: []
       responses:

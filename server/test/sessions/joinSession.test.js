@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { RESERVATION_TIMEOUT_MS } from '#protocol/limits.js';
 import { PLAZA_LOCATION_IDS } from '#protocol/plazas.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
-import { createSession, joinLocation, joinSession } from '../support/testSessions.js';
+import { createSession, joinLocation, joinSession, requestJoin } from '../support/testSessions.js';
 
 const server = await setUpTestServer();
 const host = await server.createUser({ tier: 'plus' });
@@ -37,9 +37,7 @@ test('admits only maxParticipants less the host out of 50 concurrent joins', asy
   const session = await createSession(host, { maxParticipants: 10 });
   const users = await createUsers(50);
 
-  const responses = await Promise.all(
-    users.map((user) => user.post(`/sessions/${session.id}/join`).send({})),
-  );
+  const responses = await Promise.all(users.map((user) => requestJoin(user, session)));
 
   const responsesByStatus = Object.groupBy(responses, ({ status }) => status);
   assert.equal(responsesByStatus[200].length, 9);
@@ -51,7 +49,7 @@ test('refuses a join past capacity with "Session full"', async () => {
   const [firstUser, secondUser] = await createUsers(2);
   await joinSession(firstUser, session);
 
-  const response = await secondUser.post(`/sessions/${session.id}/join`).send({});
+  const response = await requestJoin(secondUser, session);
 
   assert.deepEqual(response.body, { error: 'session_full', message: 'Session full' });
 });
@@ -69,10 +67,10 @@ test('lets the host re-enter a full session', async () => {
 test('frees the capacity of a reservation that is not claimed', async () => {
   const session = await createSession(host, { maxParticipants: 2 });
   const [firstUser, secondUser] = await createUsers(2);
-  await firstUser.post(`/sessions/${session.id}/join`).send({});
+  await requestJoin(firstUser, session);
 
   await server.advanceTime(RESERVATION_TIMEOUT_MS);
-  const response = await secondUser.post(`/sessions/${session.id}/join`).send({});
+  const response = await requestJoin(secondUser, session);
 
   assert.equal(response.status, 200);
 });
@@ -89,7 +87,7 @@ test('refuses session:join from a socket that skipped the REST join', async () =
 test('refuses session:join after the reservation has expired', async () => {
   const session = await createSession(host);
   const user = await server.createUser();
-  await user.post(`/sessions/${session.id}/join`).send({});
+  await requestJoin(user, session);
 
   server.clock.advance(RESERVATION_TIMEOUT_MS);
   const result = await (await user.connect()).request('session:join', { sessionId: session.id });

@@ -1,8 +1,9 @@
-/** A clock that runs in real time and that a test can move forward. */
-export function createTestClock() {
+/** A clock that a test can move forward. It also runs in real time, unless `isFrozen` is set. */
+export function createTestClock({ isFrozen = false } = {}) {
+  const startTimeMs = Date.now();
   let offsetMs = 0;
   return {
-    now: () => new Date(Date.now() + offsetMs),
+    now: () => new Date((isFrozen ? startTimeMs : Date.now()) + offsetMs),
     advance(durationMs) {
       offsetMs += durationMs;
     },

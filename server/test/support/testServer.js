@@ -33,14 +33,17 @@ export async function createTestSettings({ databaseUrl, storageDirectory }) {
  * Starts the real server in this process, with its own database and storage directory. Without a
  * `mailer`, messages are collected in `sentEmails`.
  *
- * @param {{ settings?: Record<string, string>, mailer?: object, replyProvider?: object }} [options]
+ * @param {{ settings?: Record<string, string>, clock?: object, mailer?: object, replyProvider?: object }} [options]
  */
-export async function startTestServer({ settings, ...dependencies } = {}) {
+export async function startTestServer({
+  settings,
+  clock = createTestClock(),
+  ...dependencies
+} = {}) {
   const database = await createTestDatabase();
   const storageDirectory = await mkdtemp(path.join(os.tmpdir(), 'rotunda-storage-'));
   const defaultSettings = await createTestSettings({ databaseUrl: database.url, storageDirectory });
   const config = loadConfig({ ...defaultSettings, ...settings });
-  const clock = createTestClock();
   const sentEmails = [];
   const mailer = { sendMail: async (message) => sentEmails.push(message) };
 

@@ -91,3 +91,33 @@ export function joinSession(user, session, body) {
 export function joinLocation(user, locationId = PLAZA_LOCATION_IDS.central) {
   return joinByPath(user, `/locations/${locationId}/join`);
 }
+
+/** Sends only the REST join, and returns the response. */
+export function requestJoin(user, session, body = {}) {
+  return user.post(`/sessions/${session.id}/join`).send(body);
+}
+
+export async function isSessionListed(user, session, path = '/sessions') {
+  const { items } = getSuccessBody(await user.get(path).query({ limit: 100 }));
+  return items.some(({ id }) => id === session.id);
+}
+
+/** Drops the connection without `session:leave`, and waits until the server holds a reservation. */
+export async function disconnectParticipant(server, participant) {
+  participant.socket.io.engine.close();
+  await waitUntil(() =>
+    server.context.database.queryOne(
+      'SELECT user_id FROM participants WHERE session_id = $1 AND user_id = $2 AND node_id IS NULL',
+      [participant.session.id, participant.user.id],
+    ),
+  );
+}
+
+/** Creates a session, and connects its host and one free user. */
+export async function startHostedSession(server, settings) {
+  const hostUser = await server.createUser({ tier: 'plus' });
+  const session = await createSession(hostUser, settings);
+  const host = await joinSession(hostUser, session);
+  const nonHost = await joinSession(await server.createUser({ displayName: 'Tom B' }), session);
+  return { session, host, nonHost };
+}
