@@ -80,3 +80,12 @@ export function subdivideOutline(outline, edgeLength) {
     ]);
   });
 }
+
+/** Returns a closed loop of `[x, y, 0]` points around the origin. */
+export function getCirclePoints(radius, segmentCount) {
+  return createSteps(0, 2 * Math.PI, segmentCount + 1).map((angle) => [
+    radius * Math.cos(angle),
+    radius * Math.sin(angle),
+    0,
+  ]);
+}

@@ -136,9 +136,9 @@ export function addPortal(builder, { destination, frameColor = WHITE }) {
 }
 
 /** Adds portals at `radius` that face the builder's origin. `bearings` is keyed by destination. */
-export function addPortalArc(builder, { radius, bearings, frameColor, layer }) {
+export function addPortalArc(builder, { radius, bearings, frameColor }) {
   for (const [destination, bearing] of Object.entries(bearings)) {
-    addPortal(builder.createPolarChild(radius, bearing, { scale: 0.92, layer }), {
+    addPortal(builder.createPolarChild(radius, bearing, { scale: 0.92 }), {
       destination,
       frameColor,
     });

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import opentype from 'opentype.js';
 import { Box2, Path, Shape, ShapeGeometry, ShapeUtils } from 'three';
+import { bendPlane } from '../../../src/components/scene/signGeometry.js';
 import { DECAL_STYLE } from '../builder/styles.js';
 import { ORIGIN } from '../math/points.js';
 
@@ -42,7 +43,15 @@ function createGlyphShapes(commands) {
  */
 export function addText(
   builder,
-  { text, fontSize, position = ORIGIN, letterSpacing = 0, isLeftAligned = false, ...style },
+  {
+    text,
+    fontSize,
+    position = ORIGIN,
+    letterSpacing = 0,
+    isLeftAligned = false,
+    curveRadius,
+    ...style
+  },
 ) {
   const shapes = [];
   let cursorX = 0;
@@ -52,7 +61,7 @@ export function addText(
     cursorX += (glyph.advanceWidth / FONT.unitsPerEm + letterSpacing) * fontSize;
   }
   const width = cursorX - letterSpacing * fontSize;
-  const [x, y, z] = position;
-  const geometry = new ShapeGeometry(shapes).translate(isLeftAligned ? x : x - width / 2, y, z);
-  builder.addGeometry(geometry, { ...DECAL_STYLE, ...style });
+  const geometry = new ShapeGeometry(shapes).translate(isLeftAligned ? 0 : -width / 2, 0, 0);
+  if (curveRadius) bendPlane(geometry, curveRadius);
+  builder.addGeometry(geometry.translate(...position), { ...DECAL_STYLE, ...style });
 }

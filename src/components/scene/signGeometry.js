@@ -5,7 +5,7 @@ export const DEFAULT_SIGN_TEXT_COLOR = '#ffffff';
 const CURVE_SEGMENT_COUNT = 16;
 
 /** Wraps a plane around a vertical cylinder whose axis is `radius` behind it. */
-function bendPlane(geometry, radius) {
+export function bendPlane(geometry, radius) {
   const positions = geometry.attributes.position;
   for (let index = 0; index < positions.count; index++) {
     const angle = positions.getX(index) / radius;

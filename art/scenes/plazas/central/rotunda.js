@@ -49,7 +49,7 @@ function addColumns(builder, brassStyle) {
       radius: 0.275,
       sideCount: 10,
       ...brassStyle,
-      layer: Layer.DECAL,
+      ...DECAL_STYLE,
     });
   }
 }
