@@ -4,6 +4,7 @@ import { registerBanRoutes } from './bans/routes.js';
 import { registerCharacterSocketHandlers } from './characters/socketHandlers.js';
 import { registerChat } from './chat/register.js';
 import { registerCluster } from './cluster/register.js';
+import { registerContent } from './content/register.js';
 import { registerFlagRoutes } from './flags/routes.js';
 import { registerInviteRoutes } from './invites/routes.js';
 import { registerLiveSessions } from './liveSessions/register.js';
@@ -12,6 +13,7 @@ import { registerRateLimits } from './rateLimits/register.js';
 import { registerSceneRoutes } from './scenes/routes.js';
 import { registerSessions } from './sessions/register.js';
 import { registerSignImageRoutes } from './signImages/routes.js';
+import { registerUploads } from './uploads/register.js';
 import { registerUserRoutes } from './users/routes.js';
 
 /** Each function takes the context and adds a feature's routes, socket events, hooks, sweeps and jobs. */
@@ -29,6 +31,8 @@ export const FEATURES = [
   registerInviteRoutes,
   registerBanRoutes,
   registerChat,
+  registerContent,
+  registerUploads,
   registerCharacterSocketHandlers,
   registerApartments,
 ];
