@@ -23,6 +23,7 @@ import { SERVER_EVENTS } from '#protocol/socketEvents.js';
  * @property {import('socket.io').Socket} socket `socket.data.user` is the current user.
  * @property {import('#protocol/layout.js').Pose} pose
  * @property {import('#protocol/layout.js').Pose | null} pendingPose Applied by the next tick.
+ * @property {Set<string>} [voiceBlockedUserIds] Set by `setVoiceBlocks`.
  *
  * A session in the memory of its owner node, while anyone is connected or can resume.
  *
@@ -35,6 +36,7 @@ import { SERVER_EVENTS } from '#protocol/socketEvents.js';
  * @property {Map<string, Participant>} participants By user id.
  * @property {Int16Array} positions
  * @property {Int16Array} broadcastPositions The table that the participants have.
+ * @property {import('../voice/sessionVoice.js').SessionVoice} voice Set by `liveSessionLoaded`.
  * @property {Mutex} mutex Orders joins, leaves, settings changes and session events.
  * @property {EventEmitter} events Synchronous: 'broadcast' (eventName, payload),
  *   'participantUpdated' (participant, changes) and 'tick'. A listener must not throw.
