@@ -10,11 +10,13 @@ import { registerInviteRoutes } from './invites/routes.js';
 import { registerLiveSessions } from './liveSessions/register.js';
 import { registerLocationRoutes } from './locations/routes.js';
 import { registerRateLimits } from './rateLimits/register.js';
+import { registerRoles } from './roles/register.js';
 import { registerSceneRoutes } from './scenes/routes.js';
 import { registerSessions } from './sessions/register.js';
 import { registerSignImageRoutes } from './signImages/routes.js';
 import { registerUploads } from './uploads/register.js';
 import { registerUserRoutes } from './users/routes.js';
+import { registerVoice } from './voice/register.js';
 
 /** Each function takes the context and adds a feature's routes, socket events, hooks, sweeps and jobs. */
 export const FEATURES = [
@@ -30,6 +32,8 @@ export const FEATURES = [
   registerSessions,
   registerInviteRoutes,
   registerBanRoutes,
+  registerRoles,
+  registerVoice,
   registerChat,
   registerContent,
   registerUploads,
