@@ -1,0 +1,33 @@
+import { closeSession } from '../sessions/service.js';
+import {
+  findDependentSessions,
+  findSessionsAtOrganisationLocations,
+  transferOrganisationSessions,
+} from './queries.js';
+
+async function closeSessions(context, sessions) {
+  for (const { id } of sessions) await closeSession(context, id);
+}
+
+async function transferSessions(context, { transaction, onCommit, ...transfer }) {
+  const transferredSessions = await transferOrganisationSessions(transaction, transfer);
+  onCommit(async () => {
+    for (const { id } of transferredSessions) {
+      await context.hooks.notifyAllNodes('sessionChanged', { sessionId: id });
+    }
+    // A session that stays with its host must not keep them inside the organisation's locations.
+    await closeSessions(
+      context,
+      await findSessionsAtOrganisationLocations(context.database, transfer),
+    );
+  });
+}
+
+/** Handles the sessions of a user who leaves their organisation or is erased. */
+export function registerSessionOwnership(context) {
+  const { database, hooks } = context;
+  hooks.add('organisationAssetsTransferring', (payload) => transferSessions(context, payload));
+  hooks.add('userErasing', async ({ user }) =>
+    closeSessions(context, await findDependentSessions(database, user.id)),
+  );
+}
