@@ -1,0 +1,36 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import upgradeCover from '../../../assets/images/signInHero.jpg';
+import { colors, spacing } from '../../global/theme.js';
+import { Badge } from '../ui/Badge.js';
+import { Card } from '../ui/Card.js';
+import { Text } from '../ui/Text.js';
+import { RequestUpgradeButton } from './RequestUpgradeButton.js';
+import { UpgradeBenefits } from './UpgradeBenefits.js';
+
+const COVER_ASPECT_RATIO = 2.1;
+
+/** What a free user sees in place of a paid tool. Only its button calls the server. */
+export function UpgradeCard() {
+  return (
+    <Card padded={false}>
+      <Image aria-hidden source={upgradeCover} style={styles.cover} />
+      <View style={styles.body}>
+        <View style={styles.heading}>
+          <Badge label="PLUS" />
+          <Text role="heading" variant="heading">
+            Host and build with Plus
+          </Text>
+        </View>
+        <UpgradeBenefits />
+        <RequestUpgradeButton />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { width: '100%', aspectRatio: COVER_ASPECT_RATIO, backgroundColor: colors.actionTint },
+  body: { gap: spacing.medium, padding: spacing.large },
+  heading: { gap: spacing.small },
+});
