@@ -29,6 +29,7 @@ const settingsSchema = z.object({
   AI_BASE_URL: httpUrlSchema.optional(),
   AI_MODEL: z.string().optional(),
   STREAM_TRUSTED_HOSTS: listSchema,
+  SSO_REDIRECT_URLS: listSchema,
   CORS_ORIGINS: listSchema,
   TRUSTED_PROXIES: listSchema,
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),

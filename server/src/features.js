@@ -1,19 +1,26 @@
 import { registerApartments } from './apartments/register.js';
+import { registerAuditLogRoutes } from './auditLog/routes.js';
 import { registerAuth } from './auth/register.js';
 import { registerBanRoutes } from './bans/routes.js';
 import { registerCharacterSocketHandlers } from './characters/socketHandlers.js';
 import { registerChat } from './chat/register.js';
 import { registerCluster } from './cluster/register.js';
 import { registerContent } from './content/register.js';
+import { registerDeletionRequests } from './deletionRequests/register.js';
 import { registerFlagRoutes } from './flags/routes.js';
 import { registerInviteRoutes } from './invites/routes.js';
 import { registerLiveSessions } from './liveSessions/register.js';
 import { registerLocationRoutes } from './locations/routes.js';
+import { registerOrganisationInvitations } from './organisationInvitations/register.js';
+import { registerOrganisationRoutes } from './organisations/routes.js';
 import { registerRateLimits } from './rateLimits/register.js';
 import { registerRoles } from './roles/register.js';
 import { registerSceneRoutes } from './scenes/routes.js';
+import { registerSessionOwnership } from './sessionOwnership/register.js';
 import { registerSessions } from './sessions/register.js';
 import { registerSignImageRoutes } from './signImages/routes.js';
+import { registerSso } from './sso/register.js';
+import { registerUpgradeRequestRoutes } from './upgradeRequests/routes.js';
 import { registerUploads } from './uploads/register.js';
 import { registerUserRoutes } from './users/routes.js';
 import { registerVoice } from './voice/register.js';
@@ -24,12 +31,19 @@ export const FEATURES = [
   registerRateLimits,
   registerAuth,
   registerUserRoutes,
+  registerSso,
+  registerOrganisationRoutes,
+  registerOrganisationInvitations,
+  registerUpgradeRequestRoutes,
+  registerDeletionRequests,
+  registerAuditLogRoutes,
   registerFlagRoutes,
   registerSceneRoutes,
   registerSignImageRoutes,
   registerLocationRoutes,
   registerLiveSessions,
   registerSessions,
+  registerSessionOwnership,
   registerInviteRoutes,
   registerBanRoutes,
   registerRoles,

@@ -4,7 +4,11 @@ import { revokeAccessToken } from './accessTokens.js';
 import { sendSignInCode, verifySignInCode } from './signInCodes.js';
 
 /** Five requests each for 200 people behind one office address. */
-const IP_RATE_LIMIT = { limit: 1000, windowMs: 10 * MINUTE_MS, getKey: (request) => request.ip };
+export const IP_RATE_LIMIT = {
+  limit: 1000,
+  windowMs: 10 * MINUTE_MS,
+  getKey: (request) => request.ip,
+};
 
 export function registerAuthRoutes(context) {
   const { router } = context;

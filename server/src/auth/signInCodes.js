@@ -7,6 +7,7 @@ import { renderEmail } from '../platform/emailLayout.js';
 import { ApiError } from '../platform/errors.js';
 import { parseEmail } from '../platform/validation.js';
 import { consumeRateLimit } from '../rateLimits/service.js';
+import { assertEmailCodeAllowed } from '../sso/emailCodePolicy.js';
 import { upsertUser } from '../users/queries.js';
 import { issueAccessToken } from './accessTokens.js';
 import {
@@ -60,6 +61,7 @@ async function sendCodeEmail({ logger, mailer }, email, code) {
 
 export async function sendSignInCode(context, body) {
   const email = parseEmail(body.email);
+  await assertEmailCodeAllowed(context, email);
   await consumeRateLimit(context, { ...CODE_RATE_LIMIT, key: `signInCode:${email}` });
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
@@ -100,6 +102,7 @@ async function consumeCode({ clock, config }, transaction, email, code) {
 
 export async function verifySignInCode(context, body) {
   const email = parseEmail(body.email);
+  await assertEmailCodeAllowed(context, email);
   const refusal = await context.database.runTransaction((transaction) =>
     consumeCode(context, transaction, email, normalizeSignInCode(body.code)),
   );

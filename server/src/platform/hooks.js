@@ -56,8 +56,8 @@ const HOOK_NAMES = new Set([
   // On all nodes. { contentId, isDeleted }: the title or scope changed, or the item was deleted.
   'contentChanged',
 
-  // { transaction, userId, orgId, successorId }. Passes what a leaving member holds for the
-  // organisation to `successorId`.
+  // { transaction, userId, orgId, successorId, onCommit }. Passes what a leaving member holds for
+  // the organisation to `successorId`. `onCommit(callback)` defers work until after the commit.
   'organisationAssetsTransferring',
   // { user }. Before the user row is deleted. Erases what no ON DELETE CASCADE reaches, such as
   // files. Must be idempotent.
