@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from '../../src/App.js';
+import { liveWorld } from '../../src/components/world/liveWorld.js';
 import { resolveApiUrl } from '../../src/services/apiUrl.js';
 import { PreviewCanvas } from './PreviewCanvas.js';
 import { previewFiles } from './previewFiles.js';
@@ -16,5 +17,8 @@ const previewServices = {
   orientation: { setRotationAllowed: () => {} },
   SafeAreaProvider: PreviewSafeAreaProvider,
 };
+
+// Poses are not in the DOM, so end-to-end tests and the console read them here.
+window.liveWorld = liveWorld;
 
 registerRootComponent(() => <App services={previewServices} />);

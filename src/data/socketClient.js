@@ -58,19 +58,23 @@ export function subscribeToEvent(eventName, handler) {
   };
 }
 
-/** Sends an event and resolves to its acknowledgement. Rejects with an ApiError. */
+/**
+ * Sends an event and resolves to its acknowledgement. Rejects with an ApiError. `onResult` gets a
+ * successful acknowledgement before any later event is dispatched, which `await` cannot guarantee.
+ */
 export async function requestEvent(
   eventName,
   payload = {},
-  { timeoutMs = ACKNOWLEDGEMENT_TIMEOUT_MS } = {},
+  { timeoutMs = ACKNOWLEDGEMENT_TIMEOUT_MS, onResult } = {},
 ) {
   if (!isSocketConnected()) throw createUnreachableError();
-  let acknowledgement;
-  try {
-    acknowledgement = await connection.socket.timeout(timeoutMs).emitWithAck(eventName, payload);
-  } catch {
-    throw createUnreachableError();
-  }
+  const acknowledgement = await new Promise((resolve, reject) => {
+    connection.socket.timeout(timeoutMs).emit(eventName, payload, (transportError, result) => {
+      if (transportError) return reject(createUnreachableError());
+      if (!result?.error) onResult?.(result);
+      return resolve(result);
+    });
+  });
   if (acknowledgement?.error) throw parseErrorBody(acknowledgement);
   return acknowledgement;
 }
