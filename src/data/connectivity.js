@@ -3,6 +3,8 @@ import { createObservableValue } from './observableValue.js';
 
 const isOffline = createObservableValue(false);
 
+export const getIsOffline = isOffline.getValue;
+
 /** Records the latest evidence: a request's or handshake's outcome, or the loss of the network. */
 export const setIsOffline = isOffline.setValue;
 

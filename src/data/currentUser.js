@@ -30,6 +30,7 @@ export function setCurrentUser(user) {
 
 /** Completes a sign-in with the server's `{ token, user }`. */
 export async function signIn({ token, user }) {
+  queryClient.removeQueries();
   setCurrentUser(user);
   await saveAccessToken(token);
 }

@@ -1,11 +1,20 @@
 import NetInfo from '@react-native-community/netinfo';
+import { SECOND_MS } from '@rotunda/protocol/limits.js';
 import { SERVER_EVENTS } from '@rotunda/protocol/socketEvents.js';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { subscribeToAccessToken } from './accessToken.js';
-import { setIsOffline } from './connectivity.js';
-import { clearQueryCache, invalidateResources, queryClient } from './queryClient.js';
-import { connectSocket, disconnectSocket, subscribeToEvent } from './socketClient.js';
+import { getIsOffline, setIsOffline } from './connectivity.js';
+import { clearQueryCache, invalidateAllQueries, invalidateResources } from './queryClient.js';
+import {
+  connectSocket,
+  disconnectSocket,
+  isSocketConnected,
+  resetSocketConnection,
+  subscribeToEvent,
+} from './socketClient.js';
+
+const OFFLINE_RETRY_INTERVAL_MS = 10 * SECOND_MS;
 
 /**
  * Keeps the socket connected while a user is signed in, and the query cache current. Returns the
@@ -15,7 +24,9 @@ export function startLiveUpdates() {
   // NetInfo's default reachability check requests a third-party host.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
+  const retryTimer = setInterval(retryFailedRequests, OFFLINE_RETRY_INTERVAL_MS);
   const stopFunctions = [
+    () => clearInterval(retryTimer),
     () => appStateSubscription.remove(),
     onlineManager.subscribe(handleNetworkChange),
     subscribeToAccessToken(handleAccessTokenChange),
@@ -23,7 +34,7 @@ export function startLiveUpdates() {
       invalidateResources(resources),
     ),
     // Any change made while the socket was disconnected was missed.
-    subscribeToEvent('connect', () => queryClient.invalidateQueries()),
+    subscribeToEvent('connect', invalidateAllQueries),
     disconnectSocket,
   ];
   onlineManager.setEventListener(subscribeToNetwork);
@@ -34,7 +45,12 @@ export function startLiveUpdates() {
 /** Reconnects and refetches the focused screen's queries now. */
 export async function retryConnection() {
   attemptConnection();
-  await queryClient.invalidateQueries();
+  await invalidateAllQueries();
+}
+
+/** A request can time out while the socket stays connected, and then no reconnect refetches it. */
+function retryFailedRequests() {
+  if (getIsOffline() && isSocketConnected()) invalidateAllQueries();
 }
 
 async function attemptConnection() {
@@ -61,6 +77,10 @@ function subscribeToNetwork(setOnline) {
 }
 
 function handleNetworkChange(hasNetwork) {
-  if (hasNetwork) retryConnection();
-  else setIsOffline(true);
+  if (hasNetwork) {
+    retryConnection();
+  } else {
+    setIsOffline(true);
+    resetSocketConnection();
+  }
 }

@@ -53,7 +53,25 @@ export async function clearQueryCache() {
  * refetch now, and the others when their screen is next focused.
  */
 export function invalidateResources(resources) {
-  return queryClient.invalidateQueries({
-    predicate: (query) => resources.includes(query.queryKey[0]),
-  });
+  return invalidateMatchingQueries((query) => resources.includes(query.queryKey[0]));
+}
+
+export function invalidateAllQueries() {
+  return invalidateMatchingQueries(() => true);
+}
+
+/**
+ * A request in flight may predate the change, so it is repeated when it ends. Cancelling it would
+ * let frequent changes keep a slow connection from ever finishing one.
+ */
+async function invalidateMatchingQueries(predicate) {
+  const options = { cancelRefetch: false };
+  const fetchingQueries = queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' });
+  await queryClient.invalidateQueries({ predicate }, options);
+  await queryClient.invalidateQueries(
+    { predicate: (query) => fetchingQueries.includes(query) },
+    options,
+  );
 }

@@ -40,6 +40,11 @@ export function disconnectSocket() {
   pendingCalls.forEach(({ reject }) => reject(createUnreachableError()));
 }
 
+/** Treats the connection as lost now, without waiting for the heartbeat timeout, and reconnects. */
+export function resetSocketConnection() {
+  if (isSocketConnected()) connection.socket.disconnect().connect();
+}
+
 export function isSocketConnected() {
   return connection?.socket.connected ?? false;
 }

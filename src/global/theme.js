@@ -51,8 +51,18 @@ export const tones = {
 };
 
 export const gradients = {
-  coverShade: ['rgba(1, 13, 55, 0)', 'rgba(1, 13, 55, 0.12)', 'rgba(1, 13, 55, 0.88)'],
-  brandFade: ['rgba(73, 0, 255, 0.16)', 'rgba(73, 0, 255, 0.34)', colors.brand],
+  coverShade: [
+    'rgba(1, 13, 55, 0)',
+    'rgba(1, 13, 55, 0.04)',
+    'rgba(1, 13, 55, 0.52)',
+    'rgba(1, 13, 55, 0.88)',
+  ],
+  brandFade: [
+    'rgba(73, 0, 255, 0.24)',
+    'rgba(73, 0, 255, 0.1)',
+    'rgba(73, 0, 255, 0.62)',
+    colors.brand,
+  ],
 };
 
 export const fonts = {

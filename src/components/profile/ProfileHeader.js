@@ -7,6 +7,8 @@ import { Badge } from '../ui/Badge.js';
 import { Button } from '../ui/Button.js';
 import { HeaderTitle } from '../ui/HeaderTitle.js';
 
+const MAX_LARGE_NAME_LENGTH = 16;
+
 export function ProfileHeader() {
   const navigation = useNavigation();
   const user = useCurrentUser();
@@ -17,7 +19,11 @@ export function ProfileHeader() {
           <AvatarPortrait avatar={user.avatar} size={sizes.portraitLarge} />
         </View>
         <View style={styles.details}>
-          <HeaderTitle title={user.displayName} subtitle={user.organisation?.name} />
+          <HeaderTitle
+            variant={user.displayName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
+            title={user.displayName}
+            subtitle={user.organisation?.name}
+          />
           <Badge label={user.tier.toUpperCase()} />
         </View>
       </View>
