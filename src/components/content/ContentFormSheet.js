@@ -1,0 +1,41 @@
+import { TITLE_LENGTH } from '@rotunda/protocol/limits.js';
+import { Button } from '../ui/Button.js';
+import { FieldError } from '../ui/FieldError.js';
+import { Sheet } from '../ui/Sheet.js';
+import { TextField } from '../ui/TextField.js';
+import { useConfirmDiscard } from '../ui/useConfirmDiscard.js';
+import { ScopePicker } from './ScopePicker.js';
+
+/** Shows a `useContentForm` form. */
+export function ContentFormSheet({
+  form,
+  submitLabel,
+  canChangeScope = true,
+  onClose,
+  ...sheetProps
+}) {
+  const closeSheet = useConfirmDiscard(form.hasUnsavedChanges, onClose);
+  const footer = (
+    <>
+      <FieldError message={form.submitError} />
+      <Button label={submitLabel} loading={form.isSubmitting} onPress={form.submitForm} />
+    </>
+  );
+
+  return (
+    <Sheet onClose={closeSheet} footer={footer} {...sheetProps}>
+      <TextField
+        label="Title"
+        maxCharacters={TITLE_LENGTH.max}
+        enterKeyHint="done"
+        {...form.getFieldProps('title')}
+      />
+      {canChangeScope && (
+        <ScopePicker
+          value={form.values.scope}
+          onChange={(scope) => form.setValue('scope', scope)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,65 @@
+import { useRef } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useServices } from '../../../global/services.js';
+import { colors, spacing } from '../../../global/theme.js';
+import { ErrorState } from '../../ui/ErrorState.js';
+import { Text } from '../../ui/Text.js';
+import { useContentModel } from '../useContentModel.js';
+import { Turntable } from './Turntable.js';
+
+const INITIAL_YAW = -0.6;
+const YAW_RADIANS_PER_POINT = 0.012;
+/** A vertical drag scrolls the screen instead. */
+const HORIZONTAL_ACTIVATION_RANGE = [-8, 8];
+
+export function ModelViewer({ item }) {
+  const { Canvas } = useServices();
+  const { model, error, retry } = useContentModel(item);
+  const rotation = useRef({ yaw: INITIAL_YAW, isAutomatic: true });
+  const dragGesture = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: HORIZONTAL_ACTIVATION_RANGE,
+    onUpdate: ({ changeX }) => {
+      rotation.current = {
+        yaw: rotation.current.yaw + changeX * YAW_RADIANS_PER_POINT,
+        isAutomatic: false,
+      };
+    },
+  });
+
+  if (!model) {
+    return (
+      <View style={styles.viewer}>
+        {error ? (
+          <ErrorState error={error} title="The model didn't load" onRetry={retry} />
+        ) : (
+          <ActivityIndicator aria-label="Loading the model" color={colors.action} />
+        )}
+      </View>
+    );
+  }
+  return (
+    <GestureDetector gesture={dragGesture}>
+      <View
+        accessible
+        role="img"
+        aria-label={`3D preview of ${item.title}`}
+        collapsable={false}
+        style={styles.viewer}
+      >
+        <Canvas flat pointerEvents="none">
+          <Turntable model={model} dimensions={item.dimensions} rotation={rotation} />
+        </Canvas>
+        <Text variant="metadata" align="center" style={styles.hint}>
+          Drag to turn
+        </Text>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, justifyContent: 'center', backgroundColor: colors.actionTint },
+  hint: { position: 'absolute', left: 0, right: 0, bottom: spacing.small },
+});
