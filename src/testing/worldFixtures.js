@@ -84,6 +84,7 @@ export function buildSnapshot({ poses = [{}], ...overrides } = {}) {
     participantIndex: 0,
     positions: buildPositionFrame([], poses),
     messages: [],
+    serverTime: new Date().toISOString(),
     ...overrides,
   };
 }

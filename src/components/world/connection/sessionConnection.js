@@ -22,10 +22,14 @@ async function requestReservation({ path, body }) {
   return response.data;
 }
 
-/** Resolves to the session's snapshot. */
-async function claimReservation({ session, realtimeUrl }) {
+/** Calls `onSnapshot` before the next socket event, which can be a delta against that snapshot. */
+async function claimReservation({ session, realtimeUrl }, onSnapshot) {
   await connectSocket(realtimeUrl);
-  return requestEvent(CLIENT_EVENTS.sessionJoin, { sessionId: session.id });
+  await requestEvent(
+    CLIENT_EVENTS.sessionJoin,
+    { sessionId: session.id },
+    { onResult: onSnapshot },
+  );
 }
 
 /** Connects `world` to a live session, and reconnects it after a network failure. */
@@ -58,7 +62,10 @@ export function createSessionConnection(world) {
   function enterSession(snapshot) {
     joinCount += 1;
     world.applyEvent(SERVER_EVENTS.sessionSnapshot, snapshot);
-    setStatus('joined', { joinCount });
+    setStatus('joined', {
+      joinCount,
+      serverTimeOffsetMs: new Date(snapshot.serverTime) - Date.now(),
+    });
     const sendPose = (pose) => emitEvent(CLIENT_EVENTS.position, pose);
     cleanupFunctions = [
       ...SESSION_EVENT_NAMES.map((eventName) =>
@@ -76,9 +83,10 @@ export function createSessionConnection(world) {
     try {
       const reservation = await requestReservation(joinRequest);
       if (signal.aborted) return;
-      const snapshot = await claimReservation(reservation);
-      if (!signal.aborted) enterSession(snapshot);
-      else if (joinRequest === null) emitEvent(CLIENT_EVENTS.sessionLeave, {});
+      await claimReservation(reservation, (snapshot) => {
+        if (!signal.aborted) enterSession(snapshot);
+        else if (joinRequest === null) emitEvent(CLIENT_EVENTS.sessionLeave, {});
+      });
     } catch (error) {
       if (signal.aborted) return;
       if (isTemporaryError(error)) scheduleRetry(retryIndex + 1);
@@ -101,17 +109,17 @@ export function createSessionConnection(world) {
   /** Joins through the REST call `POST path`. A refusal rejects, and keeps any current session. */
   async function joinSession(path, body = {}) {
     const reservation = await requestReservation({ path, body });
-    let snapshot;
     try {
-      snapshot = await claimReservation(reservation);
+      await claimReservation(reservation, (snapshot) => {
+        joinRequest = { path, body };
+        world.reset();
+        enterSession(snapshot);
+      });
     } catch (error) {
       // The socket may already have left the current session.
       if (selectIsJoined(world.store.getState())) scheduleRetry(0);
       throw error;
     }
-    joinRequest = { path, body };
-    world.reset();
-    enterSession(snapshot);
   }
 
   /** The world keeps its last state, so that World view can animate out. */

@@ -38,7 +38,9 @@ beforeEach(async () => {
   socketEvents = createEmitter();
   subscribeToEvent.mockImplementation(socketEvents.subscribe);
   apiClient.post.mockResolvedValue({ data: { session: { id: 'session-1' } } });
-  requestEvent.mockResolvedValue(buildSnapshot({ poses: [{}, { z: 3 }] }));
+  requestEvent.mockImplementation(async (_name, _payload, { onResult }) =>
+    onResult(buildSnapshot()),
+  );
   world = createWorld();
   connection = createSessionConnection(world);
   await connection.joinSession(JOIN_PATH, JOIN_BODY);
@@ -162,9 +164,9 @@ describe('after a disconnect', () => {
   });
 
   test('leaves again when a retry succeeds after the user left', async () => {
-    requestEvent.mockImplementation(async () => {
+    requestEvent.mockImplementation(async (_name, _payload, { onResult }) => {
       connection.leaveSession();
-      return buildSnapshot();
+      onResult(buildSnapshot());
     });
 
     socketEvents.emit('disconnect');

@@ -1,8 +1,6 @@
 import { normalizeAngle } from '@rotunda/protocol/shapes.js';
 import { MathUtils, Matrix4, PerspectiveCamera, Raycaster, Vector2, Vector3 } from 'three';
-
-const CAMERA_NEAR = 0.5;
-const CAMERA_FAR = 200;
+import { CAMERA_FAR, CAMERA_NEAR } from '../../scene/renderSettings.js';
 
 const PORTRAIT_FIELD_OF_VIEW = 70;
 const LANDSCAPE_FIELD_OF_VIEW = 56;

@@ -35,14 +35,16 @@ export function getPlanarDistance(from, to) {
   return Math.hypot(to.x - from.x, to.z - from.z);
 }
 
+function interpolatePoint(from, to, fraction) {
+  return { x: from.x + (to.x - from.x) * fraction, z: from.z + (to.z - from.z) * fraction };
+}
+
 /** True when an avatar can walk the straight line between two points. */
 export function canWalkStraight(walkableArea, from, to) {
   const stepCount = Math.ceil(getPlanarDistance(from, to) / MAX_STEP_LENGTH);
   let { y } = from;
   for (let stepIndex = 1; stepIndex <= stepCount && y !== null; stepIndex += 1) {
-    const fraction = stepIndex / stepCount;
-    const x = from.x + (to.x - from.x) * fraction;
-    const z = from.z + (to.z - from.z) * fraction;
+    const { x, z } = interpolatePoint(from, to, stepIndex / stepCount);
     y = walkableArea.findStepHeight(y, x, z);
   }
   return y !== null;
@@ -64,4 +66,14 @@ export function findNearestStandingPoint(walkableArea, pose) {
     }
   }
   return null;
+}
+
+/** Returns the point nearest to `to`, on the line from `from`, where an avatar fits. */
+export function findLastStandingPoint(walkableArea, from, to) {
+  const stepCount = Math.ceil(getPlanarDistance(from, to) / MAX_STEP_LENGTH);
+  for (let stepIndex = stepCount; stepIndex > 0; stepIndex -= 1) {
+    const { x, z } = interpolatePoint(from, to, stepIndex / stepCount);
+    if (walkableArea.findStandingHeight(x, z) !== null) return { x, z };
+  }
+  return from;
 }

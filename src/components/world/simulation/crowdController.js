@@ -1,3 +1,4 @@
+import { getAppearance } from '../state/appearance.js';
 import { AVATAR_INDEX_COUNT, FIRST_CHARACTER_INDEX } from './avatarPoses.js';
 import { getPlanarDistance } from './collisions.js';
 
@@ -7,10 +8,7 @@ const FIRST_PERSON_DISTANCE = 0.9;
 function listAvatars({ participants, layout, speakingIndexes }) {
   const participantAvatars = participants.map((participant) => ({
     avatarIndex: participant.participantIndex,
-    appearance: {
-      ...participant.avatar,
-      outfitId: participant.outfitOverrideId ?? participant.avatar.outfitId,
-    },
+    appearance: getAppearance(participant),
     isSeated: Boolean(participant.seatId),
   }));
   const characterAvatars = (layout?.characters ?? []).map((character, characterIndex) => ({

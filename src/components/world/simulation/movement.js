@@ -1,6 +1,11 @@
 import { normalizeAngle } from '@rotunda/protocol/shapes.js';
 import { MathUtils } from 'three';
-import { findNearestStandingPoint, getPlanarDistance, moveWithCollisions } from './collisions.js';
+import {
+  findLastStandingPoint,
+  findNearestStandingPoint,
+  getPlanarDistance,
+  moveWithCollisions,
+} from './collisions.js';
 import { findPath } from './pathfinding.js';
 
 /** Metres a second. One tick of walking fits the position codec's shortest record. */
@@ -55,6 +60,11 @@ export function createMovement() {
     const { waypoints, isComplete } = findPath(walkableArea, start, destination, arrivalDistance);
     path = { waypoints: [start, ...waypoints], onArrive: isComplete ? onArrive : undefined };
     return isComplete;
+  }
+
+  /** Walks to `point`, or to the near edge of the obstacle that contains it. */
+  function walkTowards(point) {
+    walkTo(findLastStandingPoint(environment.walkableArea, pose, point));
   }
 
   function getDestination() {
@@ -114,5 +124,14 @@ export function createMovement() {
     return path !== null;
   }
 
-  return { pose, setEnvironment, setJoystick, setPose, walkTo, getDestination, update };
+  return {
+    pose,
+    setEnvironment,
+    setJoystick,
+    setPose,
+    walkTo,
+    walkTowards,
+    getDestination,
+    update,
+  };
 }

@@ -1,5 +1,6 @@
 import { AVATAR_HEIGHT } from '@rotunda/protocol/walkableArea.js';
 import { Box3, Matrix4, Vector3 } from 'three';
+import { selectFreeSeats } from '../state/selectors.js';
 import { FIRST_CHARACTER_INDEX } from './avatarPoses.js';
 
 const AVATAR_SIZE = { width: 0.75, height: AVATAR_HEIGHT + 0.45, depth: 0.75 };
@@ -30,8 +31,8 @@ export function intersectBox(ray, { x, y, z, yaw }, { width, height, depth }) {
 }
 
 /** Returns a target for each participant, character, free seat and screen. */
-export function listCoreTargets(ray, { layout, participants, participantIndex }, poses) {
-  const occupiedSeatIds = new Set(participants.map(({ seatId }) => seatId));
+export function listCoreTargets(ray, state, poses) {
+  const { layout, participants, participantIndex } = state;
   return [
     ...participants
       .filter((participant) => participant.participantIndex !== participantIndex)
@@ -46,9 +47,11 @@ export function listCoreTargets(ray, { layout, participants, participantIndex },
       avatarIndex: FIRST_CHARACTER_INDEX + characterIndex,
       distance: intersectBox(ray, character, AVATAR_SIZE),
     })),
-    ...layout.seats
-      .filter((seat) => !occupiedSeatIds.has(seat.id))
-      .map((seat) => ({ kind: 'seat', seat, distance: intersectBox(ray, seat, SEAT_SIZE) })),
+    ...selectFreeSeats(state).map((seat) => ({
+      kind: 'seat',
+      seat,
+      distance: intersectBox(ray, seat, SEAT_SIZE),
+    })),
     ...layout.screens.map((screen) => ({
       kind: 'screen',
       screen,

@@ -2,6 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { SERVER_EVENTS } from '@rotunda/protocol/socketEvents.js';
 import { createWalkableArea } from '@rotunda/protocol/walkableArea.js';
 import { LOCAL_EVENTS } from '../state/coreSlices.js';
+import { selectOwnSeat } from '../state/selectors.js';
 import { worldReducer } from '../state/worldReducer.js';
 import { createAvatarGestures } from './avatarGestures.js';
 import { FIRST_CHARACTER_INDEX, createAvatarPoses } from './avatarPoses.js';
@@ -59,17 +60,24 @@ export function createWorld() {
     cameraRig.resetBehind(movement.pose);
   }
 
+  function teleportViewer(pose) {
+    movement.setPose(pose);
+    cameraRig.turnTo(pose.yaw);
+  }
+
+  function moveToNewSeat(previousState) {
+    const seat = selectOwnSeat(store.getState());
+    if (seat !== null && seat !== selectOwnSeat(previousState)) teleportViewer(seat);
+  }
+
   function applyEvent(eventName, payload) {
     const previousState = store.getState();
-    if (eventName === SERVER_EVENTS.positions) {
-      poses.applyFrame(payload);
-    } else if (eventName === SERVER_EVENTS.teleport) {
-      movement.setPose(payload);
-      cameraRig.turnTo(payload.yaw);
-    } else {
-      store.dispatch({ type: eventName, payload });
-    }
+    if (eventName === SERVER_EVENTS.positions) poses.applyFrame(payload);
+    else store.dispatch({ type: eventName, payload });
+
     if (eventName === SERVER_EVENTS.sessionSnapshot) loadSnapshot(payload, previousState);
+    if (eventName === SERVER_EVENTS.participants) moveToNewSeat(previousState);
+    if (eventName === SERVER_EVENTS.teleport) teleportViewer(payload);
     emitter.emit(eventName, payload);
   }
 

@@ -47,6 +47,7 @@ export const speakingIndexesSlice = {
  * @typedef {object} Connection
  * @property {'idle' | 'joined' | 'reconnecting' | 'closed'} status
  * @property {number} joinCount Increases with each accepted `session:join`, reconnects included.
+ * @property {number} serverTimeOffsetMs The server's clock minus this device's, at the last join.
  * @property {number} retryIndex The current index in `RECONNECT_DELAYS_MS`.
  * @property {number | null} retryAt When the next retry starts, or null while one is running.
  * @property {string | null} closeReason The reason of `session:closed`, or `CONNECTION_LOST_REASON`.
@@ -57,6 +58,7 @@ export const connectionSlice = {
   initialState: {
     status: 'idle',
     joinCount: 0,
+    serverTimeOffsetMs: 0,
     retryIndex: 0,
     retryAt: null,
     closeReason: null,

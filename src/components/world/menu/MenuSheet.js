@@ -1,0 +1,38 @@
+import { hasHostRights } from '@rotunda/protocol/permissions.js';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../global/theme.js';
+import { Sheet } from '../../ui/Sheet.js';
+import { ExtensionPoint } from '../ExtensionPoint.js';
+import { PEOPLE_SHEET_HEIGHT, ParticipantList } from '../people/ParticipantList.js';
+import { selectOwnRole, selectTitle } from '../state/selectors.js';
+import { useWorldSelector } from '../worldContext.js';
+
+export function MenuSheet(sheetProps) {
+  const title = useWorldSelector(selectTitle);
+  const isHost = hasHostRights(useWorldSelector(selectOwnRole));
+  return (
+    <Sheet
+      title={isHost ? 'Host controls' : title}
+      accessibilityLabel="Menu"
+      scroll={false}
+      height={PEOPLE_SHEET_HEIGHT}
+      {...sheetProps}
+    >
+      <ParticipantList>
+        <View style={styles.tiles}>
+          <ExtensionPoint name="menuTiles" />
+        </View>
+      </ParticipantList>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Not the kit's Grid, which would keep an empty cell for a tile that renders nothing.
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -spacing.tiny,
+    marginTop: spacing.tiny,
+  },
+});

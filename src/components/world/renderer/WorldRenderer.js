@@ -1,0 +1,108 @@
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useServices } from '../../../global/services.js';
+import { colors } from '../../../global/theme.js';
+import { useIsScreenFocused } from '../../../global/useIsScreenFocused.js';
+import { useAvatarAssets } from '../../avatars/useAvatarAssets.js';
+import { selectLayout, selectLocation, selectTitle } from '../state/selectors.js';
+import { useWorld, useWorldSelector } from '../worldContext.js';
+import { Crowd } from './Crowd.js';
+import { DestinationMarker } from './DestinationMarker.js';
+import { NameTags } from './NameTags.js';
+import { SceneCover } from './SceneCover.js';
+import { SceneEnvironment } from './SceneEnvironment.js';
+import { SceneSigns } from './SceneSigns.js';
+import { useFrameLoop } from './useFrameLoop.js';
+import { useSceneModel } from './useSceneModel.js';
+
+/**
+ * Fills its parent with the world of the nearest WorldContext, which must hold a snapshot.
+ *
+ * @param {object} props
+ * @param {object} props.gesture The result of `useCameraGesture()`, or a composition with it.
+ * @param {import('react').ReactNode} [props.underlay] Native views behind the GL view.
+ * @param {import('react').ReactNode} [props.children] React Three Fiber elements.
+ * @param {import('react').ReactNode} [props.overlay] Native views above it, such as WorldAnchors.
+ * @param {boolean} [props.isFrozen] Stops movement, animation and drawing.
+ * @param {number} [props.maxAvatarCount] Draws only that many of the nearest avatars.
+ */
+export function WorldRenderer({
+  gesture,
+  underlay,
+  overlay,
+  isFrozen = false,
+  maxAvatarCount,
+  children,
+}) {
+  const { Canvas } = useServices();
+  const world = useWorld();
+  const location = useWorldSelector(selectLocation);
+  const layout = useWorldSelector(selectLayout);
+  const title = useWorldSelector(selectTitle);
+  const scene = useSceneModel(location, layout);
+  const avatars = useAvatarAssets();
+  const isLoaded = scene.sceneModel !== null && avatars.avatarAssets !== null;
+  const failedLoads = [scene, avatars].filter(({ error }) => error);
+  const isRunning = useIsScreenFocused() && !isFrozen;
+  useFrameLoop(world, isRunning);
+
+  function resizeViewport({ nativeEvent }) {
+    // A screen that the stack has hidden reports no size.
+    if (nativeEvent.layout.height > 0) world.cameraRig.setViewport(nativeEvent.layout);
+  }
+
+  return (
+    <View onLayout={resizeViewport} style={[StyleSheet.absoluteFill, styles.container]}>
+      {underlay}
+      <Canvas
+        flat
+        camera={world.cameraRig.camera}
+        frameloop={isRunning ? 'always' : 'demand'}
+        pointerEvents="none"
+      >
+        {isLoaded && (
+          <>
+            <SceneEnvironment
+              sceneModel={scene.sceneModel}
+              lighting={layout.lighting}
+              accentColor={location.brandColor}
+            />
+            <SceneSigns key={location.id} layout={layout} location={location} title={title} />
+            <Crowd
+              avatarAssets={avatars.avatarAssets}
+              lighting={layout.lighting}
+              maxVisibleCount={maxAvatarCount}
+            />
+            <DestinationMarker />
+            {children}
+          </>
+        )}
+      </Canvas>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label={`3D view of ${location.name}`}
+          aria-busy={!isLoaded}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        />
+      </GestureDetector>
+      <NameTags />
+      {overlay}
+      {!isLoaded && (
+        <SceneCover
+          location={location}
+          progress={scene.progress}
+          hasFailed={failedLoads.length > 0}
+          onRetry={() => failedLoads.forEach(({ retry }) => retry())}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Labels are positioned from the left edge, also in a right-to-left locale.
+  container: { direction: 'ltr', overflow: 'hidden', backgroundColor: colors.heading },
+});

@@ -1,0 +1,56 @@
+import { ChatBubble } from '../components/world/chat/ChatBubble.js';
+import { CopyMessageAction } from '../components/world/chat/CopyMessageAction.js';
+import { LeaveTile } from '../components/world/menu/LeaveTile.js';
+import { WalkOverAction } from '../components/world/people/WalkOverAction.js';
+import { SeatTile } from '../components/world/seats/SeatTile.js';
+
+/**
+ * What features add to World view, in display order. An entry is a component unless its list says
+ * otherwise, and it returns null when it does not apply.
+ */
+export const WORLD_EXTENSIONS = {
+  /** Mounted for the whole session, above the controls. For effects, panels and full-screen views. */
+  controllers: [],
+
+  /** React Three Fiber components. They mount only while GL draws the scene. */
+  sceneLayers: [],
+
+  /** Native views behind the GL view. */
+  underlays: [],
+
+  /** Native views between the scene and the controls, such as a WorldAnchor. */
+  overlays: [ChatBubble],
+
+  /** Before the participant count in the top bar. */
+  subtitleBadges: [],
+
+  /** Below the top bar. */
+  banners: [],
+
+  /** 64-point buttons after the chat button. */
+  primaryActions: [],
+
+  /** 48-point buttons above the primary action, or beside it in landscape. */
+  secondaryActions: [],
+
+  /** Each renders a MenuTile. */
+  menuTiles: [SeatTile, LeaveTile],
+
+  /** Objects `{ id, label, Component, isAvailable(worldState) }`, after the Chat tab. */
+  drawerTabs: [],
+
+  /** Beside the heading of the participant list. */
+  peopleActions: [],
+
+  /** Functions `(participant, worldState) => ({ icon, label, color?, isSubtitle? }) | null`. */
+  participantStatuses: [],
+
+  /** Below the name on a participant's card. Props: `participant`. */
+  participantDetails: [],
+
+  /** ListRows on another participant's card. Props: `participant`, `onClose`. */
+  participantActions: [WalkOverAction],
+
+  /** ListRows for a pressed chat message. Props: `message`, `onClose`. */
+  messageActions: [CopyMessageAction],
+};
