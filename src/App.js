@@ -5,6 +5,7 @@ import { AppProviders } from './AppProviders.js';
 import { useStartup } from './components/startup/useStartup.js';
 import { ErrorBoundary } from './components/ui/ErrorBoundary.js';
 import { subscribeToSignOut } from './data/accessToken.js';
+import { subscribeToDraftRemoval } from './data/drafts.js';
 import { clearQueryCache } from './data/queryClient.js';
 import { startLinkCapture } from './routes/deepLinks.js';
 import { RootNavigator } from './routes/RootNavigator.js';
@@ -17,6 +18,7 @@ export function App({ services }) {
   const isReady = useStartup(services.apiUrl);
 
   useEffect(startLinkCapture, []);
+  useEffect(() => subscribeToDraftRemoval(services.uploadFiles.deleteAllDraftFiles), [services]);
   useEffect(
     () =>
       subscribeToSignOut(() => {

@@ -5,6 +5,7 @@ import { resolveApiUrl } from '../../src/services/apiUrl.js';
 import { PreviewCanvas } from './PreviewCanvas.js';
 import { previewFiles } from './previewFiles.js';
 import { PreviewSafeAreaProvider } from './PreviewSafeAreaProvider.js';
+import { previewUploadFiles } from './previewUploadFiles.js';
 
 // The `apiUrl` query parameter lets one export run against any server.
 const configuredApiUrl =
@@ -16,6 +17,7 @@ const previewServices = {
   files: previewFiles,
   orientation: { setRotationAllowed: () => {} },
   SafeAreaProvider: PreviewSafeAreaProvider,
+  uploadFiles: previewUploadFiles,
 };
 
 // Poses are not in the DOM, so end-to-end tests and the console read them here.

@@ -1,4 +1,7 @@
 import { AvatarSetupScreen } from '../screens/AvatarSetupScreen.js';
+import { BrowseContentScreen } from '../screens/BrowseContentScreen.js';
+import { ContentItemScreen } from '../screens/ContentItemScreen.js';
+import { ContentViewerScreen } from '../screens/ContentViewerScreen.js';
 
 /**
  * The screens that open over the tabs.
@@ -14,7 +17,12 @@ import { AvatarSetupScreen } from '../screens/AvatarSetupScreen.js';
  * `path` is a deep link pattern such as `events/:eventId`. `isScene` marks a 3D screen, which may
  * rotate and has no swipe-back gesture. An `isPublic` screen also opens before sign-in.
  */
-export const STACK_SCREENS = [{ name: 'EditAvatar', component: AvatarSetupScreen }];
+export const STACK_SCREENS = [
+  { name: 'BrowseContent', component: BrowseContentScreen },
+  { name: 'ContentItem', component: ContentItemScreen, path: 'content/:contentId' },
+  { name: 'ContentViewer', component: ContentViewerScreen, isScene: true },
+  { name: 'EditAvatar', component: AvatarSetupScreen },
+];
 
 /** The first entry whose `isRequired(user)` is true replaces the tabs. Deep links wait for it. */
 export const REQUIRED_SCREENS = [

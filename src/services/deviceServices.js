@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { resolveApiUrl } from './apiUrl.js';
 import { files } from './files.js';
 import { orientation } from './orientation.js';
+import { uploadFiles } from './uploadFiles.js';
 
 /** The adapters that need a phone. Components get them from `useServices()`. */
 export const deviceServices = {
@@ -12,4 +13,5 @@ export const deviceServices = {
   files,
   orientation,
   SafeAreaProvider,
+  uploadFiles,
 };

@@ -17,6 +17,7 @@ export function createTestServices(overrides) {
     files: { clearCache: jest.fn() },
     orientation: { setRotationAllowed: jest.fn() },
     SafeAreaProvider: TestSafeAreaProvider,
+    uploadFiles: { deleteAllDraftFiles: jest.fn() },
     ...overrides,
   };
 }
