@@ -30,7 +30,12 @@ function createPictureMesh(quad, canvas) {
     colorSpace: SRGBColorSpace,
     anisotropy: 4,
   });
-  const material = new MeshBasicMaterial({ map, transparent: true, ...DECAL_MATERIAL_PROPERTIES });
+  const material = new MeshBasicMaterial({
+    map,
+    transparent: true,
+    depthWrite: false,
+    ...DECAL_MATERIAL_PROPERTIES,
+  });
   return new Mesh(createSignGeometry(quad, canvas.width / canvas.height), material);
 }
 
