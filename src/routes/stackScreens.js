@@ -2,6 +2,7 @@ import { AvatarSetupScreen } from '../screens/AvatarSetupScreen.js';
 import { BrowseContentScreen } from '../screens/BrowseContentScreen.js';
 import { ContentItemScreen } from '../screens/ContentItemScreen.js';
 import { ContentViewerScreen } from '../screens/ContentViewerScreen.js';
+import { WorldScreen } from '../screens/WorldScreen.js';
 
 /**
  * The screens that open over the tabs.
@@ -22,6 +23,7 @@ export const STACK_SCREENS = [
   { name: 'ContentItem', component: ContentItemScreen, path: 'content/:contentId' },
   { name: 'ContentViewer', component: ContentViewerScreen, isScene: true },
   { name: 'EditAvatar', component: AvatarSetupScreen },
+  { name: 'World', component: WorldScreen, isScene: true },
 ];
 
 /** The first entry whose `isRequired(user)` is true replaces the tabs. Deep links wait for it. */
