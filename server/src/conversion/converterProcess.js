@@ -1,4 +1,5 @@
 // The entry point of the child process that `runConverter` starts.
+import { once } from 'node:events';
 import os from 'node:os';
 import { inspect } from 'node:util';
 import { Worker } from 'node:worker_threads';
@@ -26,8 +27,11 @@ const { task, memoryLimitBytes } = JSON.parse(process.argv[2]);
 
 // Live sessions get the CPU first. A larger number is a lower priority.
 os.setPriority(Math.max(os.getPriority(), os.constants.priority.PRIORITY_BELOW_NORMAL));
-new Worker(new URL('./memoryMonitor.js', import.meta.url), { workerData: { memoryLimitBytes } });
+const memoryMonitor = new Worker(new URL('./memoryMonitor.js', import.meta.url), {
+  workerData: { memoryLimitBytes },
+});
 // Without the server, nothing would apply the timeout to this process group.
 process.once('disconnect', () => process.kill(-process.pid, 'SIGKILL'));
 
+await once(memoryMonitor, 'message');
 process.send(await runTask(task), () => process.exit());

@@ -1,6 +1,6 @@
 // A worker thread of the converter process. It still runs while a decoder blocks the main thread,
 // and resident size includes the native and WebAssembly memory that a V8 heap limit omits.
-import { workerData } from 'node:worker_threads';
+import { parentPort, workerData } from 'node:worker_threads';
 
 const POLL_INTERVAL_MS = 50;
 
@@ -10,3 +10,4 @@ function enforceMemoryLimit() {
 
 enforceMemoryLimit();
 setInterval(enforceMemoryLimit, POLL_INTERVAL_MS);
+parentPort.postMessage('started');

@@ -1,0 +1,31 @@
+import { PDFDocument, StandardFonts } from 'pdf-lib';
+import sharp from 'sharp';
+
+/** Returns a PDF whose pages show their own number. */
+export async function createPdf({ pageCount = 3, getPageSize = () => [960, 540] } = {}) {
+  const pdf = await PDFDocument.create();
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
+    pdf
+      .addPage(getPageSize(pageIndex))
+      .drawText(`Slide ${pageIndex + 1}`, { x: 80, y: 240, size: 96 });
+  }
+  return Buffer.from(await pdf.save());
+}
+
+/** Returns a 16:9 PDF with one page for each `{ heading, jpeg }`. */
+export async function createSlideDeck(slides) {
+  const pdf = await PDFDocument.create();
+  const font = await pdf.embedFont(StandardFonts.HelveticaBold);
+  for (const { heading, jpeg } of slides) {
+    const picture = await sharp(jpeg).resize(1760, 760).jpeg().toBuffer();
+    const page = pdf.addPage([960, 540]);
+    page.drawText(heading, { x: 40, y: 460, size: 44, font });
+    page.drawImage(await pdf.embedJpg(Uint8Array.from(picture)), {
+      x: 40,
+      y: 40,
+      width: 880,
+      height: 380,
+    });
+  }
+  return Buffer.from(await pdf.save());
+}
