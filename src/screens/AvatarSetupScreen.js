@@ -55,5 +55,5 @@ export function AvatarSetupScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.surface },
   panel: { flex: 1, marginTop: -sizes.panelOverlap },
-  content: { gap: spacing.medium },
+  content: { gap: spacing.small },
 });

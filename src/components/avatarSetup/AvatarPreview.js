@@ -6,8 +6,7 @@ import { useServices } from '../../global/services.js';
 import { colors, sizes, spacing } from '../../global/theme.js';
 import { AvatarPortrait } from '../avatars/AvatarPortrait.js';
 import { useAvatarAssets } from '../avatars/useAvatarAssets.js';
-import { Button } from '../ui/Button.js';
-import { Text } from '../ui/Text.js';
+import { Banner } from '../ui/Banner.js';
 import { AvatarPreviewScene, PREVIEW_CAMERA } from './AvatarPreviewScene.js';
 
 const INITIAL_YAW = 0.2;
@@ -24,12 +23,7 @@ export function AvatarPreview({ avatar, framing }) {
     <View style={styles.placeholder}>
       <AvatarPortrait avatar={avatar} size={sizes.portraitLarge} />
       {error ? (
-        <>
-          <Text role="alert" variant="label" color={colors.onBrand} align="center">
-            The 3D preview didn't load.
-          </Text>
-          <Button pill variant="onBrand" icon="refresh" label="Try again" onPress={() => retry()} />
-        </>
+        <Banner message="The 3D preview didn't load." actionLabel="Try again" onAction={retry} />
       ) : (
         <ActivityIndicator aria-label="Loading the 3D preview" color={colors.onBrand} />
       )}

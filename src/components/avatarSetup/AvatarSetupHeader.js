@@ -19,7 +19,7 @@ export function AvatarSetupHeader({ isEditing, children }) {
   const previewHeight = Math.round(useWindowDimensions().height * PREVIEW_HEIGHT_FRACTION);
 
   return (
-    <View style={[styles.header, { paddingTop: insets.top + spacing.small }]}>
+    <View style={[styles.header, { paddingTop: insets.top + spacing.tiny }]}>
       {isEditing ? (
         <View style={styles.titleRow}>
           <IconButton
