@@ -25,8 +25,9 @@ import { addSphere } from '../../kit/primitives.js';
 import { addTree } from '../../kit/trees.js';
 import { SIDES } from '../../math/points.js';
 import { createRange, createSteps } from '../../math/scalars.js';
+import { addRug } from '../floors.js';
 import { addCoffeeBar, addSofaGroup } from '../lounges.js';
-import { addDoors, addPlantWall } from '../wallFixtures.js';
+import { addDoors, addPlantWall, addSconce } from '../wallFixtures.js';
 import { BAY_WIDTH, ROOM } from './dimensions.js';
 
 const TILE_SIZE = 2;
@@ -108,7 +109,7 @@ export function addConcourse(builder) {
     ]) {
       const position = [side * x, 0, z];
       addRoundPlanter(builder, { position, radius: 1.4, flowerColor: '#ffffff' });
-      addTree(builder, { position, height: 7, palette, leafCount: 380 });
+      addTree(builder, { position, height: 7, palette, leafCount: 340 });
     }
   }
 }
@@ -137,6 +138,17 @@ export function addEntrance(wall) {
     width: 3.6,
     height: 1.1,
     textColor: NAVY,
+  });
+  addSconce(wall, { position: [0, 2, 0.1], height: 0.9, intensity: 1.6 });
+  addRug(wall, {
+    position: [0, 0, 2],
+    width: 7,
+    depth: 2.6,
+    bands: [
+      [0, INLAY.color],
+      [0.16, '#ffffff'],
+      [0.22, '#8f8cf0'],
+    ],
   });
   addCoffeeBar(wall, { x: -9, color: TEAL });
   addSofaGroup(wall, { x: 9, color: INDIGO });

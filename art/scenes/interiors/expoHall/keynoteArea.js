@@ -1,6 +1,6 @@
 import { addPainting, addTilePattern } from '../../../furniture/artwork.js';
 import { addChair } from '../../../furniture/chairs.js';
-import { INDIGO, MIDNIGHT, OAK } from '../../../furniture/finishes.js';
+import { MIDNIGHT, OAK } from '../../../furniture/finishes.js';
 import { addPottedPalm } from '../../../furniture/plants.js';
 import { addLectern } from '../../../furniture/tables.js';
 import { addStagePlatform } from '../../../furniture/venueFurniture.js';
@@ -54,13 +54,13 @@ export function addKeynoteArea(wall) {
     bands: [
       [0, '#5a5cb8'],
       [0.2, '#ffffff'],
-      [0.28, '#b4b6ea'],
+      [0.28, '#9c9ee4'],
     ],
   });
   const furniture = wall.createChild({ layer: Layer.PROP });
   for (const z of createSteps(8.8, 15.2, 5)) {
     for (const x of CHAIR_OFFSETS)
-      addChair(furniture, { position: [x, 0, z], yaw: 180, color: INDIGO });
+      addChair(furniture, { position: [x, 0, z], yaw: 180, color: WHITE });
   }
   for (const side of SIDES) {
     addPottedPalm(furniture, { position: [side * 9.2, 0, 1.8], scale: 2 });

@@ -55,10 +55,12 @@ function addWall(wall, length) {
     rowCount: 1,
     color: OAK,
   });
-  addBox(wall, {
-    position: [0, FRIEZE_Y - 0.2, 0],
-    size: [length, 0.2, 0.24],
-    cellSize: 7,
+  addWallPanel(wall, {
+    y: FRIEZE_Y - 0.22,
+    z: 0.1,
+    width: length,
+    height: 0.26,
+    cellSize: 4,
     ...ACCENT_STYLE,
   });
   addBox(wall, {
