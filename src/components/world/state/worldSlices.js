@@ -1,3 +1,4 @@
+import { microphoneLockSlice } from '../../voice/voiceSlices.js';
 import {
   connectionSlice,
   messagesSlice,
@@ -16,6 +17,7 @@ import {
  * @type {Record<string, { initialState: unknown, handlers?: Record<string, Function> }>}
  */
 export const WORLD_SLICES = {
+  areMicrophonesLocked: microphoneLockSlice,
   connection: connectionSlice,
   layout: { initialState: null },
   location: { initialState: null },
