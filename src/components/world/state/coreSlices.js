@@ -1,4 +1,5 @@
 import { SERVER_EVENTS } from '@rotunda/protocol/socketEvents.js';
+import { VOICE_SERVER_EVENTS } from '@rotunda/protocol/voice.js';
 
 export const MAX_MESSAGE_COUNT = 200;
 
@@ -40,7 +41,10 @@ export const messagesSlice = {
 
 export const speakingIndexesSlice = {
   initialState: [],
-  handlers: { [LOCAL_EVENTS.speakingChanged]: (_previousIndexes, indexes) => indexes },
+  handlers: {
+    [LOCAL_EVENTS.speakingChanged]: (_previousIndexes, indexes) => indexes,
+    [VOICE_SERVER_EVENTS.speaking]: (_previousIndexes, { speakingIndexes }) => speakingIndexes,
+  },
 };
 
 /**
