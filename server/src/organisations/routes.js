@@ -1,3 +1,4 @@
+import { registerOrganisationStorageRoutes } from '../organisationStorage/routes.js';
 import {
   getAdministrationSummary,
   leaveOrganisation,
@@ -8,6 +9,7 @@ import {
 
 export function registerOrganisationRoutes(context) {
   const { router } = context;
+  registerOrganisationStorageRoutes(context);
 
   router.get('/administration/summary', async (request, response) => {
     response.json(await getAdministrationSummary(context, request.user, request.query.role));

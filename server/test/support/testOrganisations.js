@@ -18,3 +18,8 @@ export async function createStaffedOrganisation(
 export function findEmailsTo(server, email) {
   return server.sentEmails.filter(({ to }) => to === email);
 }
+
+export async function suspendUser({ context }, user) {
+  await context.database.query('UPDATE users SET is_suspended = true WHERE id = $1', [user.id]);
+  await context.hooks.notifyAllNodes('userChanged', { userId: user.id });
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { getAvailableTiers } from '@rotunda/protocol/organisations.js';
+import { TierPicker } from '../components/administration/TierPicker.js';
+import { EmailListField } from '../components/emailList/EmailListField.js';
+import { useInvitationForm } from '../components/members/useInvitationForm.js';
+import { Button } from '../components/ui/Button.js';
+import { FieldError } from '../components/ui/FieldError.js';
+import { StackScreen } from '../components/ui/StackScreen.js';
+import { useUnsavedChangesGuard } from '../components/ui/useUnsavedChangesGuard.js';
+import { useCurrentUser } from '../data/currentUser.js';
+
+export function InviteMembersScreen() {
+  const navigation = useNavigation();
+  const { organisation } = useCurrentUser();
+  const form = useInvitationForm(() => navigation.goBack());
+  useUnsavedChangesGuard(form.hasUnsavedChanges);
+
+  return (
+    <StackScreen
+      title="Invite people"
+      subtitle="They join when they accept"
+      footer={
+        <>
+          <FieldError message={form.submitError} />
+          <Button label="Send invitations" loading={form.isSubmitting} onPress={form.submitForm} />
+        </>
+      }
+    >
+      <EmailListField {...form.getFieldProps('emails')} />
+      <TierPicker
+        tiers={getAvailableTiers(organisation)}
+        value={form.values.tier}
+        onChange={(tier) => form.setValue('tier', tier)}
+      />
+    </StackScreen>
+  );
+}
