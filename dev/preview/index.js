@@ -6,6 +6,7 @@ import { PreviewCanvas } from './PreviewCanvas.js';
 import { previewFiles } from './previewFiles.js';
 import { PreviewSafeAreaProvider } from './PreviewSafeAreaProvider.js';
 import { previewUploadFiles } from './previewUploadFiles.js';
+import { previewVoice } from './previewVoice.js';
 
 // The `apiUrl` query parameter lets one export run against any server.
 const configuredApiUrl =
@@ -18,6 +19,7 @@ const previewServices = {
   orientation: { setRotationAllowed: () => {} },
   SafeAreaProvider: PreviewSafeAreaProvider,
   uploadFiles: previewUploadFiles,
+  voice: previewVoice,
 };
 
 // Poses are not in the DOM, so end-to-end tests and the console read them here.

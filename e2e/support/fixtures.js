@@ -64,6 +64,7 @@ export const test = baseTest.extend({
         const parameters = {
           apiUrl: server.url,
           canvas: canvas ? 'webgl' : 'none',
+          voice: 'none',
           ...previewQuery,
           ...query,
         };

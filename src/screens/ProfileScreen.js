@@ -1,10 +1,12 @@
 import { AccountSection } from '../components/profile/AccountSection.js';
+import { PhoneSection } from '../components/profile/PhoneSection.js';
 import { ProfileHeader } from '../components/profile/ProfileHeader.js';
 import { TabScreen } from '../components/ui/TabScreen.js';
 
 export function ProfileScreen() {
   return (
     <TabScreen header={<ProfileHeader />}>
+      <PhoneSection />
       <AccountSection />
     </TabScreen>
   );

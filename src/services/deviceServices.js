@@ -5,6 +5,7 @@ import { resolveApiUrl } from './apiUrl.js';
 import { files } from './files.js';
 import { orientation } from './orientation.js';
 import { uploadFiles } from './uploadFiles.js';
+import { voice } from './voice.js';
 
 /** The adapters that need a phone. Components get them from `useServices()`. */
 export const deviceServices = {
@@ -14,4 +15,5 @@ export const deviceServices = {
   orientation,
   SafeAreaProvider,
   uploadFiles,
+  voice,
 };

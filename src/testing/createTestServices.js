@@ -1,4 +1,5 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { createTestVoice } from './createTestVoice.js';
 
 const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -18,6 +19,7 @@ export function createTestServices(overrides) {
     orientation: { setRotationAllowed: jest.fn() },
     SafeAreaProvider: TestSafeAreaProvider,
     uploadFiles: { deleteAllDraftFiles: jest.fn() },
+    voice: createTestVoice(),
     ...overrides,
   };
 }
