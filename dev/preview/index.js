@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../../src/App.js';
 import { liveWorld } from '../../src/components/world/liveWorld.js';
 import { resolveApiUrl } from '../../src/services/apiUrl.js';
+import { previewAuthBrowser } from './previewAuthBrowser.js';
 import { PreviewCanvas } from './PreviewCanvas.js';
 import { previewFiles } from './previewFiles.js';
 import { PreviewSafeAreaProvider } from './PreviewSafeAreaProvider.js';
@@ -14,6 +15,7 @@ const configuredApiUrl =
 
 const previewServices = {
   apiUrl: resolveApiUrl(configuredApiUrl, window.location.host),
+  authBrowser: previewAuthBrowser,
   Canvas: PreviewCanvas,
   files: previewFiles,
   orientation: { setRotationAllowed: () => {} },

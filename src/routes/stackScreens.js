@@ -1,8 +1,11 @@
+import { AccountSuspendedScreen } from '../screens/AccountSuspendedScreen.js';
 import { AvatarSetupScreen } from '../screens/AvatarSetupScreen.js';
 import { BrowseContentScreen } from '../screens/BrowseContentScreen.js';
 import { ContentItemScreen } from '../screens/ContentItemScreen.js';
 import { ContentViewerScreen } from '../screens/ContentViewerScreen.js';
+import { DeletionPendingScreen } from '../screens/DeletionPendingScreen.js';
 import { WorldScreen } from '../screens/WorldScreen.js';
+import { ADMINISTRATION_SCREENS } from './administrationScreens.js';
 
 /**
  * The screens that open over the tabs.
@@ -24,9 +27,20 @@ export const STACK_SCREENS = [
   { name: 'ContentViewer', component: ContentViewerScreen, isScene: true },
   { name: 'EditAvatar', component: AvatarSetupScreen },
   { name: 'World', component: WorldScreen, isScene: true },
+  ...ADMINISTRATION_SCREENS,
 ];
 
 /** The first entry whose `isRequired(user)` is true replaces the tabs. Deep links wait for it. */
 export const REQUIRED_SCREENS = [
+  {
+    name: 'DeletionPending',
+    component: DeletionPendingScreen,
+    isRequired: (user) => user.isDeletionPending,
+  },
+  {
+    name: 'AccountSuspended',
+    component: AccountSuspendedScreen,
+    isRequired: (user) => user.isSuspended,
+  },
   { name: 'AvatarSetup', component: AvatarSetupScreen, isRequired: (user) => !user.avatar },
 ];

@@ -1,3 +1,5 @@
+import { OrganisationSection } from '../components/organisation/OrganisationSection.js';
+import { ReceivedInvitations } from '../components/organisation/ReceivedInvitations.js';
 import { AccountSection } from '../components/profile/AccountSection.js';
 import { PhoneSection } from '../components/profile/PhoneSection.js';
 import { ProfileHeader } from '../components/profile/ProfileHeader.js';
@@ -6,6 +8,8 @@ import { TabScreen } from '../components/ui/TabScreen.js';
 export function ProfileScreen() {
   return (
     <TabScreen header={<ProfileHeader />}>
+      <ReceivedInvitations />
+      <OrganisationSection />
       <PhoneSection />
       <AccountSection />
     </TabScreen>

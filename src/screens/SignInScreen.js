@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useDeletionRequestedToast } from '../components/accountStatus/useDeletionRequest.js';
 import { CodeStep } from '../components/auth/CodeStep.js';
 import { EmailStep } from '../components/auth/EmailStep.js';
 import { SignInFrame } from '../components/auth/SignInFrame.js';
@@ -6,6 +7,7 @@ import { SignInFrame } from '../components/auth/SignInFrame.js';
 export function SignInScreen() {
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
+  useDeletionRequestedToast();
 
   function handleCodeSent(recipientEmail) {
     setEmail(recipientEmail);

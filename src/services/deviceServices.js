@@ -2,6 +2,7 @@ import { Canvas } from '@react-three/fiber/native';
 import Constants from 'expo-constants';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { resolveApiUrl } from './apiUrl.js';
+import { authBrowser } from './authBrowser.js';
 import { files } from './files.js';
 import { orientation } from './orientation.js';
 import { uploadFiles } from './uploadFiles.js';
@@ -10,6 +11,7 @@ import { voice } from './voice.js';
 /** The adapters that need a phone. Components get them from `useServices()`. */
 export const deviceServices = {
   apiUrl: resolveApiUrl(process.env.EXPO_PUBLIC_API_URL, Constants.expoConfig?.hostUri),
+  authBrowser,
   Canvas,
   files,
   orientation,

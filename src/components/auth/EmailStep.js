@@ -1,19 +1,10 @@
-import { getEmailError, normalizeEmail } from '@rotunda/protocol/text.js';
+import { OrganisationSignInButton } from '../sso/OrganisationSignInButton.js';
 import { Button } from '../ui/Button.js';
 import { TextField } from '../ui/TextField.js';
-import { useForm } from '../ui/useForm.js';
-import { sendSignInCode } from './api.js';
+import { useEmailForm } from './useEmailForm.js';
 
 export function EmailStep({ initialEmail, onCodeSent }) {
-  const form = useForm({
-    initialValues: { email: initialEmail },
-    validate: ({ email }) => ({ email: getEmailError(email) }),
-    onSubmit: async (values) => {
-      const email = normalizeEmail(values.email);
-      await sendSignInCode(email);
-      onCodeSent(email);
-    },
-  });
+  const { form, submitWithMethod, pendingMethod } = useEmailForm({ initialEmail, onCodeSent });
 
   return (
     <>
@@ -28,9 +19,17 @@ export function EmailStep({ initialEmail, onCodeSent }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        onSubmitEditing={form.submitForm}
+        onSubmitEditing={() => submitWithMethod('code')}
       />
-      <Button label="Email me a code" loading={form.isSubmitting} onPress={form.submitForm} />
+      <Button
+        label="Email me a code"
+        loading={pendingMethod === 'code'}
+        onPress={() => submitWithMethod('code')}
+      />
+      <OrganisationSignInButton
+        loading={pendingMethod === 'sso'}
+        onPress={() => submitWithMethod('sso')}
+      />
     </>
   );
 }

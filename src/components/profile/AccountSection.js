@@ -1,4 +1,5 @@
 import { useCurrentUser } from '../../data/currentUser.js';
+import { RequestDeletionRow } from '../accountStatus/RequestDeletionRow.js';
 import { useSignOut } from '../auth/useSignOut.js';
 import { ListGroup } from '../ui/ListGroup.js';
 import { ListRow } from '../ui/ListRow.js';
@@ -18,6 +19,7 @@ export function AccountSection() {
           disabled={isSigningOut}
           onPress={confirmSignOut}
         />
+        <RequestDeletionRow />
       </ListGroup>
     </Section>
   );

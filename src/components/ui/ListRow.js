@@ -15,6 +15,7 @@ import { Touchable } from './Touchable.js';
 export function ListRow({
   title,
   titleAccessory,
+  titleLineCount = 2,
   subtitle,
   icon,
   destructive = false,
@@ -44,7 +45,7 @@ export function ListRow({
             <Text
               variant="bodyStrong"
               color={destructive ? colors.error : colors.heading}
-              numberOfLines={2}
+              numberOfLines={titleLineCount}
               style={styles.title}
             >
               {title}
