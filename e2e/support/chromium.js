@@ -1,7 +1,13 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** In order of preference. The headless shell uses the least CPU. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 const LAUNCH_ARGUMENTS = [
   '--disable-background-networking',
   '--disable-component-update',
@@ -13,9 +19,10 @@ const LAUNCH_ARGUMENTS = [
 ];
 
 function findChromium() {
-  const executablePath = process.env.PATH.split(path.delimiter)
-    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
-    .find((candidatePath) => existsSync(candidatePath));
+  const directories = process.env.PATH.split(path.delimiter);
+  const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  ).find((candidatePath) => existsSync(candidatePath));
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
   return executablePath;
 }
