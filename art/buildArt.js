@@ -3,17 +3,20 @@
 import path from 'node:path';
 import { buildAvatars } from './avatars/buildAvatars.js';
 import { buildBrandImages } from './brand/buildBrandImages.js';
+import { buildProps } from './props/buildProps.js';
 import { buildScene } from './scenes/buildScene.js';
+import { INTERIOR_SCENES } from './scenes/interiors/interiorScenes.js';
 import { PLAZA_SCENES } from './scenes/plazas/plazaScenes.js';
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 
 const BUILD_TARGETS = new Map([
-  ...PLAZA_SCENES.map((definition) => [
+  ...[...PLAZA_SCENES, ...INTERIOR_SCENES].map((definition) => [
     definition.id,
     () => buildScene(definition, ROOT_DIRECTORY),
   ]),
   ['avatars', buildAvatars],
+  ['props', () => buildProps(path.join(ROOT_DIRECTORY, 'server/assets/props'))],
   ['brand', () => buildBrandImages(path.join(ROOT_DIRECTORY, 'assets'))],
 ]);
 

@@ -6,6 +6,7 @@ import { WHITE } from './palette.js';
 import { addLathe } from './primitives.js';
 
 const JAMB_SEGMENT_COUNT = 3;
+const WALL_COLUMN_COUNT = 6;
 
 /** Separates the two top points of a semicircular arch, so that no segment has zero length. */
 const APEX_GAP = 0.001;
@@ -74,6 +75,24 @@ export function addArch(
     y: height,
     height: thickness,
   });
+}
+
+/** Adds a wall that faces +Z and fills the opening of an arch at the builder's origin, and its obstacle. */
+export function addArchWall(
+  builder,
+  { width, height, cornerRadius, cornerSegmentCount, ...style },
+) {
+  const outline = getArchPoints({ width, height, cornerRadius, cornerSegmentCount });
+  const geometry = createGrid(
+    WALL_COLUMN_COUNT,
+    outline.length / 2 - 1,
+    ({ columnFraction, row }) => {
+      const [halfWidth, y] = outline[row];
+      return [halfWidth * (2 * columnFraction - 1), y, 0];
+    },
+  );
+  builder.addGeometry(geometry, style);
+  builder.layout.addObstacle({ shape: { type: 'box', width, depth: 0.2 }, height });
 }
 
 /** Adds a tapered column with a base and a flared capital, and its obstacle. */

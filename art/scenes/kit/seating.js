@@ -1,5 +1,5 @@
 import { Layer } from '../builder/styles.js';
-import { SIDES, getPolarPoint } from '../math/points.js';
+import { SIDES } from '../math/points.js';
 import { RADIANS_PER_DEGREE, createRange } from '../math/scalars.js';
 import { TIMBER, WHITE } from './palette.js';
 import { addBox, addLathe } from './primitives.js';
@@ -20,16 +20,12 @@ function getSeatFractions(length) {
   return createRange(seatCount).map((index) => (index + 0.5) / seatCount);
 }
 
-/** Registers as many seats as fit on an arc around the builder's origin, without geometry. */
-export function addSeatArc(builder, { radius, y = 0, startBearing, endBearing }) {
+/** Returns the bearings of as many seats as fit on an arc. */
+export function getSeatBearings({ radius, startBearing, endBearing }) {
   const sweep = endBearing - startBearing;
-  for (const fraction of getSeatFractions(sweep * RADIANS_PER_DEGREE * radius)) {
-    const bearing = startBearing + sweep * fraction;
-    builder.layout.addSeat({
-      position: getPolarPoint(radius, bearing, y),
-      yaw: -bearing,
-    });
-  }
+  return getSeatFractions(sweep * RADIANS_PER_DEGREE * radius).map(
+    (fraction) => startBearing + sweep * fraction,
+  );
 }
 
 /** Adds a bench on an arc around the builder's origin, with its obstacle and seats. */
@@ -75,7 +71,9 @@ export function addCurvedBench(
     shape: { type: 'arc', innerRadius, outerRadius, startBearing, endBearing },
     height: SEAT_HEIGHT,
   });
-  addSeatArc(builder, { radius, startBearing, endBearing });
+  for (const bearing of getSeatBearings({ radius, startBearing, endBearing })) {
+    builder.createPolarChild(radius, bearing).layout.addSeat();
+  }
 }
 
 /** Adds, for each of `radii`, a curved bench on both sides of an aisle along the builder's +Z axis. */

@@ -107,7 +107,7 @@ export const sceneDefinition = {
     avatarRimColor: [1.5, 1.2, 0.9],
     fog: { color: '#f6d5bf', near: 45, far: 330 },
   },
-  coverCamera: { position: [0, 3.6, 35], target: [3.6, 6.5, 0], fieldOfView: 40 },
+  coverCamera: { position: [0, 3.6, 35], target: [4.2, 6.5, 0], fieldOfView: 40 },
   extraImages: [
     {
       filePath: 'assets/images/signInHero.jpg',

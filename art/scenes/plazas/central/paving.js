@@ -49,14 +49,14 @@ function addCheckeredRings(builder, radii, alpha) {
 }
 
 function addWater(builder) {
-  addGroundRing(builder, { outerRadius: FOUNTAIN_RADIUS, color: '#2b6fa8', alpha: 0.4 });
+  addGroundRing(builder, { outerRadius: FOUNTAIN_RADIUS, color: '#1470c0', alpha: 0.6 });
   addGroundRing(builder, {
     innerRadius: POOL_INNER_RADIUS,
     outerRadius: POOL_OUTER_RADIUS,
     color: ({ position }) => {
       const fraction =
         (position.length() - POOL_INNER_RADIUS) / (POOL_OUTER_RADIUS - POOL_INNER_RADIUS);
-      return applyAlpha(mixColors('#1470c0', '#0a84c0', fraction), 0.42 + fraction * 0.18);
+      return applyAlpha(mixColors('#1470c0', '#0a84c0', fraction), 0.52 + fraction * 0.14);
     },
   });
 }

@@ -85,7 +85,7 @@ export function addTerrace(builder) {
     startBearing: 98,
     endBearing: 262,
     palettes: [FOLIAGE_PALETTES.green, FOLIAGE_PALETTES.deep],
-    leafCount: 140,
+    leafCount: 110,
   });
   builder.layout.addSurface({ shape: { type: 'circle', radius: TERRACE.radius } });
 }

@@ -22,7 +22,7 @@ const FLIGHT_CASES = [
 function addFlightCase(builder, { position, yaw, size }) {
   const [width, height, depth] = size;
   const flightCase = builder.createChild({ position, yaw });
-  addSolidBox(flightCase, { size, cellSize: 2, color: '#3c3870' });
+  addSolidBox(flightCase, { size, cellSize: 2, color: '#5a54a8' });
   for (const y of [0.02, height * 0.68, height - 0.08]) {
     const band = { position: [0, y, 0], size: [width + 0.04, 0.05, depth + 0.04], cellSize: 2 };
     addBox(flightCase, { ...band, color: METAL_COLOR, layer: Layer.DECAL });
@@ -49,7 +49,7 @@ export function addBackstage(builder) {
     builder.addPointLight({
       position: [side * 1.8, 3, side * 1.6],
       color: '#ffe0b0',
-      intensity: 12,
+      intensity: 18,
       range: 9,
     });
   }

@@ -1,8 +1,7 @@
 import { RingGeometry } from 'three';
 import { ACCENT_STYLE, DECAL_STYLE, Layer, Shading } from '../../builder/styles.js';
-import { addArch, getArchPoints } from '../../kit/architecture.js';
+import { addArch, addArchWall, getArchPoints } from '../../kit/architecture.js';
 import { addPlatform, addSolidBox, addStairs } from '../../kit/blocks.js';
-import { createPolygon } from '../../kit/geometry.js';
 import { addGlowSprite, addNeonTube } from '../../kit/glow.js';
 import { addRectangle, addRod } from '../../kit/primitives.js';
 import { addScreen } from '../../kit/screen.js';
@@ -15,7 +14,7 @@ import { addRigging } from './rigging.js';
 
 const FLOOR_HEIGHT = 1.1;
 const FRONT_Z = 4.5;
-const BACK_WALL_Z = -3.3;
+const BACK_WALL_Z = -3.2;
 const STEP_COUNT = 3;
 const TREAD_DEPTH = 0.4;
 const SHELL_COLORS = [PINK, '#c840ff', PURPLE, CYAN];
@@ -83,20 +82,22 @@ function addShells(deck) {
       shell.addPointLight({ position, color, intensity: 3.5, range: 6 });
     }
   });
+}
 
-  const wallOutline = getArchPoints({ width: 15, height: 9 }).map(([x, y]) => [
-    x,
-    y,
-    BACK_WALL_Z + 0.1,
-  ]);
-  deck.addGeometry(createPolygon(wallOutline), {
+function addBackWall(deck) {
+  addArchWall(deck.createChild({ position: [0, 0, BACK_WALL_Z] }), {
+    width: 15,
+    height: 9,
     color: ({ position }) => mixColors('#3a1290', '#0c0838', position.y / 8),
     shading: Shading.PRELIT,
   });
-  deck.layout.addObstacle({
-    shape: { type: 'box', z: BACK_WALL_Z, width: 15, depth: 0.3 },
-    height: 9,
+  const rear = deck.createChild({ position: [0, 0, BACK_WALL_Z - 0.3], yaw: 180 });
+  SHELL_COLORS.forEach((color, index) => {
+    const radius = 6.4 - index * 1.4;
+    const outline = getArchPoints({ width: 2 * radius, height: radius + 1.4 });
+    addNeonTube(rear, { points: outline.map(([x, y]) => [x, y, 0]), color });
   });
+  rear.addPointLight({ position: [0, 2, 3], color: PINK, intensity: 16, range: 12 });
 }
 
 function addEquipment(deck) {
@@ -177,6 +178,7 @@ export function addConcertStage(builder) {
   const deck = builder.createChild({ position: [0, FLOOR_HEIGHT, 0] });
   addDeck(builder);
   addShells(deck);
+  addBackWall(deck);
   addEquipment(deck);
   addScreen(deck, { position: [0, 4.1, -2.6], width: 9.6, lightColor: PINK });
   deck.layout.setStage({ position: [0, 0, 2.8] });

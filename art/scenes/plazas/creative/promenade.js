@@ -37,8 +37,8 @@ const PALM_POSITIONS = [
   [30, 12],
 ];
 const TABLE_POSITIONS = [
-  [14.5, 6.5],
-  [13.5, 21],
+  [15.5, 3.5],
+  [16, 10],
 ];
 const FESTOON_ANCHORS = [
   [14.5, 7, -11],
@@ -116,7 +116,7 @@ function addFestoon(builder, start, end) {
       color: AMBER,
       alpha: 0.8,
       planeCount: 1,
-      segmentCount: 6,
+      segmentCount: 10,
     });
   }
   builder.addPointLight({ position: getPoint(0.5), color: AMBER, intensity: 14, range: 9 });

@@ -1,8 +1,8 @@
-import { ACCENT_STYLE } from '../../builder/styles.js';
+import { ACCENT_STYLE, Layer } from '../../builder/styles.js';
 import { addBush } from '../../kit/foliage.js';
 import { BLUE, FOLIAGE_PALETTES } from '../../kit/palette.js';
 import { addBox, addLathe } from '../../kit/primitives.js';
-import { PELVIS_INSET, SEAT_HEIGHT, addSeatArc } from '../../kit/seating.js';
+import { PELVIS_INSET, SEAT_HEIGHT, getSeatBearings } from '../../kit/seating.js';
 import { addCypress } from '../../kit/trees.js';
 import { SIDES, getPolarPoint } from '../../math/points.js';
 import { createRange } from '../../math/scalars.js';
@@ -30,7 +30,7 @@ const SEAT_SWEEPS = [
   { startBearing: 15, endBearing: 72 },
 ];
 
-const CUSHION_STYLES = [{ color: BLUE }, { color: '#ffb838' }, { color: '#f2705a' }, ACCENT_STYLE];
+const CUSHION_STYLES = [ACCENT_STYLE, ACCENT_STYLE, { color: BLUE }, { color: '#ffb838' }];
 
 function addTierBlock(builder, { radius, topY, sweep, treadColor }) {
   const addRing = (profile, color) =>
@@ -73,18 +73,21 @@ function addTierBlock(builder, { radius, topY, sweep, treadColor }) {
       color: SANDSTONE,
     });
   }
+}
 
-  const { random } = builder;
-  for (const index of createRange(3)) {
-    const cushion = builder.createPolarChild(
-      radius + 0.24,
-      sweep.startBearing + 8 + index * 19 + random.getNumber(0, 13),
-    );
-    addBox(cushion, {
-      position: [0, topY, 0],
-      size: [0.7, 0.05, 0.45],
-      ...random.pickItem(CUSHION_STYLES),
+/** Adds the seats of the tier whose front edge is at `radius`, each marked by a cushion. */
+function addTierSeats(floor, radius) {
+  const seatRadius = radius + PELVIS_INSET;
+  for (const bearing of SEAT_SWEEPS.flatMap((sweep) =>
+    getSeatBearings({ radius: seatRadius, ...sweep }),
+  )) {
+    const seat = floor.createPolarChild(seatRadius, bearing, { layer: Layer.DECAL });
+    addBox(seat, {
+      position: [0, SEAT_HEIGHT, 0],
+      size: [0.56, 0.03, 0.42],
+      ...floor.random.pickItem(CUSHION_STYLES),
     });
+    seat.layout.addSeat();
   }
 }
 
@@ -158,9 +161,9 @@ function addTier(builder, tierIndex) {
   }
   addAisleSteps(builder, radius, baseY);
   addTierPlants(builder, { radius, topY, tierIndex });
-  if (tierIndex >= SEATED_TIER_COUNT) return;
-  for (const sweep of SEAT_SWEEPS)
-    addSeatArc(builder, { radius: radius + PELVIS_INSET, y: baseY, ...sweep });
+  if (tierIndex < SEATED_TIER_COUNT) {
+    addTierSeats(builder.createChild({ position: [0, baseY, 0] }), radius);
+  }
 }
 
 function addEmbankment(builder) {

@@ -1,8 +1,8 @@
+import { addLectern } from '../../../furniture/tables.js';
 import { addHills } from '../../kit/horizon.js';
 import { addLogoPylon } from '../../kit/logoPylon.js';
 import { addPortalArc } from '../../kit/portal.js';
 import { addCumulusCloud, addSkyDome } from '../../kit/sky.js';
-import { addLectern } from '../../kit/stageFurniture.js';
 import { createSteps } from '../../math/scalars.js';
 import { addArrivalArea } from '../arrival.js';
 import { addAmphitheater } from './amphitheater.js';

@@ -1,6 +1,6 @@
 import { DECAL_STYLE, EMISSIVE_STYLE, Layer } from '../../builder/styles.js';
-import { addArch } from '../../kit/architecture.js';
-import { addPlatform, addSolidBox } from '../../kit/blocks.js';
+import { addArch, addArchWall } from '../../kit/architecture.js';
+import { addPlatform } from '../../kit/blocks.js';
 import { addBush } from '../../kit/foliage.js';
 import { BLUE, NAVY, VIOLET, WHITE } from '../../kit/palette.js';
 import { addLathe, addRectangle, addRod, addRoundedRectangle } from '../../kit/primitives.js';
@@ -9,6 +9,12 @@ import { mixColors } from '../../math/colors.js';
 import { createRange } from '../../math/scalars.js';
 
 const FLOOR_HEIGHT = 0.12;
+const OPENING = { width: 4.4, height: 3.1, cornerRadius: 0.8, cornerSegmentCount: 4 };
+const POSTERS = [
+  { position: [0, 0, -1.56], yaw: 180, width: 3.8 },
+  { position: [-2.5, 0, -0.2], yaw: -90, width: 2.1 },
+  { position: [2.5, 0, -0.2], yaw: 90, width: 2.1 },
+];
 
 const BOOTHS = [
   { position: [-9.2, 0, 1], yaw: 46, label: 'Cloud', color: BLUE },
@@ -40,16 +46,21 @@ function addChart(booth, color) {
   }
 }
 
-function addRearPoster(wall, { label, color }) {
+function addPoster(wall, { label, color, width }) {
   addRoundedRectangle(wall, {
-    position: [0, 1.7, 0],
-    width: 3.8,
-    height: 2.1,
-    cornerRadius: 0.3,
+    position: [0, 1.45, 0],
+    width,
+    height: 1.9,
+    cornerRadius: 0.2,
     color: ({ position }) => mixColors(NAVY, color, 0.3 + position.y / 3.5),
     ...EMISSIVE_STYLE,
   });
-  addText(wall, { text: label, fontSize: 0.6, position: [0, 1.5, 0.03], color: '#ffffff' });
+  addText(wall, {
+    text: label,
+    fontSize: width * 0.16,
+    position: [0, 1.4, 0.03],
+    color: '#ffffff',
+  });
 }
 
 function addCounter(booth, color) {
@@ -76,23 +87,20 @@ function addBooth(builder, { position, yaw, label, color }) {
   const booth = builder.createChild({ position, yaw, layer: Layer.PROP });
   addPlatform(booth, { size: [4.7, FLOOR_HEIGHT, 3.2], color: '#dcb98e' });
   addArch(booth.createChild({ position: [0, 0, -0.2], layer: Layer.LANDMARK }), {
-    width: 4.4,
-    height: 3.1,
-    cornerRadius: 0.6,
-    cornerSegmentCount: 4,
+    ...OPENING,
     thickness: 0.2,
     depth: 2.5,
     color: WHITE,
     innerStyle: { color: mixColors(color, '#ffffff', 0.12) },
   });
-  addSolidBox(booth, {
-    position: [0, FLOOR_HEIGHT, -1.39],
-    size: [4.4, 2.85, 0.1],
-    cellSize: 0.9,
+  addArchWall(booth.createChild({ position: [0, FLOOR_HEIGHT, -1.39] }), {
+    ...OPENING,
     color: WHITE,
   });
   addChart(booth, color);
-  addRearPoster(booth.createChild({ position: [0, 0, -1.56], yaw: 180 }), { label, color });
+  for (const { width, ...frame } of POSTERS) {
+    addPoster(booth.createChild(frame), { label, color, width });
+  }
   addCounter(booth, color);
   addPottedBush(booth);
   addRoundedRectangle(booth, {
@@ -104,7 +112,7 @@ function addBooth(builder, { position, yaw, label, color }) {
     ...EMISSIVE_STYLE,
   });
   addText(booth, { text: label, fontSize: 0.42, position: [0, 3.4, 1.21], color: '#ffffff' });
-  booth.addPointLight({ position: [0, 2.2, 0.7], color: '#fff2dd', intensity: 3.2, range: 5 });
+  booth.addPointLight({ position: [0, 2.2, 0.7], color: '#fff2dd', intensity: 4, range: 5 });
 }
 
 export function addBooths(builder) {

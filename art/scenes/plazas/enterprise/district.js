@@ -163,8 +163,8 @@ export function addDistrict(builder) {
     addGlassTower(builder.createChild({ layer: Layer.PROP }), building);
 
   const trees = {
-    minRadius: 52,
-    maxRadius: 55,
+    minRadius: 56,
+    maxRadius: 58,
     leafCount: 100,
     palettes: [FOLIAGE_PALETTES.green, FOLIAGE_PALETTES.lime],
   };

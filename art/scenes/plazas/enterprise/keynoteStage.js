@@ -1,17 +1,18 @@
+import { addLectern } from '../../../furniture/tables.js';
 import { ACCENT_STYLE, DECAL_STYLE, EMISSIVE_STYLE, Layer } from '../../builder/styles.js';
-import { addArch } from '../../kit/architecture.js';
-import { addPlatform, addSolidBox } from '../../kit/blocks.js';
+import { addArch, addArchWall } from '../../kit/architecture.js';
+import { addPlatform } from '../../kit/blocks.js';
 import { NAVY, TIMBER, WHITE } from '../../kit/palette.js';
-import { addBox, addRectangle } from '../../kit/primitives.js';
+import { addBox, addRectangle, addRoundedRectangle } from '../../kit/primitives.js';
 import { addScreen } from '../../kit/screen.js';
 import { addBenchRows, addTubChair } from '../../kit/seating.js';
-import { addLectern } from '../../kit/stageFurniture.js';
 import { SIDES } from '../../math/points.js';
 import { createRange, createSteps } from '../../math/scalars.js';
 
 const STEP_COUNT = 3;
 const STEP_HEIGHT = 0.25;
 const FLOOR_HEIGHT = STEP_COUNT * STEP_HEIGHT;
+const BACK_WALL = { width: 15.6, height: 8.3, cornerRadius: 1.6, cornerSegmentCount: 4 };
 
 function addSteps(builder) {
   const getStepColor = ({ normal }) => (normal.y > 0.5 ? WHITE : '#a4b0cc');
@@ -66,17 +67,27 @@ function addArches(builder) {
 }
 
 function addBackWall(builder) {
-  addSolidBox(builder, {
-    position: [0, FLOOR_HEIGHT, -3.1],
-    size: [16, 8.35, 0.3],
-    cellSize: 3,
-    color: '#16215c',
+  const wall = builder.createChild({ position: [0, FLOOR_HEIGHT, -3.2] });
+  const rear = wall.createChild({ position: [0, 0, -0.2], yaw: 180 });
+  addArch(wall, { ...BACK_WALL, thickness: 0.3, depth: 0.6, color: WHITE });
+  addArchWall(wall.createChild({ position: [0, 0, 0.2] }), { ...BACK_WALL, color: '#16215c' });
+  addArchWall(rear, { ...BACK_WALL, color: WHITE, layer: Layer.PROP });
+  createSteps(-6.6, 6.6, 12).forEach((x, index) => {
+    const height = 1.6 + index * 0.42 + Math.sin(index * 1.3) * 0.6;
+    addRoundedRectangle(rear, {
+      position: [x, 0.6 + height / 2, 0.05],
+      width: 0.8,
+      height,
+      cornerRadius: 0.3,
+      ...ACCENT_STYLE,
+      ...EMISSIVE_STYLE,
+    });
   });
   for (const side of SIDES) {
     for (const x of createSteps(6.55, 7.67, 5)) {
       addBox(builder, {
         position: [side * x, FLOOR_HEIGHT, -2.8],
-        size: [0.1, 7.6, 0.2],
+        size: [0.1, 7.2, 0.2],
         cellSize: 4,
         color: TIMBER,
         layer: Layer.PROP,

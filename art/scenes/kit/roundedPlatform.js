@@ -1,15 +1,12 @@
 import { Vector3 } from 'three';
-import { ACCENT_STYLE, Layer } from '../builder/styles.js';
+import { Layer } from '../builder/styles.js';
 import { SIDES } from '../math/points.js';
-import { addSolidBox } from './blocks.js';
 import {
   createGrid,
   getRoundedRectanglePoints,
   subdivideOutline,
   weldVertices,
 } from './geometry.js';
-import { TIMBER, WHITE } from './palette.js';
-import { addBox, addRectangle } from './primitives.js';
 
 const MAX_EDGE_LENGTH = 2;
 
@@ -58,15 +55,4 @@ export function addRoundedPlatform(
     ...corners,
   ];
   for (const shape of shapes) builder.layout.addSurface({ shape, y: topY });
-}
-
-/** Adds a lectern whose accent panel faces +Z, and its obstacle. */
-export function addLectern(builder, { position, yaw }) {
-  const lectern = builder.createChild({ position, yaw, layer: Layer.PROP });
-  addSolidBox(lectern, { size: [0.7, 1.05, 0.42], color: WHITE });
-  addBox(lectern.createChild({ position: [0, 1.06, 0], pitch: -12 }), {
-    size: [0.8, 0.05, 0.54],
-    color: TIMBER,
-  });
-  addRectangle(lectern, { position: [0, 0.58, 0.225], width: 0.46, height: 0.72, ...ACCENT_STYLE });
 }
