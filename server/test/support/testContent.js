@@ -25,9 +25,9 @@ export async function createDraft(user, attributes) {
   return response.body;
 }
 
-/** @param {Buffer} bytes */
-export function sendFile(user, draft, bytes, fileName = 'upload') {
-  return user.put(`/uploads/${draft.storageKey}`).attach('file', bytes, fileName);
+/** @param {Buffer | string} file The bytes, or the path of a file to stream. */
+export function sendFile(user, draft, file, fileName = 'upload') {
+  return user.put(`/uploads/${draft.storageKey}`).attach('file', file, fileName);
 }
 
 export function waitForConversion(user, { id }) {

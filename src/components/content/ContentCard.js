@@ -32,6 +32,7 @@ export function ContentCard({ item, onPress }) {
           <Image
             source={item.thumbnailUrl}
             recyclingKey={item.id}
+            contentPosition={item.type === 'slides' ? 'top left' : 'center'}
             cachePolicy="memory"
             transition={durationsMs.quick}
             style={StyleSheet.absoluteFill}

@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.heading,
   },
-  expandButton: { position: 'absolute', top: spacing.small, right: spacing.small },
+  expandButton: { position: 'absolute', bottom: spacing.tiny, right: spacing.tiny },
 });

@@ -51,7 +51,7 @@ export function ModelViewer({ item }) {
         <Canvas flat pointerEvents="none">
           <Turntable model={model} dimensions={item.dimensions} rotation={rotation} />
         </Canvas>
-        <Text variant="metadata" align="center" style={styles.hint}>
+        <Text variant="metadata" style={styles.hint}>
           Drag to turn
         </Text>
       </View>
@@ -61,5 +61,5 @@ export function ModelViewer({ item }) {
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, justifyContent: 'center', backgroundColor: colors.actionTint },
-  hint: { position: 'absolute', left: 0, right: 0, bottom: spacing.small },
+  hint: { position: 'absolute', left: spacing.medium, top: spacing.small },
 });
