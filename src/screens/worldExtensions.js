@@ -1,3 +1,12 @@
+import { RoleActions } from '../components/roles/RoleActions.js';
+import { RoleController } from '../components/roles/RoleController.js';
+import { AudienceNotice } from '../components/voice/AudienceNotice.js';
+import { HostMicrophoneActions } from '../components/voice/HostMicrophoneActions.js';
+import { getMicrophoneStatus } from '../components/voice/microphoneStatus.js';
+import { MuteButton } from '../components/voice/MuteButton.js';
+import { MuteParticipantAction } from '../components/voice/MuteParticipantAction.js';
+import { VoiceBanner } from '../components/voice/VoiceBanner.js';
+import { VoiceController } from '../components/voice/VoiceController.js';
 import { ChatBubble } from '../components/world/chat/ChatBubble.js';
 import { CopyMessageAction } from '../components/world/chat/CopyMessageAction.js';
 import { LeaveTile } from '../components/world/menu/LeaveTile.js';
@@ -10,7 +19,7 @@ import { SeatTile } from '../components/world/seats/SeatTile.js';
  */
 export const WORLD_EXTENSIONS = {
   /** Mounted for the whole session, above the controls. For effects, panels and full-screen views. */
-  controllers: [],
+  controllers: [VoiceController, RoleController],
 
   /** React Three Fiber components. They mount only while GL draws the scene. */
   sceneLayers: [],
@@ -25,10 +34,10 @@ export const WORLD_EXTENSIONS = {
   subtitleBadges: [],
 
   /** Below the top bar. */
-  banners: [],
+  banners: [VoiceBanner, AudienceNotice],
 
   /** 64-point buttons after the chat button. */
-  primaryActions: [],
+  primaryActions: [MuteButton],
 
   /** 48-point buttons above the primary action, or beside it in landscape. */
   secondaryActions: [],
@@ -40,16 +49,16 @@ export const WORLD_EXTENSIONS = {
   drawerTabs: [],
 
   /** Beside the heading of the participant list. */
-  peopleActions: [],
+  peopleActions: [HostMicrophoneActions],
 
   /** Functions `(participant, worldState) => ({ icon, label, color?, isSubtitle? }) | null`. */
-  participantStatuses: [],
+  participantStatuses: [getMicrophoneStatus],
 
   /** Below the name on a participant's card. Props: `participant`. */
   participantDetails: [],
 
   /** ListRows on another participant's card. Props: `participant`, `onClose`. */
-  participantActions: [WalkOverAction],
+  participantActions: [WalkOverAction, MuteParticipantAction, RoleActions],
 
   /** ListRows for a pressed chat message. Props: `message`, `onClose`. */
   messageActions: [CopyMessageAction],
