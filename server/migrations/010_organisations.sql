@@ -23,7 +23,8 @@ CREATE TABLE organisation_invitations (
 CREATE INDEX ON organisation_invitations (email, id);
 CREATE INDEX ON organisation_invitations (expires_at);
 
--- In the next three tables, a NULL org_id assigns the row to the operators.
+-- In the next three tables, a NULL org_id assigns the row to the operators. Those rows have
+-- their own indexes, because an IS NULL condition does not preserve an index's order.
 
 CREATE TABLE upgrade_requests (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -32,6 +33,7 @@ CREATE TABLE upgrade_requests (
   requested_at timestamptz NOT NULL
 );
 CREATE INDEX ON upgrade_requests (org_id, requested_at, id);
+CREATE INDEX ON upgrade_requests (requested_at, id) WHERE org_id IS NULL;
 
 CREATE TABLE deletion_requests (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -46,7 +48,8 @@ CREATE TABLE deletion_requests (
   CHECK ((state = 'done') = (completed_at IS NOT NULL))
 );
 CREATE INDEX ON deletion_requests (org_id, requested_at, id);
-CREATE INDEX ON deletion_requests (org_id, requested_at, id) WHERE state = 'pending';
+CREATE INDEX ON deletion_requests (requested_at, id) WHERE org_id IS NULL;
+CREATE INDEX ON deletion_requests (requested_at, id) WHERE state = 'pending';
 
 -- Users appear only as foreign keys, so deleting a user removes them from the log.
 CREATE TABLE audit_entries (

@@ -26,7 +26,7 @@ export function DeletionPendingScreen() {
     <AccountStatusFrame
       icon="delete-clock-outline"
       tone="warning"
-      title="You asked us to delete your data"
+      title="Data deletion requested"
       message={`This account will be erased ${deadline}. To keep using Rotunda, cancel the request.`}
       actions={
         <Button

@@ -20,7 +20,7 @@ export function findSessionsAtOrganisationLocations(database, { userId, orgId })
   return database.query(
     `SELECT sessions.id FROM sessions JOIN locations ON locations.id = location_id
      WHERE host_id = $1 AND state <> 'closed' AND owner_org_id = $2 AND scope <> 'public'
-       AND owner_id <> $1`,
+       AND owner_id IS DISTINCT FROM $1`,
     [userId, orgId],
   );
 }

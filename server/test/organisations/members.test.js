@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { STORAGE_QUOTA_BYTES } from '#protocol/content.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createStaffedOrganisation } from '../support/testOrganisations.js';
 import { createSession, joinSession } from '../support/testSessions.js';
@@ -24,6 +25,14 @@ async function createOrganisationLocation(owner) {
     [owner.id, owner.orgId],
   );
   return locationId;
+}
+
+function insertContentItem(owner, { scope, sizeBytes }) {
+  return server.context.database.query(
+    `INSERT INTO content_items (owner_id, org_id, title, type, scope, state, size_bytes)
+     VALUES ($1, $2, 'Stage plan', 'image', $3, 'ready', $4)`,
+    [owner.id, owner.orgId, scope, sizeBytes],
+  );
 }
 
 test('pages the members by name', async () => {
@@ -227,4 +236,29 @@ test("returns 403 when an admin reads the operators' audit log", async () => {
   const { admin } = await createStaffedOrganisation(server);
 
   assert.equal((await admin.get('/audit-log?role=operator')).status, 403);
+});
+
+test("sums the storage of the organisation's members only", async () => {
+  const { admin, member } = await createStaffedOrganisation(server);
+  await insertContentItem(admin, { scope: 'org', sizeBytes: 100 });
+  await insertContentItem(member, { scope: 'private', sizeBytes: 250 });
+  await insertContentItem(await server.createUser(), { scope: 'public', sizeBytes: 999 });
+
+  const { body } = await admin.get('/organisation/storage');
+
+  assert.partialDeepStrictEqual(body, {
+    usedBytes: 350,
+    sharedBytes: 100,
+    quotaBytes: STORAGE_QUOTA_BYTES.enterprise + STORAGE_QUOTA_BYTES.plus,
+    largestOwners: [
+      { user: { id: member.id }, usedBytes: 250 },
+      { user: { id: admin.id }, usedBytes: 100 },
+    ],
+  });
+});
+
+test("returns 403 when a member reads the organisation's storage", async () => {
+  const { member } = await createStaffedOrganisation(server);
+
+  assert.equal((await member.get('/organisation/storage')).status, 403);
 });

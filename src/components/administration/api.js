@@ -10,8 +10,13 @@ export function useAdministrationQuery(path, params) {
   return useApiQuery({ queryKey: [ADMINISTRATION_RESOURCE, path, params], path, params });
 }
 
-export function useAdministrationList(path, params) {
-  return usePagedQuery({ queryKey: [ADMINISTRATION_RESOURCE, path, params], path, params });
+export function useAdministrationList(path, params, queryOptions) {
+  return usePagedQuery({
+    queryKey: [ADMINISTRATION_RESOURCE, path, params],
+    path,
+    params,
+    ...queryOptions,
+  });
 }
 
 /** @param {'admin' | 'operator'} role */

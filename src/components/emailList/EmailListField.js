@@ -17,6 +17,13 @@ const EXPANDED_CHIP_COUNT = 200;
  */
 export function EmailListField({ label = 'Email addresses', value, onChangeText, ...fieldProps }) {
   const { emails, invalidEntries, duplicateCount } = useMemo(() => parseEmailList(value), [value]);
+  const [isFocused, setIsFocused] = useState(false);
+  // The entry at the end of the text may still be being typed.
+  const flaggedEntries =
+    isFocused && !fieldProps.error
+      ? invalidEntries.filter((entry) => !value.endsWith(entry) && !value.endsWith(`${entry}.`))
+      : invalidEntries;
+
   return (
     <View style={styles.field}>
       <TextField
@@ -24,6 +31,8 @@ export function EmailListField({ label = 'Email addresses', value, onChangeText,
         label={label}
         value={value}
         onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         placeholder="ana@example.com, ben@example.com"
         hint="Type them, or paste from an email or a spreadsheet."
         inputMode="email"
@@ -31,16 +40,16 @@ export function EmailListField({ label = 'Email addresses', value, onChangeText,
         autoCorrect={false}
         {...fieldProps}
       />
-      {invalidEntries.length > 0 && (
+      {flaggedEntries.length > 0 && (
         <Card>
           <Text variant="label" color={colors.error}>
-            {formatCount(invalidEntries.length, 'address looks', 'addresses look')} incomplete
+            {formatCount(flaggedEntries.length, 'address looks', 'addresses look')} incomplete
           </Text>
-          <AddressChips addresses={invalidEntries} tone="error" />
+          <AddressChips addresses={flaggedEntries} tone="error" />
           <Button
             pill
             variant="outline"
-            label={invalidEntries.length === 1 ? 'Leave it out' : 'Leave them out'}
+            label={flaggedEntries.length === 1 ? 'Leave it out' : 'Leave them out'}
             onPress={() => onChangeText(emails.join('\n'))}
             style={styles.button}
           />

@@ -1,3 +1,4 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { colors, sizes } from '../../global/theme.js';
 import { AccountRow } from '../administration/AccountRow.js';
@@ -11,7 +12,11 @@ import { PagedList } from '../ui/PagedList.js';
 import { MemberSheet } from './MemberSheet.js';
 
 export function MemberList({ search }) {
-  const query = useAdministrationList('/organisation/members', { search });
+  const query = useAdministrationList(
+    '/organisation/members',
+    { search },
+    { placeholderData: keepPreviousData },
+  );
   const [selectedId, setSelectedId] = useState(null);
 
   function renderMember({ item: member }) {

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import upgradeCover from '../../../assets/images/signInHero.jpg';
+import upgradeCover from '../../../assets/images/upgradeCover.jpg';
 import { colors, spacing } from '../../global/theme.js';
 import { Badge } from '../ui/Badge.js';
 import { Card } from '../ui/Card.js';
