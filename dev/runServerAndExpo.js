@@ -8,6 +8,8 @@ import { LOOPBACK_ADDRESS } from '../server/test/support/ports.js';
 import { prepareDatabase } from './database.js';
 import { TEST_LOGINS } from './demoData/accounts.js';
 import { seedDemoData } from './demoData/index.js';
+import { SSO_ORGANISATION } from './demoData/organisations.js';
+import { startDemoIdentityProvider } from './demoIdentityProvider.js';
 import { createScriptedReplyProvider } from './scriptedReplyProvider.js';
 import { startScriptedVisitors } from './scriptedVisitors.js';
 import { getDevelopmentSettings, getLocalUrl } from './settings.js';
@@ -36,7 +38,10 @@ function printSummary(config) {
   console.log('Sign in with any address, or with one of these. The code prints here.');
   for (const { email, description } of TEST_LOGINS)
     console.log(`  ${email.padEnd(28)}${description}`);
-  console.log();
+  const { adminEmail, domain, name } = SSO_ORGANISATION;
+  console.log(
+    `Addresses at ${domain} use single sign-on. The admin of ${name} is ${adminEmail}.\n`,
+  );
 }
 
 await runEntryPoint(async () => {
@@ -48,6 +53,7 @@ await runEntryPoint(async () => {
   await server.start();
   const localServer = { context: server.context, url: getLocalUrl(config) };
   await seedDemoData(localServer);
+  await startDemoIdentityProvider(server.context, { isPreview });
   await startScriptedVisitors(localServer).catch((error) => {
     console.warn(`The scripted visitors could not join: ${error.message}`);
   });

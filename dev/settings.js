@@ -24,6 +24,8 @@ export function getDevelopmentSettings({ isPreview }) {
     SIGNING_SECRET: 'development-signing-secret-not-for-production',
     STORAGE_DIRECTORY: path.join(import.meta.dirname, 'storage'),
     VOICE_ANNOUNCED_ADDRESS: reachableAddress,
+    // Where single sign-on returns to in Expo Go and in the preview, on Expo's default port.
+    SSO_REDIRECT_URLS: `exp://${reachableAddress}:8081/--/sso http://localhost:8081/sso`,
     CORS_ORIGINS: '*',
     LOG_LEVEL: 'warn',
     VALIDATE_RESPONSES: 'true',

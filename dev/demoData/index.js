@@ -1,9 +1,11 @@
 import { seedAccounts } from './accounts.js';
+import { seedOrganisations } from './organisations.js';
 
 /** Each function takes `{ context, url }` and runs once for a database, in this order. */
 const SEED_FUNCTIONS = [
   // Later seeds sign in as these accounts.
   seedAccounts,
+  seedOrganisations,
 ];
 
 export async function seedDemoData(server) {
