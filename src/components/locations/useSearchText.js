@@ -1,0 +1,14 @@
+import { useState } from 'react';
+import { useDebouncedValue } from '../ui/useDebouncedValue.js';
+
+/** The API's limit for the `search` parameter. */
+const MAX_SEARCH_LENGTH = 100;
+
+/** Returns the props of a SearchField, and its debounced `search` parameter (undefined when blank). */
+export function useSearchText() {
+  const [text, setText] = useState('');
+  return {
+    search: useDebouncedValue(text.trim().replace(/\s+/g, ' ')) || undefined,
+    fieldProps: { value: text, onChangeText: setText, maxLength: MAX_SEARCH_LENGTH },
+  };
+}
