@@ -99,9 +99,8 @@ test('World view seated, at a portal and reconnecting', async ({ openApp, server
   const page = await openApp(await server.createUser(), STILL_CANVAS);
   await joinPlaza(page);
   const { seats, portals } = (await getWorldState(page)).layout;
-  await teleportTo(page, portals[0]);
-  await expect(page.getByRole('dialog')).toBeVisible();
   await teleportTo(page, getPoseInFront(portals[0], portals[0].radius / 2));
+  await expect(page.getByRole('dialog')).toBeVisible();
   await captureWorld(page, 'world-portal');
   await getButton(page, 'Stay here').click();
 

@@ -1,4 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
+import { StyleSheet, View } from 'react-native';
 import { DrawerProvider } from '../components/world/chat/DrawerProvider.js';
 import { ReconnectOverlay } from '../components/world/connection/ReconnectOverlay.js';
 import { useSessionExit } from '../components/world/connection/useSessionExit.js';
@@ -19,12 +20,14 @@ export function WorldScreen() {
 
   return (
     <WorldExtensionsContext value={WORLD_EXTENSIONS}>
-      <DrawerProvider>
-        <WorldSheetProvider>
-          <SessionView />
-          <ExtensionPoint name="controllers" />
-        </WorldSheetProvider>
-      </DrawerProvider>
+      <View aria-hidden={isReconnecting} collapsable={false} style={StyleSheet.absoluteFill}>
+        <DrawerProvider>
+          <WorldSheetProvider>
+            <SessionView />
+            <ExtensionPoint name="controllers" />
+          </WorldSheetProvider>
+        </DrawerProvider>
+      </View>
       {isReconnecting && <ReconnectOverlay />}
     </WorldExtensionsContext>
   );

@@ -15,6 +15,9 @@ import { SceneSigns } from './SceneSigns.js';
 import { useFrameLoop } from './useFrameLoop.js';
 import { useSceneModel } from './useSceneModel.js';
 
+/** Labels are positioned from the left edge, also in a right-to-left locale. */
+const LEFT_TO_RIGHT = { direction: 'ltr' };
+
 /**
  * Fills its parent with the world of the nearest WorldContext, which must hold a snapshot.
  *
@@ -52,7 +55,10 @@ export function WorldRenderer({
   }
 
   return (
-    <View onLayout={resizeViewport} style={[StyleSheet.absoluteFill, styles.container]}>
+    <View
+      onLayout={resizeViewport}
+      style={[StyleSheet.absoluteFill, styles.container, LEFT_TO_RIGHT]}
+    >
       {underlay}
       <Canvas
         flat
@@ -103,6 +109,5 @@ export function WorldRenderer({
 }
 
 const styles = StyleSheet.create({
-  // Labels are positioned from the left edge, also in a right-to-left locale.
-  container: { direction: 'ltr', overflow: 'hidden', backgroundColor: colors.heading },
+  container: { overflow: 'hidden', backgroundColor: colors.heading },
 });

@@ -96,16 +96,19 @@ export function createMovement() {
 
   function followPath(distance, deltaSeconds) {
     const { waypoints, onArrive } = path;
-    let remainingDistance = distance;
-    while (waypoints.length > 0 && getPlanarDistance(pose, waypoints[0]) <= remainingDistance) {
-      remainingDistance -= getPlanarDistance(pose, waypoints[0]);
-      Object.assign(pose, waypoints.shift());
-    }
+    // Arrival is one frame after the last step, so frame listeners see that step first.
     if (waypoints.length === 0) {
       path = null;
       onArrive?.();
       return;
     }
+
+    let remainingDistance = distance;
+    while (waypoints.length > 0 && getPlanarDistance(pose, waypoints[0]) <= remainingDistance) {
+      remainingDistance -= getPlanarDistance(pose, waypoints[0]);
+      Object.assign(pose, waypoints.shift());
+    }
+    if (waypoints.length === 0) return;
     const heading = Math.atan2(waypoints[0].x - pose.x, waypoints[0].z - pose.z);
     turnTowards(heading, deltaSeconds);
     moveWithoutCollisions(heading, remainingDistance);

@@ -8,6 +8,7 @@ export const STANDING_LABEL_HEIGHT = 1.92;
 export const SEATED_LABEL_HEIGHT = 1.56;
 
 const TAG_GAP = 2;
+const MAX_RAISE_IN_TAG_HEIGHTS = 1.5;
 const MAX_CANDIDATE_COUNT = 2 * MAX_VISIBLE_TAG_COUNT;
 
 /** Ranks a speaking avatar before every silent one. */
@@ -22,6 +23,17 @@ function findOverlappingTag(placedTags, tag) {
       tag.y > placedTag.y - placedTag.height &&
       tag.y - tag.height < placedTag.y,
   );
+}
+
+/** Moves `tag` above the tags that it overlaps. Returns false when that is too far from its avatar. */
+function raiseUntilClear(placedTags, tag) {
+  const minY = tag.y - MAX_RAISE_IN_TAG_HEIGHTS * tag.height;
+  while (tag.y >= minY) {
+    const overlappingTag = findOverlappingTag(placedTags, tag);
+    if (!overlappingTag) return true;
+    tag.y = overlappingTag.y - overlappingTag.height - TAG_GAP;
+  }
+  return false;
 }
 
 /** Inserts `tag` into `candidates`, which is sorted by rank and has a bounded length. */
@@ -89,9 +101,7 @@ export function createNameTagLayout({ poses, cameraRig }) {
     const placedTags = [];
     for (const tag of listCandidates()) {
       if (placedTags.length === MAX_VISIBLE_TAG_COUNT) break;
-      const overlappingTag = findOverlappingTag(placedTags, tag);
-      if (overlappingTag) tag.y = overlappingTag.y - overlappingTag.height - TAG_GAP;
-      if (!overlappingTag || !findOverlappingTag(placedTags, tag)) placedTags.push(tag);
+      if (raiseUntilClear(placedTags, tag)) placedTags.push(tag);
     }
 
     for (const tag of visibleTags) tag.isVisible = false;

@@ -1,0 +1,54 @@
+import * as fc from 'fast-check';
+import { createTestWorld } from '../../../testing/worldFixtures.js';
+import { MAX_TAG_DISTANCE, MAX_VISIBLE_TAG_COUNT, createNameTagLayout } from './nameTagLayout.js';
+
+const TAG_SIZE = { width: 70, height: 22 };
+
+/** Returns `{ avatarIndex, left, top }` for each shown tag. `poses[0]` has avatar index 1. */
+function listShownTags(poses, tagOverrides) {
+  const tagLayout = createNameTagLayout(createTestWorld({ poses: [{}, ...poses] }));
+  const shownTags = [];
+  poses.forEach((_pose, index) => {
+    const avatarIndex = index + 1;
+    const show = (left, top) => shownTags.push({ avatarIndex, left, top });
+    tagLayout.addTag({ avatarIndex, ...TAG_SIZE, show, hide: jest.fn(), ...tagOverrides });
+  });
+  tagLayout.update();
+  return shownTags;
+}
+
+test('shows no tag for an avatar behind the camera', () => {
+  expect(listShownTags([{ z: -10 }])).toEqual([]);
+});
+
+test('shows no tag for a silent avatar past MAX_TAG_DISTANCE', () => {
+  expect(listShownTags([{ z: MAX_TAG_DISTANCE }])).toEqual([]);
+});
+
+test('shows the tag of a speaking avatar past MAX_TAG_DISTANCE', () => {
+  expect(listShownTags([{ z: MAX_TAG_DISTANCE }], { isSpeaking: true })).toHaveLength(1);
+});
+
+test('shows only the nearest MAX_VISIBLE_TAG_COUNT tags', () => {
+  const poses = Array.from({ length: 15 }, (_, index) => ({ x: index / 4 - 2, z: 9 - index / 4 }));
+
+  const shownTags = listShownTags(poses, { width: 1, height: 1 });
+
+  expect(shownTags).toHaveLength(MAX_VISIBLE_TAG_COUNT);
+  expect(Math.min(...shownTags.map(({ avatarIndex }) => avatarIndex))).toBe(6);
+});
+
+test('never shows two overlapping tags', () => {
+  const coordinate = fc.integer({ min: -30, max: 30 }).map((value) => value / 10);
+  const posesArbitrary = fc.array(fc.record({ x: coordinate, z: coordinate }), { minLength: 20 });
+  const isOverlapping = (first, second) =>
+    first !== second &&
+    Math.abs(first.left - second.left) < TAG_SIZE.width &&
+    Math.abs(first.top - second.top) < TAG_SIZE.height;
+  const property = fc.property(posesArbitrary, (poses) => {
+    const tags = listShownTags(poses);
+    return !tags.some((first) => tags.some((second) => isOverlapping(first, second)));
+  });
+
+  fc.assert(property, { seed: 1, numRuns: 30 });
+});
