@@ -8,25 +8,15 @@
  * @property {boolean} [usesDepth16] Renders with 16 depth bits and no multisampling.
  */
 
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
+import { getLaunchOptions } from '../../../e2e/support/chromium.js';
 
 const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../../..');
 
 /** Requests to this origin are answered from disk, so no server listens. */
 const VIEWER_ORIGIN = 'http://localhost';
 const VIEWER_URL = `${VIEWER_ORIGIN}/art/scenes/render/browser/viewer.html`;
-
-function findChromium() {
-  const candidatePaths = process.env.PATH.split(path.delimiter).map((directory) =>
-    path.join(directory, 'chromium'),
-  );
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? candidatePaths.find((candidate) => existsSync(candidate));
-  if (!executablePath) throw new Error('chromium is not on PATH; install it or set CHROMIUM_PATH');
-  return executablePath;
-}
 
 async function openViewer(browser) {
   const page = await browser.newPage();
@@ -48,10 +38,7 @@ async function openViewer(browser) {
  * @returns {Promise<Buffer[]>} One PNG for each view.
  */
 export async function renderSceneViews({ glb, layout, title, screenColors, showsLogos }, views) {
-  const browser = await chromium.launch({
-    executablePath: findChromium(),
-    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
-  });
+  const browser = await chromium.launch(getLaunchOptions());
   try {
     const page = await openViewer(browser);
     const glbUrl = `data:model/gltf-binary;base64,${Buffer.from(glb).toString('base64')}`;
