@@ -13,6 +13,17 @@ import {
 } from './support/voiceActions.js';
 import { getOwnPose, joinPlaza, openPeople, teleportTo } from './support/worldActions.js';
 
+/** Joins a listener and someone who sends a tone to one plaza. Returns the listener's page. */
+async function listenInPlaza({ server, openApp }, listenerOptions) {
+  const [page, talkerPage] = await Promise.all([
+    openApp(await server.createUser(), { ...WITH_VOICE, ...listenerOptions }),
+    openApp(await server.createUser(), WITH_VOICE),
+  ]);
+  await Promise.all([joinPlaza(page), joinPlaza(talkerPage)]);
+  await unmuteMicrophone(talkerPage);
+  return page;
+}
+
 /** Joins a host and a guest, Mina R, and waits until one hears the tone of the other. */
 async function startConversation({ server, openApp }, { isHostTalking = false } = {}) {
   const host = await server.createUser({ tier: 'plus' });
@@ -36,13 +47,7 @@ test('acceptance 9: with the microphone denied, a user joins a plaza muted, sees
   server,
   openApp,
 }) => {
-  const [page, talkerPage] = await Promise.all([
-    openApp(await server.createUser(), { ...WITH_VOICE, permissions: [] }),
-    openApp(await server.createUser(), WITH_VOICE),
-  ]);
-
-  await Promise.all([joinPlaza(page), joinPlaza(talkerPage)]);
-  await unmuteMicrophone(talkerPage);
+  const page = await listenInPlaza({ server, openApp }, { permissions: [] });
 
   await expect(getButton(page, 'Unmute')).toBeVisible();
   await expect(page.getByRole('alert')).toContainText('Microphone is off. You can still listen.');
@@ -111,11 +116,12 @@ test('audio returns after the SFU process is killed', async ({ server, openApp }
 });
 
 test('audio returns after the listener reconnects', async ({ server, openApp }) => {
-  const { hostPage } = await startConversation({ server, openApp });
+  const page = await listenInPlaza({ server, openApp });
+  await expectTone(page);
 
-  await goOffline(hostPage);
-  await expectSilence(hostPage);
-  await goOnline(hostPage);
+  await goOffline(page);
+  await expectSilence(page);
+  await goOnline(page);
 
-  await expectTone(hostPage);
+  await expectTone(page);
 });
