@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+import { selectOpenStream } from '../presenting/selectors.js';
 import { SessionControls } from './controls/SessionControls.js';
 import { useCameraGesture } from './controls/useCameraGesture.js';
 import { ExtensionPoint } from './ExtensionPoint.js';
@@ -13,6 +15,7 @@ import { useWorldSheet } from './WorldSheetProvider.js';
 export function SessionView() {
   const { movement } = useWorld();
   const isJoined = useWorldSelector(selectIsJoined);
+  const isCovered = useWorldSelector(selectOpenStream) !== null;
   const cameraGesture = useCameraGesture();
   const { openSheet } = useWorldSheet();
   const { walkToSeat } = useSeatActions();
@@ -25,16 +28,16 @@ export function SessionView() {
   );
 
   return (
-    <>
+    <View aria-hidden={isCovered} collapsable={false} style={StyleSheet.absoluteFill}>
       <WorldRenderer
         gesture={cameraGesture}
-        isFrozen={!isJoined}
+        isFrozen={!isJoined || isCovered}
         underlay={<ExtensionPoint name="underlays" />}
         overlay={<ExtensionPoint name="overlays" />}
       >
         <ExtensionPoint name="sceneLayers" />
       </WorldRenderer>
       <SessionControls cameraGesture={cameraGesture} />
-    </>
+    </View>
   );
 }

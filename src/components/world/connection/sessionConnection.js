@@ -61,11 +61,9 @@ export function createSessionConnection(world) {
 
   function enterSession(snapshot) {
     joinCount += 1;
+    const serverTimeOffsetMs = new Date(snapshot.serverTime) - Date.now();
     world.applyEvent(SERVER_EVENTS.sessionSnapshot, snapshot);
-    setStatus('joined', {
-      joinCount,
-      serverTimeOffsetMs: new Date(snapshot.serverTime) - Date.now(),
-    });
+    setStatus('joined', { joinCount, serverTimeOffsetMs });
     const sendPose = (pose) => emitEvent(CLIENT_EVENTS.position, pose);
     cleanupFunctions = [
       ...SESSION_EVENT_NAMES.map((eventName) =>

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import { SRGBColorSpace, TextureLoader } from 'three';
 import { getAccessToken } from '../../../data/accessToken.js';
 import { useServices } from '../../../global/services.js';
@@ -11,11 +11,12 @@ const TEXTURE_ANISOTROPY = 4;
  *
  * @param {string | null} url The request carries the bearer token.
  * @param {string} [cacheKey] Identifies the image when `url` is signed.
- * @returns {{ texture: import('three').Texture | null, error: Error | null }}
+ * @returns {{ texture: import('three').Texture | null, error: Error | null, retry: () => void }}
  */
 export function useTexture(url, cacheKey) {
   const { files } = useServices();
   const [result, setResult] = useState({ texture: null, error: null });
+  const [attemptCount, retry] = useReducer((count) => count + 1, 1);
 
   useEffect(() => {
     if (!url) return undefined;
@@ -37,9 +38,9 @@ export function useTexture(url, cacheKey) {
 
     loadTexture();
     return () => abortController.abort();
-  }, [files, url, cacheKey]);
+  }, [files, url, cacheKey, attemptCount]);
 
   useEffect(() => () => result.texture?.dispose(), [result]);
 
-  return result;
+  return { ...result, retry };
 }

@@ -26,8 +26,11 @@ function isSameView(previousState, state) {
  * Creates everything that the renderer draws: a Redux store with the world state, and the
  * per-frame values that stay outside it. Its only input is `applyEvent`, so a live session, a
  * recording and a draft drive it alike. It uses neither GL nor React.
+ *
+ * @param {{ getServerTimeMs?: () => number }} [options] A recording passes the server time of its
+ *   playback position. The default is the server's current time.
  */
-export function createWorld() {
+export function createWorld({ getServerTimeMs } = {}) {
   // The default middleware would scan the whole layout on each event in development builds.
   const store = configureStore({ reducer: worldReducer, middleware: () => [], devTools: false });
   const emitter = createEmitter();
@@ -36,8 +39,16 @@ export function createWorld() {
   const movement = createMovement();
   const cameraRig = createCameraRig();
   /** The time of animation and interpolation. A `rate` of 0 pauses both, but not the viewer. */
-  const clock = { timeSeconds: 0, rate: 1 };
+  const clock = {
+    timeSeconds: 0,
+    rate: 1,
+    getServerTimeMs: getServerTimeMs ?? getLiveServerTimeMs,
+  };
   let walkableArea = null;
+
+  function getLiveServerTimeMs() {
+    return Date.now() + store.getState().connection.serverTimeOffsetMs;
+  }
 
   function getWalkableArea() {
     return walkableArea;
