@@ -13,6 +13,7 @@ import { registerLiveSessions } from './liveSessions/register.js';
 import { registerLocationRoutes } from './locations/routes.js';
 import { registerOrganisationInvitations } from './organisationInvitations/register.js';
 import { registerOrganisationRoutes } from './organisations/routes.js';
+import { registerPresenting } from './presenting/register.js';
 import { registerRateLimits } from './rateLimits/register.js';
 import { registerRoles } from './roles/register.js';
 import { registerSceneRoutes } from './scenes/routes.js';
@@ -51,6 +52,7 @@ export const FEATURES = [
   registerChat,
   registerContent,
   registerUploads,
+  registerPresenting,
   registerCharacterSocketHandlers,
   registerApartments,
 ];

@@ -1,3 +1,8 @@
+import {
+  placedObjectsSlice,
+  presentingViewSlice,
+  streamsSlice,
+} from '../../presenting/presentingSlices.js';
 import { microphoneLockSlice } from '../../voice/voiceSlices.js';
 import {
   connectionSlice,
@@ -24,8 +29,11 @@ export const WORLD_SLICES = {
   messages: messagesSlice,
   participantIndex: { initialState: null },
   participants: participantsSlice,
+  placedObjects: placedObjectsSlice,
+  presentingView: presentingViewSlice,
   session: sessionSlice,
   speakingIndexes: speakingIndexesSlice,
+  streams: streamsSlice,
 };
 
 /** Session events that change no state. Components receive them with `useWorldEvent`. */
