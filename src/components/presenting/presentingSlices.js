@@ -55,3 +55,19 @@ export const presentingViewSlice = {
 export function updatePresentingView(world, changes) {
   world.applyEvent(VIEW_CHANGED_EVENT, changes);
 }
+
+/** @param {string | null} selectedObjectId */
+export function setSelectedObject(world, selectedObjectId) {
+  updatePresentingView(world, { selectedObjectId, draftTransform: null });
+}
+
+/** @param {string | null} openStreamId */
+export function setOpenStream(world, openStreamId) {
+  updatePresentingView(world, { openStreamId });
+}
+
+/** Records that the viewer agrees to play videos from the host of `stream.url`. */
+export function approveStreamHost(world, stream) {
+  const { approvedHosts } = world.store.getState().presentingView;
+  updatePresentingView(world, { approvedHosts: [...approvedHosts, new URL(stream.url).host] });
+}

@@ -1,4 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { canLoadContent } from '@rotunda/protocol/permissions.js';
+import { canTransformObject } from '@rotunda/protocol/placedObjects.js';
+import { canControlPlayback, canStopStream, canTurnPages } from '@rotunda/protocol/streams.js';
+import { selectOwnParticipant, selectParticipantByUserId } from '../world/state/selectors.js';
 
 export const selectStreams = (state) => state.streams;
 export const selectApprovedHosts = (state) => state.presentingView.approvedHosts;
@@ -16,8 +20,10 @@ export const selectPlacedObjects = createSelector(
     ),
 );
 
+/** Null when the object was removed, or when the viewer may no longer move it. */
 export function selectSelectedObject(state) {
-  return selectPlacedObjects(state).find(({ id }) => id === selectSelectedObjectId(state)) ?? null;
+  const object = selectPlacedObjects(state).find(({ id }) => id === selectSelectedObjectId(state));
+  return object && selectCanTransform(state, object) ? object : null;
 }
 
 /** A session has at most one video. */
@@ -36,3 +42,30 @@ export function findScreen(layout, stream) {
 export function findStream(streams, screen) {
   return streams.find(({ screenObjectId }) => screenObjectId === screen.id) ?? null;
 }
+
+/** A permission is false for a viewer who is not a participant, as in a recording. */
+function createPermissionSelector(isAllowed) {
+  return (state, record) => {
+    const participant = selectOwnParticipant(state);
+    return participant !== null && isAllowed(participant, state, record);
+  };
+}
+
+export const selectCanLoadContent = createPermissionSelector(({ role }, { session }) =>
+  canLoadContent(role, session),
+);
+
+export const selectCanTransform = createPermissionSelector((participant, { session }, object) =>
+  canTransformObject(participant, session, object),
+);
+
+export const selectCanControlPlayback = createPermissionSelector(canControlPlayback);
+
+export const selectCanStop = createPermissionSelector((participant, _state, stream) =>
+  canStopStream(participant, stream),
+);
+
+export const selectCanTurnPages = createPermissionSelector((participant, state, stream) => {
+  const isPresenterConnected = selectParticipantByUserId(state, stream.presenterId) !== null;
+  return canTurnPages(participant, state.session, stream, isPresenterConnected);
+});

@@ -5,8 +5,8 @@ const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 15 * SECOND_MS;
 
 /** Calls `retry` with exponential backoff for as long as `hasFailed` is true. */
-export function useAutomaticRetry(hasFailed, retry) {
-  const retryCount = useRef(0);
+export function useAutomaticRetry(hasFailed, retry, previousRetryCount = 0) {
+  const retryCount = useRef(previousRetryCount);
   const runRetry = useEffectEvent(() => retry());
 
   useEffect(() => {

@@ -1,4 +1,3 @@
-import { useEventListener } from 'expo';
 import { useVideoPlayer } from 'expo-video';
 import { useCallback, useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
@@ -8,11 +7,10 @@ import { getItemStatus } from '../statusMessages.js';
 import { useAutomaticRetry } from '../useAutomaticRetry.js';
 import { usePresentedItem } from '../usePresentedItem.js';
 import { createPlayerSynchronizer } from './playerSynchronizer.js';
-import { NO_PLAYBACK, getPlaybackObservable } from './videoPlayback.js';
+import { usePlayerStatus } from './usePlayerStatus.js';
+import { NO_PLAYBACK, getPlaybackObservable, hasVideoPicture } from './videoPlayback.js';
 
-const SYNCHRONIZATION_INTERVAL_MS = 250;
-/** A player that waits this long for data counts as failed. */
-const LOAD_TIMEOUT_MS = 30_000;
+const SYNCHRONIZATION_INTERVAL_MS = 500;
 
 /**
  * Plays the world's video at the time of the world's clock. It draws nothing, so the sound continues
@@ -50,7 +48,7 @@ function VideoSource({ stream }) {
       key={`${attempt.index}/${url}`}
       stream={stream}
       url={url}
-      initialStatus={attempt.initialStatus}
+      attempt={attempt}
       onReload={reload}
     />
   );
@@ -65,40 +63,15 @@ function setPlayerMuted(player, isMuted) {
   player.muted = isMuted;
 }
 
-/** After a failure the status stays 'failed' until an attempt is ready, so its message is steady. */
-function usePlayerStatus(player, initialStatus) {
-  const [state, setState] = useState({ status: initialStatus, isWaiting: true });
-
-  useEventListener(player, 'statusChange', ({ status: playerStatus }) => {
-    if (playerStatus === 'readyToPlay') setState({ status: 'ready', isWaiting: false });
-    if (playerStatus === 'error') setState({ status: 'failed', isWaiting: false });
-    if (playerStatus === 'loading') {
-      setState(({ status }) => ({
-        status: status === 'ready' ? 'buffering' : status,
-        isWaiting: true,
-      }));
-    }
-  });
-
-  useEffect(() => {
-    if (!state.isWaiting) return undefined;
-    const markFailed = () => setState({ status: 'failed', isWaiting: false });
-    const timeoutId = setTimeout(markFailed, LOAD_TIMEOUT_MS);
-    return () => clearTimeout(timeoutId);
-  }, [state.isWaiting]);
-
-  return state;
-}
-
-function SynchronizedPlayer({ stream, url, initialStatus, onReload }) {
+function SynchronizedPlayer({ stream, url, attempt, onReload }) {
   const { clock } = useWorld();
   const isMuted = useWorldSelector(selectIsVideoMuted);
   const player = useVideoPlayer(url, configurePlayer);
   const synchronizePlayer = useMemo(() => createPlayerSynchronizer(player), [player]);
-  const { status, isWaiting } = usePlayerStatus(player, initialStatus);
+  const { status, isWaiting } = usePlayerStatus(player, attempt.initialStatus);
   const retry = useCallback(() => onReload('loading'), [onReload]);
 
-  useAutomaticRetry(status === 'failed' && !isWaiting, () => onReload('failed'));
+  useAutomaticRetry(status === 'failed' && !isWaiting, () => onReload('failed'), attempt.index);
   useEffect(() => setPlayerMuted(player, isMuted), [player, isMuted]);
   useEffect(() => {
     if (status !== 'ready') return undefined;
@@ -117,7 +90,8 @@ function PlaybackPublisher({ status, player = null, retry }) {
   const { setValue } = getPlaybackObservable(useWorld());
   // A layout effect, so that views drop a player before `useVideoPlayer` releases it.
   useLayoutEffect(() => {
-    setValue({ status, player, retry });
+    const { isLive, duration } = hasVideoPicture(status) ? player : {};
+    setValue({ status, player, retry, isLive, durationSec: duration });
     return () => setValue(NO_PLAYBACK);
   }, [setValue, status, player, retry]);
   return null;

@@ -35,25 +35,25 @@ export function createPlayerSynchronizer(player) {
   return function synchronizePlayer(stream, clock) {
     const lastSeek = previousSeek;
     previousSeek = null;
-    const isClockRunning = stream.isPlaying && clock.rate > 0;
+    // A live stream has no shared position: every player follows its live edge.
     if (player.isLive) {
-      if (isClockRunning) play(1);
-      else player.pause();
+      play(1);
       return;
     }
 
-    const durationSec = stream.durationSec ?? (player.duration || Infinity);
+    const { currentTime } = player;
+    const durationSec = Math.min(player.duration || Infinity, stream.durationSec ?? Infinity);
     const positionSec = Math.min(getStreamPosition(stream, clock.getServerTimeMs()), durationSec);
-    const driftSec = player.currentTime - positionSec;
+    const driftSec = currentTime - positionSec;
     const isWithinTolerance = Math.abs(driftSec) <= DRIFT_TOLERANCE_SEC;
 
-    if (!isClockRunning || positionSec === durationSec) {
+    if (!stream.isPlaying || clock.rate === 0 || positionSec === durationSec) {
       player.pause();
       if (!isWithinTolerance) player.currentTime = positionSec;
     } else if (Math.abs(driftSec) > MAX_DRIFT_SEC) {
       seek(stream, positionSec, driftSec, lastSeek);
       play(clock.rate);
-    } else if (player.currentTime < durationSec - DRIFT_TOLERANCE_SEC) {
+    } else if (currentTime < durationSec - DRIFT_TOLERANCE_SEC) {
       // At the end of the video, `play` would start it again.
       play(clock.rate * (isWithinTolerance ? 1 : 1 - Math.sign(driftSec) * RATE_CORRECTION));
     }
