@@ -48,9 +48,8 @@ export function addChair(builder, { position, yaw, color, legColor = OAK }) {
   addLathe(chair, {
     profile: [
       [0.31, 0.58],
-      [0.35, 0.8],
-      [0.33, 0.84],
-      [0.3, 0.82],
+      [0.35, 0.83],
+      [0.305, 0.84],
       [0.27, 0.58],
     ],
     startBearing: -64,

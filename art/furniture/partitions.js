@@ -138,7 +138,7 @@ function addStickyNotes(builder, { width, height }) {
 export function addWhiteboard(builder, { position, yaw, width = 1.8 } = {}) {
   const whiteboard = builder.createChild({ position, yaw });
   const height = 1.15;
-  addStand(whiteboard, { width: width + 0.14, height: 1.8, radius: 0.025 });
+  addStand(whiteboard, { width: width + 0.14, height: 2, radius: 0.025 });
   const board = whiteboard.createChild({ position: [0, 1.4, -0.03] });
   addFrame(board, { width, height, depth: 0.07, color: OAK });
   addBox(board, {

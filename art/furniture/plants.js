@@ -84,7 +84,7 @@ function addPot(builder, { position, scale, potColor = WHITE }) {
     segmentCount: 14,
     color: SOIL_COLOR,
   });
-  pot.layout.addObstacle({ shape: { type: 'circle', radius: 0.28 }, height: 1.4 });
+  pot.layout.addObstacle({ shape: { type: 'circle', radius: 0.42 }, height: 1.9 });
   return pot.createChild({ position: [0, soilY, 0] });
 }
 

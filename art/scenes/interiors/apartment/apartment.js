@@ -34,7 +34,7 @@ function addContent(builder) {
   );
   addCityView(builder.createChild({ seed: 5 }));
   addSpawnRows(builder, { position: [0, 0, 3.2], columnCount: 3 });
-  builder.layout.setStage({ position: [2.3, 0, -6.7], yaw: -20 });
+  builder.layout.setStage({ position: [2.6, 0, -6.4], yaw: -42 });
 }
 
 /** @type {import('../../compileScene.js').SceneDefinition} */

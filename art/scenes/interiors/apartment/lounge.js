@@ -18,7 +18,7 @@ import {
   TERRACOTTA,
   WALNUT,
 } from '../../../furniture/finishes.js';
-import { addArcLamp, addFloorLamp, addRingPendant } from '../../../furniture/lamps.js';
+import { addFloorLamp, addRingPendant } from '../../../furniture/lamps.js';
 import { addPottedFig, addPottedPalm } from '../../../furniture/plants.js';
 import { COFFEE_TABLE_HEIGHT, addLongTable, addRoundTable } from '../../../furniture/tables.js';
 import { ACCENT_STYLE, Layer } from '../../builder/styles.js';
@@ -137,7 +137,13 @@ export function addLounge(builder) {
   addSmallPlant(builder, { position: [2.4, SIDE_TABLE_HEIGHT, 2.1], scale: 1.3 });
   addVase(builder, { position: [-2.4, SIDE_TABLE_HEIGHT, 2.1], color: MUSTARD });
   addCoffeeTable(builder);
-  addArcLamp(builder, { position: [-4.5, 0, 0.6], yaw: 115 });
+  builder.addPointLight({
+    position: [0, 3.4, 5],
+    color: '#ffe6c4',
+    intensity: 4,
+    castsShadows: false,
+  });
+  addFloorLamp(builder, { position: [-3.3, 0, 2.3] });
   addFloorLamp(builder, { position: [4.2, 0, -3.5] });
   addPottedFig(builder, { position: [-4.1, 0, -3.7], scale: 1.25 });
   addPottedPalm(builder, { position: [-6.3, 0, -3.3], scale: 1.4, potColor: TERRACOTTA });

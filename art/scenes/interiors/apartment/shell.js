@@ -56,7 +56,7 @@ export function addCeiling(builder) {
     });
     addBox(builder, {
       position: [edgeX - side * 0.13, height - 0.08, 0],
-      size: [0.05, 0.05, depth],
+      size: [0.05, 0.05, depth - 3],
       cellSize: Infinity,
       ...BULB_STYLE,
     });
@@ -96,7 +96,8 @@ export function addWindowWall(wall, length) {
       position: [side * (length / 2 - 0.55), 0, 0.18],
       width: 0.9,
       height: glassHeight,
-      color: '#fff4e6',
+      color: '#ecc8bc',
+      shading: Shading.PRELIT,
     });
   }
 }

@@ -47,7 +47,8 @@ export function addPresentationWall(wall) {
   addStagePlatform(wall, { position: [0, 0, 2.2], width: 11.4, depth: 5 });
   const stage = wall.createChild({ position: [0, LOW_STAGE_HEIGHT, 0], layer: Layer.PROP });
   addLectern(stage, { position: [-3.6, 0, 3.9], yaw: 12 });
-  stage.layout.setStage({ position: [-2.2, 0, 3.8] });
+  stage.addPointLight({ position: [0, 4.4, 4.6], color: '#fff2e0', intensity: 9, range: 12 });
+  stage.layout.setStage({ position: [-2.2, 0, 4.1] });
 }
 
 export function addSideFurniture(wall) {

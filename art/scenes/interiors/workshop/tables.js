@@ -1,20 +1,13 @@
 import { addBookStack, addLaptop, addMug, addSmallPlant } from '../../../furniture/decor.js';
-import {
-  DECOR_COLORS,
-  INDIGO,
-  LINEN,
-  MUSTARD,
-  TEAL,
-  TERRACOTTA,
-} from '../../../furniture/finishes.js';
+import { DECOR_COLORS, INDIGO, MUSTARD, TEAL, TERRACOTTA } from '../../../furniture/finishes.js';
 import { addRingPendant } from '../../../furniture/lamps.js';
 import { TABLE_HEIGHT, addRoundTableSet } from '../../../furniture/tables.js';
 import { NAVY } from '../../kit/palette.js';
-import { addBox } from '../../kit/primitives.js';
+import { addBox, addRod } from '../../kit/primitives.js';
 import { addText } from '../../kit/text.js';
 import { mixColors } from '../../math/colors.js';
 import { createSteps } from '../../math/scalars.js';
-import { addRoundRug } from '../floors.js';
+import { addRoundRug, addRug } from '../floors.js';
 import { getRoofHeight } from './dimensions.js';
 
 /** `[x, z, colour]` in the order of the table numbers. */
@@ -34,15 +27,17 @@ const TABLES = [
 /** The north side stays open, so that no chair has its back to the screen. */
 const CHAIR_BEARINGS = createSteps(62, 298, 6);
 const REGION_WIDTH = 4;
+const NUMBER_CARD_Y = 0.2;
 const PENDANT_HEIGHT = 5.6;
 
 function addTableNumber(top, number) {
-  addBox(top, { size: [0.26, 0.26, 0.05], color: NAVY });
+  addBox(top, { position: [0, NUMBER_CARD_Y, 0], size: [0.26, 0.26, 0.05], color: NAVY });
+  addRod(top, { end: [0, NUMBER_CARD_Y, 0], radius: 0.04, endRadius: 0.012, color: NAVY });
   for (const yaw of [0, 180]) {
     addText(top.createChild({ yaw }), {
       text: String(number),
       fontSize: 0.2,
-      position: [0, 0.06, 0.035],
+      position: [0, NUMBER_CARD_Y + 0.06, 0.035],
       color: '#ffffff',
     });
   }
@@ -60,12 +55,33 @@ function addWorkMaterials(top) {
   }
 }
 
+function addAisle(builder) {
+  addRug(builder, {
+    position: [0, 0, 2.2],
+    width: 1.6,
+    depth: 23.6,
+    bands: [
+      [0, '#8c88e8'],
+      [0.1, '#fff8ee'],
+      [0.15, '#a8a4f4'],
+    ],
+  });
+  builder.addPointLight({
+    position: [0, 5, 8.5],
+    color: '#fff2e0',
+    intensity: 7,
+    range: 13,
+    castsShadows: false,
+  });
+}
+
 /** Adds ten tables of six. Each has a rug that marks its region. */
 export function addTables(builder) {
+  addAisle(builder);
   TABLES.forEach(([x, z, color], index) => {
     const number = index + 1;
     const table = builder.createChild({ position: [x, 0, z] });
-    const rugColor = mixColors(color, LINEN, 0.5);
+    const rugColor = mixColors(color, '#ffffff', 0.36);
     const rugRadius = REGION_WIDTH / 2;
     addRoundRug(table, {
       bands: [
@@ -88,8 +104,8 @@ export function addTables(builder) {
     table.addPointLight({
       position: [0, 4.2, 0],
       color: '#ffeed4',
-      intensity: 3.6,
-      range: 8,
+      intensity: 5.5,
+      range: 10,
       direction: [0, -1, 0],
       coneAngle: 60,
     });
