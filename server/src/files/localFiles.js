@@ -1,8 +1,9 @@
 import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdtemp, rm, stat } from 'node:fs/promises';
+import { cp, mkdtemp, rm, stat } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { FSDriver } from 'flydrive/drivers/fs';
 
 /** Runs `callback(directory)`, then deletes the directory with its contents. */
 export async function withTemporaryDirectory(callback) {
@@ -14,13 +15,25 @@ export async function withTemporaryDirectory(callback) {
   }
 }
 
-/** Streams a local file to storage and returns its size in bytes. */
-export async function copyToStorage({ storage }, filePath, storageKey) {
+/** Returns null unless storage is a directory, where the kernel copies a file without buffers. */
+function getDiskPath({ config, storage }, storageKey) {
+  return storage.driver instanceof FSDriver ? path.join(config.storageDirectory, storageKey) : null;
+}
+
+/** Copies a local file to storage and returns its size in bytes. */
+export async function copyToStorage(context, filePath, storageKey) {
   const { size } = await stat(filePath);
-  await storage.putStream(storageKey, createReadStream(filePath), { contentLength: size });
+  const diskPath = getDiskPath(context, storageKey);
+  if (diskPath) await cp(filePath, diskPath);
+  else
+    await context.storage.putStream(storageKey, createReadStream(filePath), {
+      contentLength: size,
+    });
   return size;
 }
 
-export async function copyFromStorage({ storage }, storageKey, filePath) {
-  await pipeline(await storage.getStream(storageKey), createWriteStream(filePath));
+export async function copyFromStorage(context, storageKey, filePath) {
+  const diskPath = getDiskPath(context, storageKey);
+  if (diskPath) await cp(diskPath, filePath);
+  else await pipeline(await context.storage.getStream(storageKey), createWriteStream(filePath));
 }

@@ -1,7 +1,9 @@
+import path from 'node:path';
 import { promisify } from 'node:util';
 import multer from 'multer';
 import { FILE_TOO_LARGE_MESSAGE, MAX_UPLOAD_BYTES } from '#protocol/content.js';
 import { ApiError } from '../platform/errors.js';
+import { createStorageEngine } from './storageEngine.js';
 
 const MAX_MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 const MULTIPART_LIMITS = { fileSize: MAX_UPLOAD_BYTES, files: 1, parts: 8, fieldSize: 1024 };
@@ -13,7 +15,10 @@ export function getMinimumFileSize(request) {
 
 /** Streams the multipart field `file` into `directory` and returns the file's path. */
 export async function receiveFile(request, response, directory) {
-  const parseBody = multer({ dest: directory, limits: MULTIPART_LIMITS }).single('file');
+  const parseBody = multer({
+    storage: createStorageEngine(path.join(directory, 'upload')),
+    limits: MULTIPART_LIMITS,
+  }).single('file');
   try {
     await promisify(parseBody)(request, response);
   } catch (error) {

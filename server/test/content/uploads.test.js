@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import http from 'node:http';
 import { test } from 'node:test';
 import { MAX_UPLOAD_BYTES, MEGABYTE, STORAGE_QUOTA_BYTES } from '#protocol/content.js';
 import { DAY_MS } from '#protocol/limits.js';
-import { getItemPrefix } from '../../src/content/storageKeys.js';
+import { findContentItem } from '../../src/content/queries.js';
+import { getItemPrefix, getOriginalKey } from '../../src/content/storageKeys.js';
 import { createPng, createSolidImage, truncateFile } from '../support/sampleFiles.js';
 import { createPdf } from '../support/samplePdfs.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
@@ -68,6 +70,20 @@ test('keeps only the converted files of a ready item', async () => {
 
   await waitUntilOriginalIsDeleted(item);
   assert.deepEqual(await listStoredNames(item), ['image.jpg', 'thumbnail.jpg']);
+});
+
+test('stores a file of many chunks unchanged', async (testContext) => {
+  const { database, jobs, storage } = server.context;
+  testContext.mock.method(jobs, 'enqueue', async () => {});
+  const bytes = Buffer.concat([png, randomBytes(4 * MEGABYTE), Buffer.alloc(MEGABYTE, '\r\n--')]);
+  const draft = await createDraft(member);
+
+  await sendFile(member, draft, bytes).expect(200);
+
+  const storedBytes = await storage.getBytes(
+    getOriginalKey(await findContentItem(database, draft.id)),
+  );
+  assert.ok(bytes.equals(storedBytes));
 });
 
 test('takes the type from the bytes, not from the name or the draft', async () => {
