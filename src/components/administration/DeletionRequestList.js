@@ -1,11 +1,10 @@
 import { DELETION_DEADLINE_DAYS } from '@rotunda/protocol/organisations.js';
 import { Badge } from '../ui/Badge.js';
 import { Button } from '../ui/Button.js';
-import { EmptyState } from '../ui/EmptyState.js';
-import { PagedList } from '../ui/PagedList.js';
 import { completeDeletionRequest, useAdministrationList } from './api.js';
 import { countDaysLeft, formatDaysLeft, getAccountName } from './formatters.js';
 import { RequestCard } from './RequestCard.js';
+import { RequestList } from './RequestList.js';
 import { useAction } from './useAction.js';
 
 const URGENT_DAY_COUNT = 7;
@@ -58,19 +57,11 @@ export function DeletionRequestList({ role }) {
   }
 
   return (
-    <PagedList
+    <RequestList
       query={query}
-      grouped={false}
       renderItem={renderRequest}
-      errorTitle="The requests didn't load"
-      empty={
-        <EmptyState
-          icon="check-all"
-          tone="success"
-          title="No deletion requests"
-          message={`When someone asks for their data to be deleted, you have ${DELETION_DEADLINE_DAYS} days to do it here.`}
-        />
-      }
+      emptyTitle="No deletion requests"
+      emptyMessage={`When someone asks for their data to be deleted, you have ${DELETION_DEADLINE_DAYS} days to do it here.`}
     />
   );
 }

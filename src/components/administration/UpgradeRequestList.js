@@ -2,12 +2,11 @@ import { TIER_LABELS, getUpgradeTiers } from '@rotunda/protocol/organisations.js
 import { useState } from 'react';
 import { useCurrentUser } from '../../data/currentUser.js';
 import { Button } from '../ui/Button.js';
-import { EmptyState } from '../ui/EmptyState.js';
-import { PagedList } from '../ui/PagedList.js';
 import { Sheet } from '../ui/Sheet.js';
 import { approveUpgradeRequest, declineUpgradeRequest, useAdministrationList } from './api.js';
 import { getAccountName } from './formatters.js';
 import { RequestCard } from './RequestCard.js';
+import { RequestList } from './RequestList.js';
 import { TierBadge } from './TierBadge.js';
 import { TierPicker } from './TierPicker.js';
 import { useAction } from './useAction.js';
@@ -72,19 +71,11 @@ export function UpgradeRequestList({ role }) {
 
   return (
     <>
-      <PagedList
+      <RequestList
         query={query}
-        grouped={false}
         renderItem={renderRequest}
-        errorTitle="The requests didn't load"
-        empty={
-          <EmptyState
-            icon="check-all"
-            tone="success"
-            title="No upgrade requests"
-            message="When someone asks to host and build, they'll appear here."
-          />
-        }
+        emptyTitle="No upgrade requests"
+        emptyMessage="When someone asks to host and build, they'll appear here."
       />
       <Sheet
         visible={approval !== null}
