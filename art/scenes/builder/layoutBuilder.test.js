@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getShapeDistance } from '@rotunda/protocol/shapes.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addSolidBox } from '../kit/blocks.js';
 import { addCurvedBench } from '../kit/seating.js';
 import { createRange } from '../math/scalars.js';

@@ -39,19 +39,11 @@ function createGlyphShapes(commands) {
 
 /**
  * Adds flat text that faces +Z, at about 25 triangles a character. `position` is the centre of its
- * baseline, or the start of it with `isLeftAligned`. `letterSpacing` is in em.
+ * baseline. `letterSpacing` is in em.
  */
 export function addText(
   builder,
-  {
-    text,
-    fontSize,
-    position = ORIGIN,
-    letterSpacing = 0,
-    isLeftAligned = false,
-    curveRadius,
-    ...style
-  },
+  { text, fontSize, position = ORIGIN, letterSpacing = 0, curveRadius, ...style },
 ) {
   const shapes = [];
   let cursorX = 0;
@@ -61,7 +53,7 @@ export function addText(
     cursorX += (glyph.advanceWidth / FONT.unitsPerEm + letterSpacing) * fontSize;
   }
   const width = cursorX - letterSpacing * fontSize;
-  const geometry = new ShapeGeometry(shapes).translate(isLeftAligned ? 0 : -width / 2, 0, 0);
+  const geometry = new ShapeGeometry(shapes).translate(-width / 2, 0, 0);
   if (curveRadius) bendPlane(geometry, curveRadius);
   builder.addGeometry(geometry.translate(...position), { ...DECAL_STYLE, ...style });
 }

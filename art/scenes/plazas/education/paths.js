@@ -122,7 +122,7 @@ export function addPaths(builder) {
     sectorCount: 36,
     isTerracotta: (ringIndex) => ringIndex === 5,
   });
-  addGroundRing(forecourt, { outerRadius: 0.82, segmentCount: 36, color: '#f8f0e0' });
+  addAtomInlay(forecourt.createChild({ scale: 0.6 }));
   addAtomInlay(builder.createChild({ position: [0, 0, 10.8], scale: 1.25 }));
 
   const orchestra = builder.createChild({ position: AMPHITHEATER_POSITION });
