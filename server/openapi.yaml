@@ -21,6 +21,34 @@ paths:
           $ref: "#/components/responses/JoinResult"
         default:
           $ref: "#/components/responses/Error"
+  /audit-log:
+    get:
+      operationId: listAuditEntries
+      summary: List administrative changes (admins and operators)
+      parameters:
+        - $ref: "#/components/parameters/ManagerRole"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of entries, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/AuditEntry"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
   /auth/code:
     post:
       operationId: sendSignInCode
@@ -181,6 +209,312 @@ paths:
                     type: string
                     enum:
                       - ready
+        default:
+          $ref: "#/components/responses/Error"
+  /content:
+    get:
+      operationId: listContent
+      summary: List content items, newest first
+      parameters:
+        - name: source
+          in: query
+          description: Without it, the list has the items of all three sources.
+          schema:
+            type: string
+            enum:
+              - mine
+              - org
+              - public
+        - name: type
+          in: query
+          description: One or more types, separated by commas.
+          explode: false
+          allowReserved: true
+          schema:
+            type: array
+            items:
+              $ref: "#/components/schemas/ContentType"
+        - name: state
+          in: query
+          description: One or more states, separated by commas. Only its owner sees an item that is not ready.
+          explode: false
+          allowReserved: true
+          schema:
+            type: array
+            items:
+              $ref: "#/components/schemas/ContentState"
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of items.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/ContentItem"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createContent
+      summary: Create a draft, whose `storageKey` then takes the upload
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - title
+                - type
+              additionalProperties: false
+              properties:
+                title:
+                  type: string
+                type:
+                  $ref: "#/components/schemas/ContentType"
+                scope:
+                  $ref: "#/components/schemas/Scope"
+      responses:
+        "201":
+          $ref: "#/components/responses/ContentItem"
+        default:
+          $ref: "#/components/responses/Error"
+  /content/{contentId}:
+    parameters:
+      - name: contentId
+        in: path
+        required: true
+        schema:
+          $ref: "#/components/schemas/Id"
+    get:
+      operationId: getContent
+      summary: Get an item with current file URLs
+      responses:
+        "200":
+          $ref: "#/components/responses/ContentItem"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateContent
+      summary: Rename an item or change its scope
+      parameters:
+        - $ref: "#/components/parameters/ContentInUseConfirmed"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                title:
+                  type: string
+                scope:
+                  $ref: "#/components/schemas/Scope"
+      responses:
+        "200":
+          $ref: "#/components/responses/ContentItem"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteContent
+      summary: Delete an item and its files
+      parameters:
+        - $ref: "#/components/parameters/ContentInUseConfirmed"
+      responses:
+        "204":
+          description: The item is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /me/storage:
+    get:
+      operationId: getStorageUsage
+      summary: Get the user's storage use and quota
+      responses:
+        "200":
+          description: The usage.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - usedBytes
+                  - quotaBytes
+                additionalProperties: false
+                properties:
+                  usedBytes:
+                    type: integer
+                  quotaBytes:
+                    type: integer
+        default:
+          $ref: "#/components/responses/Error"
+  /deletion-requests:
+    post:
+      operationId: requestDeletion
+      summary: Ask for the caller's data to be deleted
+      x-allow-inactive-account: true
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+      responses:
+        "201":
+          description: The request. Every access token of the caller is revoked.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DeletionRequest"
+        default:
+          $ref: "#/components/responses/Error"
+    get:
+      operationId: listDeletionRequests
+      summary: List deletion requests (admins and operators)
+      parameters:
+        - $ref: "#/components/parameters/ManagerRole"
+        - name: state
+          in: query
+          schema:
+            type: string
+            enum:
+              - pending
+              - done
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of requests, oldest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/DeletionRequest"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /deletion-requests/{requestId}/complete:
+    parameters:
+      - $ref: "#/components/parameters/DeletionRequestId"
+    post:
+      operationId: completeDeletionRequest
+      summary: Erase the user's data (admins and operators)
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+      responses:
+        "200":
+          description: The completed request.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DeletionRequest"
+        default:
+          $ref: "#/components/responses/Error"
+  /me/deletion-request:
+    get:
+      operationId: getOwnDeletionRequest
+      summary: Get the caller's pending request
+      x-allow-inactive-account: true
+      responses:
+        "200":
+          description: The request.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DeletionRequest"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: cancelDeletionRequest
+      summary: Cancel the caller's pending request
+      x-allow-inactive-account: true
+      responses:
+        "204":
+          description: The request is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /files/{kind}/{resourceId}/{fileName}:
+    get:
+      operationId: getFile
+      summary: Download a file by a signed URL that another operation returned
+      description: Supports one byte range. The viewer's access is checked on every request.
+      security: []
+      parameters:
+        - name: kind
+          in: path
+          required: true
+          schema:
+            type: string
+        - name: resourceId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: fileName
+          in: path
+          required: true
+          schema:
+            type: string
+        - name: viewer
+          in: query
+          required: true
+          schema:
+            type: string
+        - name: expires
+          in: query
+          required: true
+          schema:
+            type: integer
+        - name: signature
+          in: query
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          description: The file.
+          content:
+            "*/*":
+              schema:
+                type: string
+                format: binary
+        "206":
+          description: The requested range.
+          content:
+            "*/*":
+              schema:
+                type: string
+                format: binary
+        "304":
+          description: The cached copy is current.
+        "416":
+          description: The range starts after the end of the file.
         default:
           $ref: "#/components/responses/Error"
   /flags:
@@ -370,6 +704,285 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Location"
+        default:
+          $ref: "#/components/responses/Error"
+  /organisation/invitations:
+    post:
+      operationId: inviteOrganisationMembers
+      summary: Invite people by email (admins)
+      description: Inviting an address again renews its invitation. Members are skipped.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - emails
+                - tier
+              additionalProperties: false
+              properties:
+                emails:
+                  type: string
+                  maxLength: 100000
+                  description: Pasted text with up to 200 addresses.
+                tier:
+                  $ref: "#/components/schemas/Tier"
+      responses:
+        "201":
+          description: The invitations are stored and their emails are queued.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - invitedCount
+                  - existingMemberCount
+                additionalProperties: false
+                properties:
+                  invitedCount:
+                    type: integer
+                  existingMemberCount:
+                    type: integer
+        default:
+          $ref: "#/components/responses/Error"
+    get:
+      operationId: listSentOrganisationInvitations
+      summary: List the unanswered invitations (admins)
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of invitations by address.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/OrganisationInvitation"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /organisation/invitations/{invitationId}:
+    parameters:
+      - $ref: "#/components/parameters/OrganisationInvitationId"
+    delete:
+      operationId: withdrawOrganisationInvitation
+      summary: Withdraw an invitation (admins)
+      responses:
+        "204":
+          description: The invitation is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /me/invitations:
+    get:
+      operationId: listReceivedOrganisationInvitations
+      summary: List the invitations to the caller's address
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of invitations.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/OrganisationInvitation"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /me/invitations/{invitationId}:
+    parameters:
+      - $ref: "#/components/parameters/OrganisationInvitationId"
+    delete:
+      operationId: declineOrganisationInvitation
+      summary: Decline an invitation
+      responses:
+        "204":
+          description: The invitation is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /me/invitations/{invitationId}/accept:
+    parameters:
+      - $ref: "#/components/parameters/OrganisationInvitationId"
+    post:
+      operationId: acceptOrganisationInvitation
+      summary: Accept an invitation
+      description: A member of another organisation gets 409.
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+      responses:
+        "204":
+          description: The caller is a member on the invitation's tier.
+        default:
+          $ref: "#/components/responses/Error"
+  /organisation-invitation:
+    get:
+      operationId: getOrganisationInvitationPage
+      summary: The page that an invitation email opens in a browser
+      security: []
+      responses:
+        "200":
+          description: A page with a deep link to Profile.
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          $ref: "#/components/responses/Error"
+  /organisation/storage:
+    get:
+      operationId: getOrganisationStorage
+      summary: Get the storage that the members' uploads use (admins)
+      responses:
+        "200":
+          description: The totals of all members, and the 20 members who use the most.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - usedBytes
+                  - sharedBytes
+                  - quotaBytes
+                  - largestOwners
+                additionalProperties: false
+                properties:
+                  usedBytes:
+                    type: integer
+                  sharedBytes:
+                    type: integer
+                    description: The part in org-scoped items.
+                  quotaBytes:
+                    type: integer
+                  largestOwners:
+                    type: array
+                    items:
+                      type: object
+                      required:
+                        - user
+                        - usedBytes
+                      additionalProperties: false
+                      properties:
+                        user:
+                          $ref: "#/components/schemas/AccountSummary"
+                        usedBytes:
+                          type: integer
+        default:
+          $ref: "#/components/responses/Error"
+  /administration/summary:
+    get:
+      operationId: getAdministrationSummary
+      summary: Count members and waiting requests (admins and operators)
+      parameters:
+        - $ref: "#/components/parameters/ManagerRole"
+      responses:
+        "200":
+          description: The counts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AdministrationSummary"
+        default:
+          $ref: "#/components/responses/Error"
+  /organisation/members:
+    get:
+      operationId: listOrganisationMembers
+      summary: List or search the members (admins)
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of members by name.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/OrganisationMember"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /organisation/members/{userId}:
+    parameters:
+      - $ref: "#/components/parameters/UserId"
+    patch:
+      operationId: updateOrganisationMember
+      summary: Set a member's tier or admin role (admins)
+      description: The tier cannot exceed the plan. Demoting the last admin returns 409.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              minProperties: 1
+              additionalProperties: false
+              properties:
+                tier:
+                  $ref: "#/components/schemas/Tier"
+                isOrgAdmin:
+                  type: boolean
+      responses:
+        "200":
+          description: The member.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OrganisationMember"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: removeOrganisationMember
+      summary: Remove a member (admins)
+      description: What the member shared with the organisation passes to the caller.
+      responses:
+        "204":
+          description: The user is on the free tier with no organisation.
+        default:
+          $ref: "#/components/responses/Error"
+  /me/organisation:
+    delete:
+      operationId: leaveOrganisation
+      summary: Leave the organisation
+      description: What the caller shared with it passes to its longest-serving admin.
+      responses:
+        "204":
+          description: The caller is on the free tier with no organisation.
         default:
           $ref: "#/components/responses/Error"
   /assets/scenes/{sceneId}/{fileName}:
@@ -617,6 +1230,224 @@ paths:
                 format: binary
         default:
           $ref: "#/components/responses/Error"
+  /auth/sso/start:
+    post:
+      operationId: startSso
+      summary: Start a sign-in at the identity provider of an address's domain
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - email
+                - codeChallenge
+              additionalProperties: false
+              properties:
+                email:
+                  type: string
+                  maxLength: 400
+                codeChallenge:
+                  type: string
+                  pattern: ^[A-Za-z0-9_-]{43}$
+                  description: The base64url SHA-256 hash of `codeVerifier`.
+                redirectUrl:
+                  type: string
+                  maxLength: 400
+                  description: "`rotunda://sso` (the default), or a URL in the `SSO_REDIRECT_URLS` setting."
+      responses:
+        "200":
+          description: The URL to open in a browser.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - authorizationUrl
+                additionalProperties: false
+                properties:
+                  authorizationUrl:
+                    type: string
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/sso/callback:
+    get:
+      operationId: handleSsoCallback
+      summary: The redirect URI to register at an identity provider
+      description: It also accepts the provider's other response parameters.
+      security: []
+      x-eov-allow-unknown-query-parameters: true
+      parameters:
+        - name: state
+          in: query
+          schema:
+            type: string
+            maxLength: 200
+      responses:
+        "302":
+          description: Redirects to the app with a `code` or an `error` parameter.
+        "400":
+          description: The `state` is unknown or was already used.
+          content:
+            text/html:
+              schema:
+                type: string
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Error"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/sso/verify:
+    post:
+      operationId: verifySsoCode
+      summary: Exchange the deep link's single-use code for an access token
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - code
+                - codeVerifier
+              additionalProperties: false
+              properties:
+                code:
+                  type: string
+                  maxLength: 200
+                codeVerifier:
+                  type: string
+                  minLength: 43
+                  maxLength: 128
+      responses:
+        "200":
+          description: The user is signed in for seven days.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SignInResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /upgrade-requests:
+    post:
+      operationId: requestUpgrade
+      summary: Ask the caller's admins, or the operators, for a higher tier
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+      responses:
+        "201":
+          description: The pending request. A user has at most one.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UpgradeRequest"
+        default:
+          $ref: "#/components/responses/Error"
+    get:
+      operationId: listUpgradeRequests
+      summary: List the pending requests (admins and operators)
+      parameters:
+        - $ref: "#/components/parameters/ManagerRole"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of requests, oldest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/UpgradeRequest"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /upgrade-requests/{requestId}/approve:
+    parameters:
+      - $ref: "#/components/parameters/UpgradeRequestId"
+    post:
+      operationId: approveUpgradeRequest
+      summary: Grant a tier (admins and operators)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - tier
+              additionalProperties: false
+              properties:
+                tier:
+                  type: string
+                  enum:
+                    - plus
+                    - enterprise
+      responses:
+        "204":
+          description: The user has the tier.
+        default:
+          $ref: "#/components/responses/Error"
+  /upgrade-requests/{requestId}/decline:
+    parameters:
+      - $ref: "#/components/parameters/UpgradeRequestId"
+    post:
+      operationId: declineUpgradeRequest
+      summary: Decline a request (admins and operators)
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+      responses:
+        "204":
+          description: The request is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /uploads/{storageKey}:
+    put:
+      operationId: uploadFile
+      summary: Upload the file of a draft or failed content item, and start its conversion
+      description: At most 200 MB. The item takes the type that the file's bytes have.
+      parameters:
+        - name: storageKey
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              properties:
+                file:
+                  type: string
+                  format: binary
+      responses:
+        "200":
+          $ref: "#/components/responses/ContentItem"
+        default:
+          $ref: "#/components/responses/Error"
   /me:
     get:
       operationId: getCurrentUser
@@ -692,6 +1523,20 @@ components:
       schema:
         type: string
         maxLength: 100
+    ContentInUseConfirmed:
+      name: confirmed
+      in: query
+      description: Without it, deleting or narrowing an item that is in use returns 409 `in_use` with
+        `details.usedIn`.
+      schema:
+        type: boolean
+        default: false
+    DeletionRequestId:
+      name: requestId
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/Id"
     InviteToken:
       name: token
       in: path
@@ -705,6 +1550,22 @@ components:
       required: true
       schema:
         $ref: "#/components/schemas/Id"
+    OrganisationInvitationId:
+      name: invitationId
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/Id"
+    ManagerRole:
+      name: role
+      in: query
+      description: "`admin` selects the caller's organisation, and `operator` the users without one. The
+        default is `admin` for an organisation admin."
+      schema:
+        type: string
+        enum:
+          - admin
+          - operator
     AssetVersion:
       name: version
       in: query
@@ -713,6 +1574,12 @@ components:
         type: string
     SessionId:
       name: sessionId
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/Id"
+    UpgradeRequestId:
+      name: requestId
       in: path
       required: true
       schema:
@@ -730,6 +1597,12 @@ components:
         application/json:
           schema:
             $ref: "#/components/schemas/Error"
+    ContentItem:
+      description: The item.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/ContentItem"
     Session:
       description: The session.
       content:
@@ -808,6 +1681,37 @@ components:
         details:
           type: object
           additionalProperties: true
+    AuditEntry:
+      type: object
+      required:
+        - id
+        - action
+        - actorKind
+        - actor
+        - subject
+        - details
+        - createdAt
+      additionalProperties: false
+      properties:
+        id:
+          type: integer
+        action:
+          type: string
+        actorKind:
+          type: string
+          enum:
+            - user
+            - commandLine
+            - server
+        actor:
+          $ref: "#/components/schemas/AccountSummary"
+        subject:
+          $ref: "#/components/schemas/AccountSummary"
+        details:
+          type: object
+          additionalProperties: true
+        createdAt:
+          $ref: "#/components/schemas/Timestamp"
     SignInResult:
       type: object
       required:
@@ -819,6 +1723,159 @@ components:
           type: string
         user:
           $ref: "#/components/schemas/User"
+    ContentType:
+      type: string
+      enum:
+        - model
+        - image
+        - video
+        - slides
+    ContentState:
+      type: string
+      enum:
+        - draft
+        - processing
+        - ready
+        - failed
+    ContentItem:
+      type: object
+      description: URLs and measurements are null until the item is ready, and where its type has none.
+      required:
+        - id
+        - ownerId
+        - ownerName
+        - orgId
+        - title
+        - type
+        - scope
+        - state
+        - failureReason
+        - storageKey
+        - sizeBytes
+        - createdAt
+        - fileUrl
+        - thumbnailUrl
+        - width
+        - height
+        - durationSec
+        - pageCount
+        - triangleCount
+        - drawCallCount
+        - dimensions
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        ownerId:
+          $ref: "#/components/schemas/Id"
+        ownerName:
+          type: string
+        orgId:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+        type:
+          $ref: "#/components/schemas/ContentType"
+        scope:
+          $ref: "#/components/schemas/Scope"
+        state:
+          $ref: "#/components/schemas/ContentState"
+        failureReason:
+          type: string
+          nullable: true
+        storageKey:
+          type: string
+          nullable: true
+          description: Only the owner receives it.
+        sizeBytes:
+          type: integer
+        createdAt:
+          $ref: "#/components/schemas/Timestamp"
+        fileUrl:
+          type: string
+          nullable: true
+          description: A GLB, JPEG, PNG or MP4 file, or the first slide. Valid for at least two hours.
+        thumbnailUrl:
+          type: string
+          nullable: true
+        pageUrls:
+          type: array
+          items:
+            type: string
+          description: One JPEG for each slide. Lists omit it.
+        width:
+          type: integer
+          nullable: true
+          description: In pixels.
+        height:
+          type: integer
+          nullable: true
+          description: In pixels.
+        durationSec:
+          type: number
+          nullable: true
+        pageCount:
+          type: integer
+          nullable: true
+        triangleCount:
+          type: integer
+          nullable: true
+        drawCallCount:
+          type: integer
+          nullable: true
+        dimensions:
+          type: object
+          nullable: true
+          description: The size of a model in metres. Its origin is at the bottom centre.
+          required:
+            - width
+            - height
+            - depth
+          properties:
+            width:
+              type: number
+            height:
+              type: number
+            depth:
+              type: number
+    DeletionRequest:
+      type: object
+      required:
+        - id
+        - userId
+        - orgId
+        - state
+        - requestedAt
+        - dueAt
+        - completedAt
+        - user
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        userId:
+          $ref: "#/components/schemas/Id"
+        orgId:
+          type: string
+          format: uuid
+          nullable: true
+        state:
+          type: string
+          enum:
+            - pending
+            - done
+        requestedAt:
+          $ref: "#/components/schemas/Timestamp"
+        dueAt:
+          $ref: "#/components/schemas/Timestamp"
+        completedAt:
+          type: string
+          format: date-time
+          nullable: true
+        user:
+          $ref: "#/components/schemas/AccountSummary"
     LocationKind:
       type: string
       enum:
@@ -962,6 +2019,109 @@ components:
                 type: string
               name:
                 type: string
+    OrganisationInvitation:
+      type: object
+      required:
+        - id
+        - email
+        - tier
+        - expiresAt
+        - organisation
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        email:
+          type: string
+        tier:
+          $ref: "#/components/schemas/Tier"
+        expiresAt:
+          $ref: "#/components/schemas/Timestamp"
+        organisation:
+          type: object
+          required:
+            - id
+            - name
+            - plan
+          additionalProperties: false
+          properties:
+            id:
+              $ref: "#/components/schemas/Id"
+            name:
+              type: string
+            plan:
+              type: string
+              enum:
+                - plus
+                - enterprise
+    AccountSummary:
+      type: object
+      nullable: true
+      description: Null when the user has been deleted.
+      required:
+        - id
+        - email
+        - displayName
+        - tier
+        - avatar
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        email:
+          type: string
+        displayName:
+          type: string
+        tier:
+          $ref: "#/components/schemas/Tier"
+        avatar:
+          $ref: "#/components/schemas/Avatar"
+    OrganisationMember:
+      type: object
+      required:
+        - id
+        - email
+        - displayName
+        - tier
+        - avatar
+        - isOrgAdmin
+        - isSuspended
+        - isDeletionPending
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        email:
+          type: string
+        displayName:
+          type: string
+        tier:
+          $ref: "#/components/schemas/Tier"
+        avatar:
+          $ref: "#/components/schemas/Avatar"
+        isOrgAdmin:
+          type: boolean
+        isSuspended:
+          type: boolean
+        isDeletionPending:
+          type: boolean
+    AdministrationSummary:
+      type: object
+      required:
+        - memberCount
+        - invitationCount
+        - upgradeRequestCount
+        - deletionRequestCount
+      additionalProperties: false
+      properties:
+        memberCount:
+          type: integer
+        invitationCount:
+          type: integer
+        upgradeRequestCount:
+          type: integer
+        deletionRequestCount:
+          type: integer
     Visibility:
       type: string
       enum:
@@ -1038,6 +2198,25 @@ components:
           type: string
           format: date-time
           nullable: true
+    UpgradeRequest:
+      type: object
+      required:
+        - id
+        - orgId
+        - requestedAt
+        - user
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        orgId:
+          type: string
+          format: uuid
+          nullable: true
+        requestedAt:
+          $ref: "#/components/schemas/Timestamp"
+        user:
+          $ref: "#/components/schemas/AccountSummary"
     Tier:
       type: string
       enum:

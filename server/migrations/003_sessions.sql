@@ -1,14 +1,10 @@
 CREATE TABLE nodes (
   id uuid PRIMARY KEY,
   url text NOT NULL,
-  heartbeat_at timestamptz NOT NULL DEFAULT now()
+  heartbeat_at timestamptz NOT NULL DEFAULT now(),
+  -- The start of this node's current run of heartbeats without a gap.
+  available_since timestamptz NOT NULL DEFAULT now()
 );
-
--- A node is dead after 8 seconds without a heartbeat. Time during which PostgreSQL was down does
--- not count, so a database restart moves no session.
-CREATE VIEW live_nodes AS
-  SELECT id, url FROM nodes
-  WHERE greatest(heartbeat_at, pg_postmaster_start_time()) > now() - interval '8 seconds';
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -40,7 +36,7 @@ CREATE INDEX ON sessions (last_empty_at) WHERE state = 'empty' AND NOT persisten
 CREATE TABLE session_leases (
   session_id uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
   node_id uuid REFERENCES nodes ON DELETE SET NULL,
-  -- Incremented when another node takes the session.
+  -- Incremented when another node takes the session or declares its owner dead.
   epoch integer NOT NULL DEFAULT 1
 );
 CREATE INDEX ON session_leases (node_id);

@@ -20,7 +20,14 @@ const settingsSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
   SIGNING_SECRET: z.string().min(32),
-  STORAGE_DIRECTORY: z.string(),
+  STORAGE_DIRECTORY: z.string().optional(),
+  S3_ENDPOINT: httpUrlSchema.optional(),
+  S3_BUCKET: z.string().default('rotunda'),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
   VOICE_PORT: portSchema.default(40_000),
   VOICE_ANNOUNCED_ADDRESS: z.string().optional(),
   VOICE_PROCESS_COUNT: z.coerce.number().int().min(1).max(64).default(1),
@@ -52,8 +59,30 @@ function parseSettings(schema, environment) {
   );
 }
 
+/** The settings of a group work only together. */
+const SETTING_GROUPS = [
+  ['S3_ENDPOINT', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
+  ['AI_BASE_URL', 'AI_MODEL'],
+  ['TURN_URLS', 'TURN_SECRET'],
+];
+
+function assertSettingsComplete(environment) {
+  for (const names of SETTING_GROUPS) {
+    const missingNames = names.filter((name) => !environment[name]);
+    if (missingNames.length > 0 && missingNames.length < names.length) {
+      throw new StartupError(
+        `${missingNames[0]} is not set. Set all or none of ${names.join(', ')}.`,
+      );
+    }
+  }
+  if (!environment.STORAGE_DIRECTORY && !environment.S3_ENDPOINT) {
+    throw new StartupError('Set STORAGE_DIRECTORY, or S3_ENDPOINT for an S3-compatible store.');
+  }
+}
+
 export function loadConfig(environment) {
   const config = parseSettings(settingsSchema, environment);
+  assertSettingsComplete(environment);
   return { ...config, nodeUrl: config.nodeUrl ?? config.publicUrl };
 }
 

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import http from 'node:http';
 import express from 'express';
 import { HOUR_MS } from '#protocol/limits.js';
@@ -12,7 +11,7 @@ import { connectClient, createDatabase } from './platform/database.js';
 import { createHooks } from './platform/hooks.js';
 import { createJobs } from './platform/jobs.js';
 import { createLogger } from './platform/logger.js';
-import { StartupError } from './platform/startup.js';
+import { listenOnPort } from './platform/startup.js';
 import { createStorage } from './platform/storage.js';
 import { createSweeps } from './platform/sweeps.js';
 import { createChangeNotifier } from './realtime/changeNotifier.js';
@@ -39,20 +38,13 @@ const REQUEST_TIMEOUT_MS = HOUR_MS;
  * @property {ReturnType<typeof createHooks>} hooks
  * @property {ReturnType<typeof createChangeNotifier>} changes
  * @property {import('express').Router} router
+ * @property {http.Server} httpServer
  * @property {import('socket.io').Server} io
  * @property {Map<string, Function>} socketHandlers
  * @property {Map<string, import('./scenes/catalog.js').Scene>} scenes
  * @property {Map<string, import('./liveSessions/liveSession.js').LiveSession>} liveSessions
  * @property {{ id: string, isDraining: boolean }} node
  */
-
-async function listen(httpServer, { host, port }) {
-  try {
-    await once(httpServer.listen(port, host), 'listening');
-  } catch (error) {
-    throw new StartupError(`Cannot listen on ${host}:${port} (${error.code}). Set HOST and PORT.`);
-  }
-}
 
 export function createServer({ config, mailer, replyProvider, clock = systemClock }) {
   const logger = createLogger(config);
@@ -74,6 +66,7 @@ export function createServer({ config, mailer, replyProvider, clock = systemCloc
     hooks: createHooks(io, logger),
     changes: createChangeNotifier(io),
     router: express.Router({ caseSensitive: true }),
+    httpServer,
     io,
     socketHandlers: new Map(),
     scenes: loadSceneCatalog(config),
@@ -89,7 +82,7 @@ export function createServer({ config, mailer, replyProvider, clock = systemCloc
     await joinCluster(context);
     await context.jobs.start();
     await context.hooks.run('serverStarting');
-    await listen(httpServer, config);
+    await listenOnPort(httpServer, config, 'HOST and PORT');
     context.sweeps.start();
   }
 

@@ -11,6 +11,7 @@ import { registerFlagRoutes } from './flags/routes.js';
 import { registerInviteRoutes } from './invites/routes.js';
 import { registerLiveSessions } from './liveSessions/register.js';
 import { registerLocationRoutes } from './locations/routes.js';
+import { registerMetrics } from './metrics/register.js';
 import { registerOrganisationInvitations } from './organisationInvitations/register.js';
 import { registerOrganisationRoutes } from './organisations/routes.js';
 import { registerPresenting } from './presenting/register.js';
@@ -28,6 +29,7 @@ import { registerVoice } from './voice/register.js';
 
 /** Each function takes the context and adds a feature's routes, socket events, hooks, sweeps and jobs. */
 export const FEATURES = [
+  registerMetrics,
   registerCluster,
   registerRateLimits,
   registerAuth,

@@ -95,12 +95,12 @@ export function clearSavedPositions(database, sessionId) {
   );
 }
 
-/** Skips the sessions that another live node owns, so that the owner sees each expiry. */
+/** Skips the sessions that another node owns, so that the owner sees each expiry. */
 export function deleteExpiredReservations(database, nodeId, now) {
   return database.query(
     `DELETE FROM participants
      WHERE reservation_expires_at <= $2 AND NOT EXISTS (
-       SELECT FROM session_leases lease JOIN live_nodes ON live_nodes.id = lease.node_id
+       SELECT FROM session_leases lease
        WHERE lease.session_id = participants.session_id AND lease.node_id <> $1)
      RETURNING session_id, user_id, joined_at`,
     [nodeId, now],

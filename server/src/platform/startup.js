@@ -16,3 +16,14 @@ export async function runEntryPoint(main) {
 export function waitForStopSignal() {
   return Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
 }
+
+/** @param {string} settingNames The settings that the error message suggests changing. */
+export async function listenOnPort(server, { host, port }, settingNames) {
+  try {
+    await once(server.listen(port, host), 'listening');
+  } catch (error) {
+    throw new StartupError(
+      `Cannot listen on ${host}:${port} (${error.code}). Set ${settingNames}.`,
+    );
+  }
+}

@@ -4,30 +4,10 @@ import path from 'node:path';
 import supertest from 'supertest';
 import { loadConfig } from '../../src/config.js';
 import { createServer } from '../../src/createServer.js';
-import { LOOPBACK_ADDRESS, findFreePort } from './ports.js';
 import { createTestClock } from './testClock.js';
 import { createTestDatabase } from './testDatabase.js';
+import { createTestSettings } from './testSettings.js';
 import { createOrganisation, createUser } from './testUsers.js';
-
-/** Returns the environment variables of a server on a free loopback port. */
-export async function createTestSettings({ databaseUrl, storageDirectory }) {
-  const port = await findFreePort();
-  return {
-    DATABASE_URL: databaseUrl,
-    HOST: LOOPBACK_ADDRESS,
-    PORT: String(port),
-    PUBLIC_URL: `http://${LOOPBACK_ADDRESS}:${port}`,
-    SMTP_URL: `smtp://${LOOPBACK_ADDRESS}:${await findFreePort()}`,
-    MAIL_FROM: 'Rotunda <rotunda@example.com>',
-    SIGNING_SECRET: 'test-signing-secret-of-32-characters',
-    STORAGE_DIRECTORY: storageDirectory,
-    VOICE_PORT: String(await findFreePort()),
-    VOICE_ANNOUNCED_ADDRESS: LOOPBACK_ADDRESS,
-    CORS_ORIGINS: '*',
-    LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
-    VALIDATE_RESPONSES: 'true',
-  };
-}
 
 /**
  * Starts the real server in this process, with its own database and storage directory. Without a
