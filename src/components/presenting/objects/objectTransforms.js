@@ -1,6 +1,6 @@
 import { containsPoint } from '@rotunda/protocol/layout.js';
 import { OBJECT_SCALE_RANGE } from '@rotunda/protocol/placedObjects.js';
-import { MAX_STEP_HEIGHT } from '@rotunda/protocol/walkableArea.js';
+import { AVATAR_HEIGHT, AVATAR_RADIUS, MAX_STEP_HEIGHT } from '@rotunda/protocol/walkableArea.js';
 import { MathUtils } from 'three';
 import { getPlanarDistance } from '../../world/simulation/collisions.js';
 
@@ -22,16 +22,30 @@ function getOffsetPoint({ x, z }, yaw, { ahead, right }) {
   };
 }
 
+function hasLineOfSight(walkableArea, from, to) {
+  const y = from.y + AVATAR_HEIGHT;
+  const sampleCount = Math.ceil(getPlanarDistance(from, to) / AVATAR_RADIUS);
+  return Array.from({ length: sampleCount }, (_, index) => (index + 1) / sampleCount).every(
+    (fraction) => {
+      const x = MathUtils.lerp(from.x, to.x, fraction);
+      const z = MathUtils.lerp(from.z, to.z, fraction);
+      return !walkableArea.intersectsObstacle(x, z, y, y);
+    },
+  );
+}
+
 /** Returns a pose on free floor in the viewer's sight, facing them. Failing that, where they stand. */
 export function findPlacementPose(world, item, movedObjectId = null) {
   const { pose } = world.movement;
   const { yaw } = world.cameraRig.orbit;
+  const walkableArea = world.getWalkableArea();
   const otherObjects = world.store
     .getState()
     .placedObjects.filter(({ id }) => id !== movedObjectId);
   const candidates = PLACEMENT_OFFSETS.map((offset) => getOffsetPoint(pose, yaw, offset))
-    .map(({ x, z }) => ({ x, y: world.getWalkableArea().findStandingHeight(x, z), z }))
-    .filter(({ y }) => y !== null && Math.abs(y - pose.y) <= 2 * MAX_STEP_HEIGHT);
+    .map(({ x, z }) => ({ x, y: walkableArea.findStandingHeight(x, z), z }))
+    .filter(({ y }) => y !== null && Math.abs(y - pose.y) <= 2 * MAX_STEP_HEIGHT)
+    .filter((point) => hasLineOfSight(walkableArea, pose, point));
   const isFree = (point) =>
     otherObjects.every((object) => getPlanarDistance(object, point) >= MIN_OBJECT_SPACING);
 
