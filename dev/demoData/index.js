@@ -1,10 +1,12 @@
 import { seedAccounts } from './accounts.js';
+import { seedContent } from './content.js';
 import { seedOrganisations } from './organisations.js';
 
 /** Each function takes `{ context, url }` and runs once for a database, in this order. */
 const SEED_FUNCTIONS = [
   // Later seeds sign in as these accounts.
   seedAccounts,
+  seedContent,
   seedOrganisations,
 ];
 
