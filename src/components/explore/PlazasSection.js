@@ -1,30 +1,16 @@
 import { useIsOffline } from '../../data/connectivity.js';
+import { useJoinLocation } from '../locations/useJoinLocation.js';
 import { CardSkeleton } from '../ui/CardSkeleton.js';
 import { Grid } from '../ui/Grid.js';
 import { QueryState } from '../ui/QueryState.js';
 import { Section } from '../ui/Section.js';
-import { useToast } from '../ui/useToast.js';
-import { useJoinSession } from '../world/useJoinSession.js';
 import { PlazaCard } from './PlazaCard.js';
 import { usePlazasQuery } from './usePlazasQuery.js';
-
-function getJoinPath(plaza) {
-  return `/locations/${plaza.id}/join`;
-}
 
 export function PlazasSection() {
   const plazasQuery = usePlazasQuery();
   const isOffline = useIsOffline();
-  const { joinSession, joiningPath } = useJoinSession();
-  const { showError } = useToast();
-
-  async function joinPlaza(plaza) {
-    try {
-      await joinSession(getJoinPath(plaza));
-    } catch (error) {
-      showError(error);
-    }
-  }
+  const { joinLocation, joiningLocationId } = useJoinLocation();
 
   return (
     <Section title="Plazas">
@@ -41,8 +27,8 @@ export function PlazasSection() {
                 key={plaza.id}
                 plaza={plaza}
                 isOffline={isOffline}
-                isJoining={joiningPath === getJoinPath(plaza)}
-                onJoin={() => joinPlaza(plaza)}
+                isJoining={joiningLocationId === plaza.id}
+                onJoin={() => joinLocation(plaza)}
               />
             ))}
           </Grid>

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { sizes, spacing } from '../../global/theme.js';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, sizes, spacing } from '../../global/theme.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { ListRow } from '../ui/ListRow.js';
 import { PagedList } from '../ui/PagedList.js';
@@ -17,17 +17,18 @@ import { useSearchText } from './useSearchText.js';
  *
  * @param {object} props Other props go to the Sheet.
  * @param {string | null} [props.selectedId] When given, the rows are radio buttons.
+ * @param {string | null} [props.pendingId] Shows a spinner on that row, and disables every row.
  * @param {'plaza' | 'client'} [props.kind] Lists only this kind.
  */
-export function LocationPickerSheet({ kind, selectedId, onSelect, ...sheetProps }) {
+export function LocationPickerSheet({ kind, selectedId, pendingId, onSelect, ...sheetProps }) {
   return (
     <Sheet title="Choose a place" scroll={false} {...sheetProps}>
-      <LocationList kind={kind} selectedId={selectedId} onSelect={onSelect} />
+      <LocationList kind={kind} selectedId={selectedId} pendingId={pendingId} onSelect={onSelect} />
     </Sheet>
   );
 }
 
-function LocationList({ kind, selectedId, onSelect }) {
+function LocationList({ kind, selectedId, pendingId, onSelect }) {
   const { search, fieldProps } = useSearchText();
   const query = useLocationsQuery({ search, kind });
 
@@ -36,7 +37,9 @@ function LocationList({ kind, selectedId, onSelect }) {
       leading: <Thumbnail imageUrl={location.coverUrl} />,
       title: location.name,
       subtitle: describeLocation(location),
+      disabled: Boolean(pendingId),
       onPress: () => onSelect(location),
+      ...(location.id === pendingId && { accessory: <ActivityIndicator color={colors.action} /> }),
     };
     if (selectedId === undefined) return <ListRow {...rowProps} />;
     return <RadioRow selected={location.id === selectedId} {...rowProps} />;

@@ -1,3 +1,4 @@
+import { normalizeLine } from '@rotunda/protocol/text.js';
 import { useState } from 'react';
 import { useDebouncedValue } from '../ui/useDebouncedValue.js';
 
@@ -8,7 +9,7 @@ const MAX_SEARCH_LENGTH = 100;
 export function useSearchText() {
   const [text, setText] = useState('');
   return {
-    search: useDebouncedValue(text.trim().replace(/\s+/g, ' ')) || undefined,
+    search: useDebouncedValue(normalizeLine(text)) || undefined,
     fieldProps: { value: text, onChangeText: setText, maxLength: MAX_SEARCH_LENGTH },
   };
 }

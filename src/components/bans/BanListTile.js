@@ -1,0 +1,20 @@
+import { hasHostRights } from '@rotunda/protocol/permissions.js';
+import { MenuTile } from '../world/menu/MenuTile.js';
+import { selectOwnRole, selectSession } from '../world/state/selectors.js';
+import { useWorldSelector } from '../world/worldContext.js';
+import { useWorldSheet } from '../world/WorldSheetProvider.js';
+import { BanListSheet } from './BanListSheet.js';
+
+export function BanListTile() {
+  const session = useWorldSelector(selectSession);
+  const { openSheet } = useWorldSheet();
+  if (!hasHostRights(useWorldSelector(selectOwnRole))) return null;
+  return (
+    <MenuTile
+      icon="account-cancel-outline"
+      label="Removed"
+      aria-label="Removed people"
+      onPress={() => openSheet(BanListSheet, { sessionId: session.id })}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { apiClient } from '../../data/apiClient.js';
+import { usePagedQuery } from '../../data/usePagedQuery.js';
+
+export const BANS_RESOURCE = 'bans';
+
+/** Refetches on each use, because the server does not announce another host's changes. */
+export function useBansQuery(sessionId, queryOptions) {
+  return usePagedQuery({
+    queryKey: [BANS_RESOURCE, sessionId],
+    path: `/sessions/${sessionId}/bans`,
+    staleTime: 0,
+    ...queryOptions,
+  });
+}
+
+export async function banUser(sessionId, userId) {
+  await apiClient.post(`/sessions/${sessionId}/bans`, { userId });
+}
+
+export async function unbanUser(sessionId, userId) {
+  await apiClient.delete(`/sessions/${sessionId}/bans/${userId}`);
+}

@@ -1,0 +1,114 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../global/theme.js';
+import { AvatarPortrait } from '../avatars/AvatarPortrait.js';
+import { Badge } from '../ui/Badge.js';
+import { IconButton } from '../ui/IconButton.js';
+import { Sheet } from '../ui/Sheet.js';
+import { Text } from '../ui/Text.js';
+import { TextField } from '../ui/TextField.js';
+import { useConfirmDiscard } from '../ui/useConfirmDiscard.js';
+import { selectLayout } from '../world/state/selectors.js';
+import { useWorld, useWorldSelector } from '../world/worldContext.js';
+import { ExchangeCard } from './ExchangeCard.js';
+import { SuggestedQuestions } from './SuggestedQuestions.js';
+import { useExchange } from './useExchange.js';
+import { usePromptForm } from './usePromptForm.js';
+
+/** Takes a question for `character`, then closes and turns the camera towards the speech bubble. */
+export function PromptSheet({ character, visible, onClose }) {
+  const { cameraRig, movement } = useWorld();
+  const latestExchange = useExchange();
+  const exchange = latestExchange?.characterId === character.id ? latestExchange : null;
+  // Closing in the render that has the new exchange keeps its card out of the closing sheet.
+  const [initialPromptId] = useState(exchange?.promptId);
+  const isPromptSent = exchange !== null && exchange.promptId !== initialPromptId;
+  const form = usePromptForm({
+    characterId: character.id,
+    initialText: exchange?.status === 'timedOut' ? exchange.question : '',
+    onSent: showBubble,
+  });
+  const confirmClose = useConfirmDiscard(form.hasUnsentText, onClose);
+
+  // The session can move to a location with other characters while the sheet is open.
+  const isCharacterPresent = useWorldSelector(selectLayout).characters.some(
+    ({ id, name }) => id === character.id && name === character.name,
+  );
+  useEffect(() => {
+    if (!isCharacterPresent) onClose();
+  }, [isCharacterPresent, onClose]);
+
+  function showBubble() {
+    cameraRig.turnTo(Math.atan2(character.x - movement.pose.x, character.z - movement.pose.z));
+    onClose();
+  }
+
+  return (
+    <Sheet
+      visible={visible && !isPromptSent}
+      accessibilityLabel={`Ask ${character.name}`}
+      onClose={confirmClose}
+      footer={<PromptComposer form={form} characterName={character.name} />}
+    >
+      <CharacterHeader character={character} />
+      {exchange && <ExchangeCard exchange={exchange} onClose={onClose} />}
+      {!form.hasUnsentText && (
+        <SuggestedQuestions disabled={form.isSending} onSelect={form.sendQuestion} />
+      )}
+    </Sheet>
+  );
+}
+
+function CharacterHeader({ character }) {
+  return (
+    <View style={styles.header}>
+      <AvatarPortrait avatar={character.avatar} size={sizes.thumbnail} />
+      <View style={styles.fill}>
+        <View style={styles.nameRow}>
+          <Text role="heading" variant="heading" numberOfLines={2} style={styles.name}>
+            {character.name}
+          </Text>
+          <Badge icon="creation" label="AI" />
+        </View>
+        <Text variant="metadata">Only you see the replies. They can be wrong.</Text>
+      </View>
+    </View>
+  );
+}
+
+function PromptComposer({ form, characterName }) {
+  return (
+    <View style={styles.composer}>
+      <TextField
+        pill
+        accessibilityLabel="Question"
+        placeholder={`Ask ${characterName} a question`}
+        value={form.text}
+        error={form.error}
+        enterKeyHint="send"
+        submitBehavior="submit"
+        onChangeText={form.changeText}
+        onSubmitEditing={form.sendText}
+        style={styles.fill}
+      />
+      <IconButton
+        variant="primary"
+        icon="send"
+        label="Send"
+        size={sizes.control}
+        iconSize={sizes.icon}
+        disabled={!form.canSend}
+        loading={form.isSending}
+        onPress={form.sendText}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  name: { flexShrink: 1 },
+  composer: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.small },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,96 @@
+import { MAX_PARTICIPANTS, MIN_PARTICIPANTS, TITLE_LENGTH } from '@rotunda/protocol/limits.js';
+import { Button } from '../ui/Button.js';
+import { FieldError } from '../ui/FieldError.js';
+import { ListGroup } from '../ui/ListGroup.js';
+import { ListRow } from '../ui/ListRow.js';
+import { ScrollBody } from '../ui/ScrollBody.js';
+import { Section } from '../ui/Section.js';
+import { Stepper } from '../ui/Stepper.js';
+import { SwitchRow } from '../ui/SwitchRow.js';
+import { TextField } from '../ui/TextField.js';
+import { isSettingEditable } from './sessionSettings.js';
+import { VisibilityField } from './VisibilityField.js';
+
+const INVALID_FORM_MESSAGE = 'Check the fields marked in red.';
+
+/**
+ * The form of Start a session, and with `session` that of Session settings. It fills a StackScreen
+ * that has `scroll={false}`. `children` follow the title.
+ */
+export function SessionForm({ form, session, submitLabel, children }) {
+  const isEditable = (settingName) => isSettingEditable(session?.kind ?? 'hosted', settingName);
+  // The field with the error can be scrolled out of view.
+  const hasFieldError = Object.values(form.errors).some(Boolean);
+
+  function getControlProps(name) {
+    return { value: form.values[name], onChange: (value) => form.setValue(name, value) };
+  }
+
+  return (
+    <ScrollBody
+      footer={
+        <>
+          <FieldError message={hasFieldError ? INVALID_FORM_MESSAGE : form.submitError} />
+          <Button label={submitLabel} loading={form.isSubmitting} onPress={form.submitForm} />
+        </>
+      }
+    >
+      {isEditable('title') && (
+        <TextField
+          label="Title"
+          maxCharacters={TITLE_LENGTH.max}
+          selectTextOnFocus={!session && !form.isDirty}
+          enterKeyHint="done"
+          {...form.getFieldProps('title')}
+        />
+      )}
+      {children}
+      {isEditable('visibility') && (
+        <VisibilityField form={form} savedVisibility={session?.visibility} />
+      )}
+      {isEditable('maxParticipants') && (
+        <Section title="Size">
+          <ListGroup>
+            <ListRow
+              icon="account-group-outline"
+              title="Maximum people"
+              subtitle={`From ${MIN_PARTICIPANTS} to ${MAX_PARTICIPANTS}`}
+              trailing={
+                <Stepper
+                  label="maximum people"
+                  min={MIN_PARTICIPANTS}
+                  max={MAX_PARTICIPANTS}
+                  {...getControlProps('maxParticipants')}
+                />
+              }
+            />
+            {isEditable('persistent') && (
+              <SwitchRow
+                icon="pin-outline"
+                title="Keep this session"
+                subtitle="It stays when everyone leaves"
+                {...getControlProps('persistent')}
+              />
+            )}
+          </ListGroup>
+        </Section>
+      )}
+      <Section title="Permissions">
+        <ListGroup>
+          {isEditable('allowNonHostLocation') && (
+            <SwitchRow
+              title="Non-hosts may change location"
+              subtitle="Everyone moves together"
+              {...getControlProps('allowNonHostLocation')}
+            />
+          )}
+          <SwitchRow
+            title="Non-hosts may load content"
+            subtitle="Models, images and video"
+            {...getControlProps('allowNonHostContent')}
+          />
+        </ListGroup>
+      </Section>
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,29 @@
+import { LiveSessionsSection } from '../components/explore/LiveSessionsSection.js';
+import { LocationResultsSection } from '../components/explore/LocationResultsSection.js';
+import { useSearchText } from '../components/locations/useSearchText.js';
+import { EmptyState } from '../components/ui/EmptyState.js';
+import { SearchField } from '../components/ui/SearchField.js';
+import { StackScreen } from '../components/ui/StackScreen.js';
+
+export function SearchScreen() {
+  const { search, fieldProps } = useSearchText();
+  return (
+    <StackScreen
+      title="Search"
+      toolbar={<SearchField autoFocus label="Search places and sessions" {...fieldProps} />}
+    >
+      {search ? (
+        <>
+          <LiveSessionsSection search={search} />
+          <LocationResultsSection search={search} />
+        </>
+      ) : (
+        <EmptyState
+          icon="magnify"
+          title="Find somewhere to go"
+          message="Type the name of a live session, a plaza or an organisation's world."
+        />
+      )}
+    </StackScreen>
+  );
+}
