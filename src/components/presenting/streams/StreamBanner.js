@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IconButton } from '../../ui/IconButton.js';
 import { Touchable } from '../../ui/Touchable.js';
 import { selectOwnParticipant } from '../../world/state/selectors.js';
@@ -12,6 +12,9 @@ import { ScreensSheet } from './ScreensSheet.js';
 import { SlideControls, formatSlidePosition } from './SlideControls.js';
 import { useStreamDetails } from './useStreamDetails.js';
 import { PlayButton, VideoProgressText, VideoSoundButton } from './VideoControls.js';
+
+/** A full-width banner would cover the screen that the viewer faces. */
+const LANDSCAPE_WIDTH = 280;
 
 /** Prefers the viewer's own slides, then the video. The panel of an edited object hides the banner. */
 function selectBannerStream(state) {
@@ -32,13 +35,14 @@ function getSubtitle(stream, { item, status, screenName }) {
 function StreamCard({ stream }) {
   const world = useWorld();
   const { openSheet } = useWorldSheet();
+  const { width, height } = useWindowDimensions();
   const streamCount = useWorldSelector(selectStreams).length;
   const details = useStreamDetails(stream);
   const isShowing = !(details.status in STATUS_MESSAGES);
   const openStream = () => setOpenStream(world, stream.id);
 
   return (
-    <WorldCard role="toolbar" aria-label="On screen">
+    <WorldCard role="toolbar" aria-label="On screen" style={width > height && styles.landscape}>
       <Touchable onPress={openStream} style={styles.label}>
         <WorldCardLabel
           icon={details.icon}
@@ -81,5 +85,6 @@ export function StreamBanner() {
 }
 
 const styles = StyleSheet.create({
+  landscape: { alignSelf: 'flex-end', width: LANDSCAPE_WIDTH },
   label: { flex: 1, flexDirection: 'row' },
 });
