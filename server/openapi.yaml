@@ -664,6 +664,91 @@ paths:
                 type: string
         default:
           $ref: "#/components/responses/Error"
+  /locations/{locationId}/images/{fileName}:
+    get:
+      operationId: getLocationImage
+      summary: Download the cover or logo of a location
+      description: Unless the location is public, the request needs the bearer token of a user with access.
+      security: []
+      parameters:
+        - $ref: "#/components/parameters/LocationId"
+        - name: fileName
+          in: path
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          description: The image.
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+            image/png:
+              schema:
+                type: string
+                format: binary
+        "304":
+          description: The cached copy is current.
+        default:
+          $ref: "#/components/responses/Error"
+  /location-templates:
+    get:
+      operationId: listLocationTemplates
+      summary: List the scenes that a new location can start from
+      responses:
+        "200":
+          description: Every template, on one page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/LocationTemplate"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /location-templates/{templateId}:
+    get:
+      operationId: getLocationTemplate
+      summary: Get a template with its scene and layout
+      parameters:
+        - name: templateId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/TemplateId"
+      responses:
+        "200":
+          description: The template.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - $ref: "#/components/schemas/LocationTemplate"
+                  - type: object
+                    required:
+                      - sceneUrl
+                      - sceneSizeBytes
+                      - layout
+                    properties:
+                      sceneUrl:
+                        type: string
+                      sceneSizeBytes:
+                        type: integer
+                      layout:
+                        type: object
+                        additionalProperties: true
+        default:
+          $ref: "#/components/responses/Error"
   /locations:
     get:
       operationId: listLocations
@@ -983,6 +1068,56 @@ paths:
       responses:
         "204":
           description: The caller is on the free tier with no organisation.
+        default:
+          $ref: "#/components/responses/Error"
+  /props:
+    get:
+      operationId: listProps
+      summary: List the prop kit
+      responses:
+        "200":
+          description: Every prop, on one page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Prop"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /assets/props/{fileName}:
+    get:
+      operationId: getPropFile
+      summary: Download the model or thumbnail of a prop
+      security: []
+      parameters:
+        - name: fileName
+          in: path
+          required: true
+          schema:
+            type: string
+            pattern: ^\w+\.(glb|png)$
+        - $ref: "#/components/parameters/AssetVersion"
+      responses:
+        "200":
+          description: The file.
+          content:
+            model/gltf-binary:
+              schema:
+                type: string
+                format: binary
+            image/png:
+              schema:
+                type: string
+                format: binary
         default:
           $ref: "#/components/responses/Error"
   /assets/scenes/{sceneId}/{fileName}:
@@ -1876,6 +2011,35 @@ components:
           nullable: true
         user:
           $ref: "#/components/schemas/AccountSummary"
+    TemplateId:
+      type: string
+      enum:
+        - workshop
+        - auditorium
+        - expoHall
+        - central
+        - enterprise
+        - education
+        - creative
+    LocationTemplate:
+      type: object
+      required:
+        - id
+        - name
+        - description
+        - coverUrl
+        - seatCount
+      properties:
+        id:
+          $ref: "#/components/schemas/TemplateId"
+        name:
+          type: string
+        description:
+          type: string
+        coverUrl:
+          type: string
+        seatCount:
+          type: integer
     LocationKind:
       type: string
       enum:
@@ -2122,6 +2286,57 @@ components:
           type: integer
         deletionRequestCount:
           type: integer
+    Prop:
+      type: object
+      description: A catalog entry of docs/props.md, with the URLs of its files.
+      required:
+        - id
+        - name
+        - category
+        - triangleCount
+        - drawCallCount
+        - size
+        - modelUrl
+        - thumbnailUrl
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        category:
+          type: string
+        triangleCount:
+          type: integer
+        drawCallCount:
+          type: integer
+        size:
+          type: object
+          additionalProperties:
+            type: number
+        obstacles:
+          type: array
+          items:
+            type: object
+            additionalProperties: true
+        surfaces:
+          type: array
+          items:
+            type: object
+            additionalProperties: true
+        seats:
+          type: array
+          items:
+            type: object
+            additionalProperties: true
+        screens:
+          type: array
+          items:
+            type: object
+            additionalProperties: true
+        modelUrl:
+          type: string
+        thumbnailUrl:
+          type: string
     Visibility:
       type: string
       enum:

@@ -1,15 +1,11 @@
 /**
  * The position codec. A position table holds one quantised pose for each participant index:
- * centimetres for x, y and z, and 1/256 turn for yaw. A frame is an ASCII string with one record
- * for each pose that differs from the receiver's table:
+ * centimetres for x, y and z, and 1/256 turn for yaw. A frame is an ASCII string that holds the
+ * difference between two tables. Deltas are between quantised values, so they accumulate no error.
  *
- *   planar    header, dx, dz
- *   full      header, dx, dz, dy, dyaw
- *   absolute  header, then x, y and z in three digits each and yaw in two
- *
- * A header holds the record type and the number of participant indexes skipped since the previous
- * record. The `SKIP_HEADER` digit skips `GAP_RANGE` more. Deltas are between quantised values, so
- * they accumulate no error. No digit needs escaping in JSON.
+ * A frame is a sequence of runs, in participant index order. A run is a header digit, which holds a
+ * record type and a record count, followed by that many records. A record is the four deltas of one
+ * pose, each in the number of base-91 digits that its type gives. No digit needs escaping in JSON.
  */
 import { MAX_PARTICIPANTS } from './limits.js';
 import { FULL_TURN } from './shapes.js';
@@ -25,13 +21,20 @@ const VALUE_BY_CHAR_CODE = Uint8Array.from({ length: 128 }, (_, charCode) =>
   DIGITS.indexOf(String.fromCharCode(charCode)),
 );
 
-const MAX_DELTA = (RADIX - 1) / 2;
-const INT16_OFFSET = 32_768;
-const GAP_RANGE = 30;
-const PLANAR_HEADER = 0;
-const FULL_HEADER = GAP_RANGE;
-const ABSOLUTE_HEADER = 2 * GAP_RANGE;
-const SKIP_HEADER = 3 * GAP_RANGE;
+/** The digit counts for x, y, z and yaw. A pose uses the first type that fits its deltas. */
+const RECORD_TYPES = [
+  [0, 0, 0, 0],
+  [1, 0, 1, 0],
+  [1, 1, 1, 1],
+  [2, 1, 2, 2],
+  [3, 3, 3, 2],
+];
+const UNCHANGED_TYPE = 0;
+const PLANAR_TYPE = 1;
+const MAX_RUN_LENGTH = Math.floor(RADIX / RECORD_TYPES.length);
+
+/** The largest magnitude for each digit count. A delta is stored with this value added. */
+const MAX_DELTAS = [0, 1, 2, 3].map((digitCount) => (RADIX ** digitCount - 1) / 2);
 
 export function createPositionTable() {
   return new Int16Array(MAX_PARTICIPANTS * POSITION_STRIDE);
@@ -57,78 +60,65 @@ export function readPose(table, participantIndex) {
   };
 }
 
-function encodeTwoDigits(value) {
-  return DIGITS[Math.floor(value / RADIX)] + DIGITS[value % RADIX];
-}
-
-function encodeCoordinate(coordinate) {
-  const value = coordinate + INT16_OFFSET;
-  return encodeTwoDigits(Math.floor(value / RADIX)) + DIGITS[value % RADIX];
-}
-
-function encodeHeader(recordHeader, gap) {
-  return (
-    DIGITS[SKIP_HEADER].repeat(Math.floor(gap / GAP_RANGE)) +
-    DIGITS[recordHeader + (gap % GAP_RANGE)]
-  );
-}
-
-function getYawDelta(fromYaw, toYaw) {
+function getDeltas(previousTable, table, offset) {
   const halfTurn = YAW_STEP_COUNT / 2;
-  return ((toYaw - fromYaw + halfTurn) & (YAW_STEP_COUNT - 1)) - halfTurn;
+  return [
+    table[offset] - previousTable[offset],
+    table[offset + 1] - previousTable[offset + 1],
+    table[offset + 2] - previousTable[offset + 2],
+    ((table[offset + 3] - previousTable[offset + 3] + halfTurn) & (YAW_STEP_COUNT - 1)) - halfTurn,
+  ];
 }
 
-/** Returns the shortest record for the pose at `offset`, or an empty string when it is unchanged. */
-function encodeRecord(previousTable, table, offset, gap) {
-  const deltaX = table[offset] - previousTable[offset];
-  const deltaY = table[offset + 1] - previousTable[offset + 1];
-  const deltaZ = table[offset + 2] - previousTable[offset + 2];
-  const deltaYaw = getYawDelta(previousTable[offset + 3], table[offset + 3]);
-  const largestDelta = Math.max(
-    Math.abs(deltaX),
-    Math.abs(deltaY),
-    Math.abs(deltaZ),
-    Math.abs(deltaYaw),
+function findRecordType(deltas) {
+  return RECORD_TYPES.findIndex((digitCounts) =>
+    deltas.every((delta, axis) => Math.abs(delta) <= MAX_DELTAS[digitCounts[axis]]),
   );
+}
 
-  if (largestDelta === 0) return '';
-  if (largestDelta > MAX_DELTA) {
-    return (
-      encodeHeader(ABSOLUTE_HEADER, gap) +
-      encodeCoordinate(table[offset]) +
-      encodeCoordinate(table[offset + 1]) +
-      encodeCoordinate(table[offset + 2]) +
-      encodeTwoDigits(table[offset + 3])
-    );
+function encodeDelta(delta, digitCount) {
+  let digits = '';
+  let value = delta + MAX_DELTAS[digitCount];
+  while (digits.length < digitCount) {
+    digits = DIGITS[value % RADIX] + digits;
+    value = Math.floor(value / RADIX);
   }
-  const planarDigits = DIGITS[deltaX + MAX_DELTA] + DIGITS[deltaZ + MAX_DELTA];
-  if (deltaY === 0 && deltaYaw === 0) return encodeHeader(PLANAR_HEADER, gap) + planarDigits;
-  return (
-    encodeHeader(FULL_HEADER, gap) +
-    planarDigits +
-    DIGITS[deltaY + MAX_DELTA] +
-    DIGITS[deltaYaw + MAX_DELTA]
-  );
+  return digits;
 }
 
 /** Returns the frame that converts `previousTable` to `table`. It is empty when they are equal. */
 export function encodePositions(previousTable, table) {
-  let frame = '';
-  let gap = 0;
+  const runs = [];
+  let run = null;
   for (let offset = 0; offset < table.length; offset += POSITION_STRIDE) {
-    const record = encodeRecord(previousTable, table, offset, gap);
-    frame += record;
-    gap = record === '' ? gap + 1 : 0;
+    const deltas = getDeltas(previousTable, table, offset);
+    const type = findRecordType(deltas);
+    if (run?.type !== type || run.length === MAX_RUN_LENGTH) {
+      run = { type, length: 0, digits: '' };
+      runs.push(run);
+    }
+    run.length += 1;
+    for (let axis = 0; axis < POSITION_STRIDE; axis += 1) {
+      run.digits += encodeDelta(deltas[axis], RECORD_TYPES[type][axis]);
+    }
   }
-  return frame;
+  return runs
+    .slice(0, runs.findLastIndex(({ type }) => type !== UNCHANGED_TYPE) + 1)
+    .map(({ type, length, digits }) => DIGITS[type * MAX_RUN_LENGTH + length - 1] + digits)
+    .join('');
 }
 
-function decodeDigits(frame, startIndex, digitCount) {
-  let value = 0;
-  for (let index = startIndex; index < startIndex + digitCount; index += 1) {
-    value = value * RADIX + VALUE_BY_CHAR_CODE[frame.charCodeAt(index)];
+/** Applies the record at `startIndex` of `frame`, and returns the index after it. */
+function decodeRecord(frame, startIndex, digitCounts, table, offset) {
+  let index = startIndex;
+  for (let axis = 0; axis < POSITION_STRIDE; axis += 1) {
+    const endIndex = index + digitCounts[axis];
+    let value = 0;
+    while (index < endIndex) value = value * RADIX + VALUE_BY_CHAR_CODE[frame.charCodeAt(index++)];
+    table[offset + axis] += value - MAX_DELTAS[digitCounts[axis]];
   }
-  return value;
+  table[offset + 3] &= YAW_STEP_COUNT - 1;
+  return index;
 }
 
 /** Applies `frame` to `table` in place. */
@@ -137,26 +127,18 @@ export function decodePositions(frame, table) {
   let index = 0;
   while (index < frame.length) {
     const header = VALUE_BY_CHAR_CODE[frame.charCodeAt(index++)];
-    if (header === SKIP_HEADER) {
-      offset += GAP_RANGE * POSITION_STRIDE;
-      continue;
-    }
-    offset += (header % GAP_RANGE) * POSITION_STRIDE;
-    if (header >= ABSOLUTE_HEADER) {
-      table[offset] = decodeDigits(frame, index, 3) - INT16_OFFSET;
-      table[offset + 1] = decodeDigits(frame, index + 3, 3) - INT16_OFFSET;
-      table[offset + 2] = decodeDigits(frame, index + 6, 3) - INT16_OFFSET;
-      table[offset + 3] = decodeDigits(frame, index + 9, 2);
-      index += 11;
-    } else {
-      table[offset] += VALUE_BY_CHAR_CODE[frame.charCodeAt(index++)] - MAX_DELTA;
-      table[offset + 2] += VALUE_BY_CHAR_CODE[frame.charCodeAt(index++)] - MAX_DELTA;
-      if (header >= FULL_HEADER) {
-        table[offset + 1] += VALUE_BY_CHAR_CODE[frame.charCodeAt(index++)] - MAX_DELTA;
-        const deltaYaw = VALUE_BY_CHAR_CODE[frame.charCodeAt(index++)] - MAX_DELTA;
-        table[offset + 3] = (table[offset + 3] + deltaYaw) & (YAW_STEP_COUNT - 1);
+    const type = Math.floor(header / MAX_RUN_LENGTH);
+    const endOffset = offset + ((header % MAX_RUN_LENGTH) + 1) * POSITION_STRIDE;
+    if (type === UNCHANGED_TYPE) offset = endOffset;
+
+    for (; offset < endOffset; offset += POSITION_STRIDE) {
+      if (type === PLANAR_TYPE) {
+        // The most common record is decoded inline, because Hermes has no JIT compiler.
+        table[offset] += VALUE_BY_CHAR_CODE[frame.charCodeAt(index++)] - MAX_DELTAS[1];
+        table[offset + 2] += VALUE_BY_CHAR_CODE[frame.charCodeAt(index++)] - MAX_DELTAS[1];
+      } else {
+        index = decodeRecord(frame, index, RECORD_TYPES[type], table, offset);
       }
     }
-    offset += POSITION_STRIDE;
   }
 }

@@ -67,11 +67,11 @@ test('an unchanged table encodes to an empty frame', () => {
   assert.equal(encodePositions(table, table.slice()), '');
 });
 
-test('100 walking participants cost three characters each', () => {
+test('100 walking participants cost two characters each and six run headers', () => {
   const steps = Array.from({ length: 100 }, (_, index) => [
     index,
     { x: 0.3, y: 0, z: -0.1, yaw: 0 },
   ]);
 
-  assert.equal(encodePositions(createPositionTable(), createTable(steps)).length, 300);
+  assert.equal(encodePositions(createPositionTable(), createTable(steps)).length, 206);
 });
