@@ -6,6 +6,7 @@ import { previewAuthBrowser } from './previewAuthBrowser.js';
 import { PreviewCanvas } from './PreviewCanvas.js';
 import { previewFiles } from './previewFiles.js';
 import { PreviewSafeAreaProvider } from './PreviewSafeAreaProvider.js';
+import { previewShareSheet } from './previewShareSheet.js';
 import { previewUploadFiles } from './previewUploadFiles.js';
 import { previewVoice } from './previewVoice.js';
 
@@ -20,6 +21,7 @@ const previewServices = {
   files: previewFiles,
   orientation: { setRotationAllowed: () => {} },
   SafeAreaProvider: PreviewSafeAreaProvider,
+  shareSheet: previewShareSheet,
   uploadFiles: previewUploadFiles,
   voice: previewVoice,
 };

@@ -6,6 +6,7 @@ import { ContentViewerScreen } from '../screens/ContentViewerScreen.js';
 import { DeletionPendingScreen } from '../screens/DeletionPendingScreen.js';
 import { WorldScreen } from '../screens/WorldScreen.js';
 import { ADMINISTRATION_SCREENS } from './administrationScreens.js';
+import { SESSION_SCREENS } from './sessionScreens.js';
 
 /**
  * The screens that open over the tabs.
@@ -28,6 +29,7 @@ export const STACK_SCREENS = [
   { name: 'EditAvatar', component: AvatarSetupScreen },
   { name: 'World', component: WorldScreen, isScene: true },
   ...ADMINISTRATION_SCREENS,
+  ...SESSION_SCREENS,
 ];
 
 /** The first entry whose `isRequired(user)` is true replaces the tabs. Deep links wait for it. */

@@ -3,12 +3,14 @@ import { ReceivedInvitations } from '../components/organisation/ReceivedInvitati
 import { AccountSection } from '../components/profile/AccountSection.js';
 import { PhoneSection } from '../components/profile/PhoneSection.js';
 import { ProfileHeader } from '../components/profile/ProfileHeader.js';
+import { SpacesSection } from '../components/profile/SpacesSection.js';
 import { TabScreen } from '../components/ui/TabScreen.js';
 
 export function ProfileScreen() {
   return (
     <TabScreen header={<ProfileHeader />}>
       <ReceivedInvitations />
+      <SpacesSection />
       <OrganisationSection />
       <PhoneSection />
       <AccountSection />

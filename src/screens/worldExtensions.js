@@ -1,5 +1,18 @@
+import { BanListTile } from '../components/bans/BanListTile.js';
+import { KickAction } from '../components/bans/KickAction.js';
+import { CharacterBanner } from '../components/characters/CharacterBanner.js';
+import { CharacterBubble } from '../components/characters/CharacterBubble.js';
+import { CharacterController } from '../components/characters/CharacterController.js';
+import { CharacterTiles } from '../components/characters/CharacterTiles.js';
+import { InviteReminder } from '../components/invites/InviteReminder.js';
+import { InviteTile } from '../components/invites/InviteTile.js';
 import { RoleActions } from '../components/roles/RoleActions.js';
 import { RoleController } from '../components/roles/RoleController.js';
+import {
+  EndSessionTile,
+  LocationTile,
+  SettingsTile,
+} from '../components/sessions/SessionMenuTiles.js';
 import { AudienceNotice } from '../components/voice/AudienceNotice.js';
 import { HostMicrophoneActions } from '../components/voice/HostMicrophoneActions.js';
 import { getMicrophoneStatus } from '../components/voice/microphoneStatus.js';
@@ -19,7 +32,7 @@ import { SeatTile } from '../components/world/seats/SeatTile.js';
  */
 export const WORLD_EXTENSIONS = {
   /** Mounted for the whole session, above the controls. For effects, panels and full-screen views. */
-  controllers: [VoiceController, RoleController],
+  controllers: [VoiceController, RoleController, CharacterController],
 
   /** React Three Fiber components. They mount only while GL draws the scene. */
   sceneLayers: [],
@@ -28,13 +41,13 @@ export const WORLD_EXTENSIONS = {
   underlays: [],
 
   /** Native views between the scene and the controls, such as a WorldAnchor. */
-  overlays: [ChatBubble],
+  overlays: [ChatBubble, CharacterBubble],
 
   /** Before the participant count in the top bar. */
   subtitleBadges: [],
 
   /** Below the top bar. */
-  banners: [VoiceBanner, AudienceNotice],
+  banners: [VoiceBanner, AudienceNotice, InviteReminder, CharacterBanner],
 
   /** 64-point buttons after the chat button. */
   primaryActions: [MuteButton],
@@ -43,7 +56,16 @@ export const WORLD_EXTENSIONS = {
   secondaryActions: [],
 
   /** Each renders a MenuTile. */
-  menuTiles: [SeatTile, LeaveTile],
+  menuTiles: [
+    LocationTile,
+    InviteTile,
+    SettingsTile,
+    BanListTile,
+    CharacterTiles,
+    SeatTile,
+    LeaveTile,
+    EndSessionTile,
+  ],
 
   /** Objects `{ id, label, Component, isAvailable(worldState) }`, after the Chat tab. */
   drawerTabs: [],
@@ -58,8 +80,11 @@ export const WORLD_EXTENSIONS = {
   participantDetails: [],
 
   /** ListRows on another participant's card. Props: `participant`, `onClose`. */
-  participantActions: [WalkOverAction, MuteParticipantAction, RoleActions],
+  participantActions: [WalkOverAction, MuteParticipantAction, RoleActions, KickAction],
 
   /** ListRows for a pressed chat message. Props: `message`, `onClose`. */
   messageActions: [CopyMessageAction],
+
+  /** Pill Buttons below an AI character's reply. Props: `exchange`, `onClose`. */
+  replyActions: [],
 };

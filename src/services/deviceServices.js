@@ -5,6 +5,7 @@ import { resolveApiUrl } from './apiUrl.js';
 import { authBrowser } from './authBrowser.js';
 import { files } from './files.js';
 import { orientation } from './orientation.js';
+import { shareSheet } from './shareSheet.js';
 import { uploadFiles } from './uploadFiles.js';
 import { voice } from './voice.js';
 
@@ -16,6 +17,7 @@ export const deviceServices = {
   files,
   orientation,
   SafeAreaProvider,
+  shareSheet,
   uploadFiles,
   voice,
 };

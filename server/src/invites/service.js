@@ -1,3 +1,4 @@
+import { INVITE_TOKEN_BYTE_COUNT } from '#protocol/invites.js';
 import { DAY_MS } from '#protocol/limits.js';
 import { loadPage } from '../http/paging.js';
 import { getTimeAfter } from '../platform/clock.js';
@@ -8,12 +9,11 @@ import { formatSession } from '../sessions/formatSession.js';
 import { deleteInvite, findSessionInvites, findValidInvite, insertInvite } from './queries.js';
 
 const INVITE_LIFETIME_MS = 7 * DAY_MS;
-const TOKEN_BYTE_COUNT = 18;
 
 export async function createInvite(context, user, sessionId) {
   const { clock, config, database } = context;
   await getManagedSession(context, user, sessionId);
-  const token = createRandomToken(TOKEN_BYTE_COUNT);
+  const token = createRandomToken(INVITE_TOKEN_BYTE_COUNT);
   const invite = await insertInvite(database, {
     sessionId,
     tokenHash: hashToken(token),

@@ -4,6 +4,7 @@ paths:
       operationId: listLocations
       summary: List the four plazas, then the published locations that the user may see
       parameters:
+        - { name: kind, in: query, schema: { type: string, enum: [plaza, client] } }
         - $ref: '#/components/parameters/Search'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'

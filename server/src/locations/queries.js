@@ -29,11 +29,12 @@ export function findLocation(database, locationId, version = null) {
 export function findVisibleLocations(
   database,
   user,
-  { searchPattern, after: [sequenceNumber], limit },
+  { searchPattern, kind = null, after: [sequenceNumber], limit },
 ) {
   const selectIds = (condition) => `(
     SELECT id FROM locations
     WHERE ${condition} AND published_version IS NOT NULL AND kind <> 'apartment'
+      AND ($6::text IS NULL OR kind = $6)
       AND ($3::text IS NULL OR name ILIKE $3) AND sequence_number > coalesce($4::bigint, 0)
     ORDER BY sequence_number LIMIT $5)`;
   return database.query(
@@ -45,6 +46,6 @@ export function findVisibleLocations(
        UNION ${selectIds('owner_id = $1')}
      )
      ORDER BY sequence_number LIMIT $5`,
-    [user.id, user.orgId, searchPattern, sequenceNumber, limit],
+    [user.id, user.orgId, searchPattern, sequenceNumber, limit, kind],
   );
 }

@@ -76,7 +76,8 @@ export function listLocations(context, user, query) {
   return loadPage(
     query,
     ['sequenceNumber'],
-    (page) => findVisibleLocations(context.database, user, { ...page, searchPattern }),
+    (page) =>
+      findVisibleLocations(context.database, user, { ...page, searchPattern, kind: query.kind }),
     (location) => formatLocation(context, location),
   );
 }
