@@ -37,20 +37,21 @@ const GROUP_NAMES = { text: 'Text sign', portal: 'Portal' };
 /**
  * Groups the copies of each prop or content item, and returns the groups with a cost, highest first.
  *
- * @returns {{ key: string, name: string, count: number, cost: import('./placedObjects.js').Cost }[]}
+ * @returns {{ items: object[], name: string, count: number, cost: import('./placedObjects.js').Cost }[]}
  */
 export function listCostGroups(document, resources) {
-  const groupsByKey = new Map();
+  const itemsByKey = new Map();
   for (const item of document.items) {
     const key = `${item.kind}:${item.propId}:${item.contentId}`;
-    groupsByKey.set(key, { item, count: (groupsByKey.get(key)?.count ?? 0) + 1 });
+    if (!itemsByKey.has(key)) itemsByKey.set(key, []);
+    itemsByKey.get(key).push(item);
   }
-  return [...groupsByKey]
-    .map(([key, { item, count }]) => ({
-      key,
-      name: GROUP_NAMES[item.kind] ?? getItemName(item, resources),
-      count,
-      cost: getCopiesCost(item, count, resources),
+  return [...itemsByKey.values()]
+    .map((items) => ({
+      items,
+      name: GROUP_NAMES[items[0].kind] ?? getItemName(items[0], resources),
+      count: items.length,
+      cost: getCopiesCost(items[0], items.length, resources),
     }))
     .filter(({ cost }) => cost.drawCallCount > 0)
     .sort((first, second) => getBudgetFraction(second.cost) - getBudgetFraction(first.cost));

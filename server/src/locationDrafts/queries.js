@@ -125,14 +125,15 @@ export function updateIdleSessions(transaction, locationId, version) {
   );
 }
 
-/** Returns the sessions that are not closed. `host` is null for a hostless one. */
+/** Omits closed sessions, and event sessions, which hooks handle. `host` is null for a hostless one. */
 export function findLocationSessions(database, locationId) {
   return database.query(
     `SELECT id, kind, title, visibility, org_id, state,
        (SELECT jsonb_build_object(
           'id', id, 'email', email, 'orgId', users.org_id, 'isOrgAdmin', is_org_admin)
         FROM users WHERE id = host_id) AS host
-     FROM sessions WHERE location_id = $1 AND state <> 'closed' ORDER BY created_at`,
+     FROM sessions WHERE location_id = $1 AND state <> 'closed' AND kind <> 'event'
+     ORDER BY created_at`,
     [locationId],
   );
 }
