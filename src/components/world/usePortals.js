@@ -1,12 +1,12 @@
 import { AVATAR_HEIGHT } from '@rotunda/protocol/walkableArea.js';
-import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
+import { DirectorySheet } from '../locations/DirectorySheet.js';
+import { useJoinLocation } from '../locations/useJoinLocation.js';
 import { useConfirm } from '../ui/useConfirm.js';
-import { useToast } from '../ui/useToast.js';
 import { getPlanarDistance } from './simulation/collisions.js';
 import { selectLayout, selectTitle } from './state/selectors.js';
-import { useJoinSession } from './useJoinSession.js';
 import { useWorld, useWorldFrame, useWorldSelector } from './worldContext.js';
+import { useWorldSheet } from './WorldSheetProvider.js';
 
 function isInsidePortal(portal, pose) {
   return (
@@ -19,21 +19,10 @@ export function usePortals() {
   const { pose } = useWorld().movement;
   const { portals } = useWorldSelector(selectLayout);
   const title = useWorldSelector(selectTitle);
-  const navigation = useNavigation();
   const confirm = useConfirm();
-  const { showError } = useToast();
-  const { joinSession } = useJoinSession();
+  const { openSheet } = useWorldSheet();
+  const { joinLocation } = useJoinLocation();
   const currentPortalId = useRef(undefined);
-
-  async function offerDirectory() {
-    const isConfirmed = await confirm({
-      title: 'Look for another place?',
-      message: `You'll leave ${title}.`,
-      confirmLabel: 'Open Explore',
-      cancelLabel: 'Stay here',
-    });
-    if (isConfirmed) navigation.popTo('Tabs', { screen: 'Explore' });
-  }
 
   async function offerLocation({ label, targetLocationId }) {
     const isConfirmed = await confirm({
@@ -42,12 +31,7 @@ export function usePortals() {
       confirmLabel: 'Go',
       cancelLabel: 'Stay here',
     });
-    if (!isConfirmed) return;
-    try {
-      await joinSession(`/locations/${targetLocationId}/join`);
-    } catch (error) {
-      showError(error);
-    }
+    if (isConfirmed) await joinLocation({ id: targetLocationId });
   }
 
   useWorldFrame(() => {
@@ -55,7 +39,7 @@ export function usePortals() {
     if (portal?.id === currentPortalId.current) return;
     currentPortalId.current = portal?.id;
     if (!portal) return;
-    if (portal.targetLocationId === null) offerDirectory();
+    if (portal.targetLocationId === null) openSheet(DirectorySheet);
     else offerLocation(portal);
   });
 }
