@@ -10,11 +10,15 @@ import { registerDeletionRequests } from './deletionRequests/register.js';
 import { registerFlagRoutes } from './flags/routes.js';
 import { registerInviteRoutes } from './invites/routes.js';
 import { registerLiveSessions } from './liveSessions/register.js';
+import { registerLocationDrafts } from './locationDrafts/register.js';
+import { registerLocationImageRoutes } from './locationImages/routes.js';
 import { registerLocationRoutes } from './locations/routes.js';
+import { registerLocationTemplateRoutes } from './locationTemplates/routes.js';
 import { registerMetrics } from './metrics/register.js';
 import { registerOrganisationInvitations } from './organisationInvitations/register.js';
 import { registerOrganisationRoutes } from './organisations/routes.js';
 import { registerPresenting } from './presenting/register.js';
+import { registerPropRoutes } from './props/routes.js';
 import { registerRateLimits } from './rateLimits/register.js';
 import { registerRoles } from './roles/register.js';
 import { registerSceneRoutes } from './scenes/routes.js';
@@ -43,7 +47,11 @@ export const FEATURES = [
   registerFlagRoutes,
   registerSceneRoutes,
   registerSignImageRoutes,
+  registerPropRoutes,
   registerLocationRoutes,
+  registerLocationTemplateRoutes,
+  registerLocationImageRoutes,
+  registerLocationDrafts,
   registerLiveSessions,
   registerSessions,
   registerSessionOwnership,

@@ -49,7 +49,7 @@ function getDirectionFacts({ liveSession: { layout }, pose }) {
 }
 
 async function getLiveSessionFact(context, user) {
-  const { items } = await listLiveSessions(context, user, { limit: MAX_LISTED_SESSIONS });
+  const { items } = await listLiveSessions(context, { user }, { limit: MAX_LISTED_SESSIONS });
   const descriptions = items.map(({ title, location }) => `${title} in ${location.name}`);
   return {
     keywords: ['live sessions rooms happening', ...items.map(({ title }) => title)].join(' '),

@@ -56,6 +56,14 @@ const HOOK_NAMES = new Set([
   // On all nodes. { contentId, isDeleted }: the title or scope changed, or the item was deleted.
   'contentChanged',
 
+  // { user, location, isDeleted }. Before a location is deleted or gets the new `location.scope`.
+  // Return the names of the events that would end, as a string array: the caller must confirm.
+  'beforeLocationRestriction',
+  // { user, location, isDeleted }. After that change, and before the affected sessions close.
+  'locationRestricted',
+  // { user, location }. Return true to show the cover and logo to a user outside the scope.
+  'locationImageAccess',
+
   // { transaction, userId, orgId, successorId, onCommit }. Passes what a leaving member holds for
   // the organisation to `successorId`. `onCommit(callback)` defers work until after the commit.
   'organisationAssetsTransferring',
