@@ -5,9 +5,11 @@ import { useCurrentUser } from '../../data/currentUser.js';
 import { sizes, spacing } from '../../global/theme.js';
 import { AvatarPortrait } from '../avatars/AvatarPortrait.js';
 import { HeaderTitle } from '../ui/HeaderTitle.js';
+import { IconButton } from '../ui/IconButton.js';
 import { Logo } from '../ui/Logo.js';
 import { Touchable } from '../ui/Touchable.js';
 import { useCurrentTime } from '../ui/useCurrentTime.js';
+import { ExploreActions } from './ExploreActions.js';
 import { formatGreeting, formatLastUpdate, formatPresence } from './headerText.js';
 import { usePlazasQuery } from './usePlazasQuery.js';
 
@@ -29,6 +31,12 @@ export function ExploreHeader() {
       <View style={styles.topRow}>
         <Logo withName />
         <View style={styles.iconButtons}>
+          <IconButton
+            variant="onBrand"
+            icon="magnify"
+            label="Search"
+            onPress={() => navigation.navigate('Search')}
+          />
           <Touchable
             aria-label="Your profile"
             onPress={() => navigation.navigate('Profile')}
@@ -39,6 +47,7 @@ export function ExploreHeader() {
         </View>
       </View>
       <HeaderTitle title={formatGreeting(user.displayName, now)} subtitle={subtitle} />
+      <ExploreActions />
     </View>
   );
 }
