@@ -6,6 +6,16 @@ import { CharacterController } from '../components/characters/CharacterControlle
 import { CharacterTiles } from '../components/characters/CharacterTiles.js';
 import { InviteReminder } from '../components/invites/InviteReminder.js';
 import { InviteTile } from '../components/invites/InviteTile.js';
+import { ObjectPanel } from '../components/presenting/objects/ObjectPanel.js';
+import { ObjectTouchLayer } from '../components/presenting/objects/ObjectTouchLayer.js';
+import { SelectionMarker } from '../components/presenting/objects/SelectionMarker.js';
+import { PresentingTiles } from '../components/presenting/PresentingTiles.js';
+import { PlacedObjectsLayer } from '../components/presenting/scene/PlacedObjectsLayer.js';
+import { StreamScreensLayer } from '../components/presenting/scene/StreamScreensLayer.js';
+import { SessionStreamViewer } from '../components/presenting/streams/SessionStreamViewer.js';
+import { StreamBanner } from '../components/presenting/streams/StreamBanner.js';
+import { StreamVideoPlayer } from '../components/presenting/video/StreamVideoPlayer.js';
+import { StreamVideoUnderlay } from '../components/presenting/video/StreamVideoUnderlay.js';
 import { RoleActions } from '../components/roles/RoleActions.js';
 import { RoleController } from '../components/roles/RoleController.js';
 import {
@@ -32,22 +42,35 @@ import { SeatTile } from '../components/world/seats/SeatTile.js';
  */
 export const WORLD_EXTENSIONS = {
   /** Mounted for the whole session, above the controls. For effects, panels and full-screen views. */
-  controllers: [VoiceController, RoleController, CharacterController],
+  controllers: [
+    VoiceController,
+    RoleController,
+    StreamVideoPlayer,
+    SessionStreamViewer,
+    CharacterController,
+  ],
 
   /** React Three Fiber components. They mount only while GL draws the scene. */
-  sceneLayers: [],
+  sceneLayers: [PlacedObjectsLayer, SelectionMarker, StreamScreensLayer],
 
   /** Native views behind the GL view. */
-  underlays: [],
+  underlays: [StreamVideoUnderlay],
 
   /** Native views between the scene and the controls, such as a WorldAnchor. */
-  overlays: [ChatBubble, CharacterBubble],
+  overlays: [ChatBubble, ObjectTouchLayer, CharacterBubble],
 
   /** Before the participant count in the top bar. */
   subtitleBadges: [],
 
   /** Below the top bar. */
-  banners: [VoiceBanner, AudienceNotice, InviteReminder, CharacterBanner],
+  banners: [
+    VoiceBanner,
+    StreamBanner,
+    ObjectPanel,
+    AudienceNotice,
+    InviteReminder,
+    CharacterBanner,
+  ],
 
   /** 64-point buttons after the chat button. */
   primaryActions: [MuteButton],
@@ -57,6 +80,7 @@ export const WORLD_EXTENSIONS = {
 
   /** Each renders a MenuTile. */
   menuTiles: [
+    PresentingTiles,
     LocationTile,
     InviteTile,
     SettingsTile,
