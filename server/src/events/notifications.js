@@ -1,0 +1,24 @@
+import { addNotifications } from '../notifications/service.js';
+
+const MESSAGES_BY_KIND = {
+  eventInvitation: "You're invited. RSVP to keep a place.",
+  eventChange: 'The time or place has changed.',
+  eventCancellation: 'This event was cancelled.',
+  eventReminder: 'Starting soon. The doors are open.',
+};
+
+/** @param {{ userIds?: string[], emails?: string[] }} recipients */
+export function addEventNotifications(context, event, kind, recipients) {
+  return addNotifications(context, {
+    ...recipients,
+    kind,
+    subjectId: event.id,
+    title: event.title,
+    message: MESSAGES_BY_KIND[kind],
+    path: `event/${event.id}`,
+  });
+}
+
+export function notifyEventsChanged({ changes }) {
+  changes.notifyEveryone(['events']);
+}

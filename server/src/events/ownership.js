@@ -1,0 +1,46 @@
+import { DAY_MS, HOUR_MS } from '#protocol/limits.js';
+import { deleteReceivedInvitations } from '../eventInvitations/queries.js';
+import { getTimeAfter } from '../platform/clock.js';
+import { deleteHostRsvps } from '../rsvps/queries.js';
+import { removeGuestsWithoutAccess } from '../rsvps/service.js';
+import {
+  deleteHostlessEvents,
+  eraseHostedEvents,
+  findDependentEvents,
+  findFollowedOrganisationEvents,
+  transferOrganisationEvents,
+} from './queries.js';
+import { cancelEvent } from './service.js';
+
+/** How long guests can still read that an erased host's event was cancelled. */
+const CANCELLATION_RETENTION_MS = 7 * DAY_MS;
+
+async function transferEvents(context, { transaction, onCommit, ...transfer }) {
+  const transferredEvents = await transferOrganisationEvents(transaction, transfer);
+  await deleteHostRsvps(transaction, transfer.successorId);
+  const followedEvents = await findFollowedOrganisationEvents(transaction, transfer);
+  onCommit(async () => {
+    for (const { id } of [...transferredEvents, ...followedEvents])
+      await removeGuestsWithoutAccess(context, id);
+    for (const { sessionId } of transferredEvents)
+      await context.hooks.notifyAllNodes('sessionChanged', { sessionId });
+  });
+}
+
+async function eraseUserEvents(context, user) {
+  const { clock, database } = context;
+  for (const { id } of await findDependentEvents(database, user.id, clock.now()))
+    await cancelEvent(context, id);
+  await eraseHostedEvents(database, user.id, getTimeAfter(clock, -CANCELLATION_RETENTION_MS));
+  await deleteReceivedInvitations(database, user.email);
+}
+
+/** Handles the events of a user who leaves their organisation or is erased. */
+export function registerEventOwnership(context) {
+  const { clock, database, hooks, sweeps } = context;
+  hooks.add('organisationAssetsTransferring', (payload) => transferEvents(context, payload));
+  hooks.add('userErasing', ({ user }) => eraseUserEvents(context, user));
+  sweeps.add('hostlessEvents', HOUR_MS, () =>
+    deleteHostlessEvents(database, getTimeAfter(clock, -CANCELLATION_RETENTION_MS)),
+  );
+}
