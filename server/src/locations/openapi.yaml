@@ -87,6 +87,7 @@ components:
           sceneUrl,
           sceneSizeBytes,
           coverUrl,
+          logoUrl,
           regions,
           characters,
         ]
@@ -106,6 +107,7 @@ components:
         sceneUrl: { type: string }
         sceneSizeBytes: { type: integer, description: Before compression. }
         coverUrl: { type: string }
+        logoUrl: { type: string, nullable: true, description: Request it with the bearer header. }
         regions: { type: array, items: { $ref: '#/components/schemas/Region' } }
         characters:
           type: array

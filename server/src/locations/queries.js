@@ -3,7 +3,10 @@ export const LOCATION_SUMMARY_COLUMN = `
   jsonb_build_object(
     'id', locations.id, 'name', locations.name, 'kind', locations.kind, 'sceneId', locations.scene_id,
     'scope', locations.scope, 'ownerId', locations.owner_id, 'ownerOrgId', locations.owner_org_id,
-    'publishedVersion', locations.published_version
+    'publishedVersion', locations.published_version,
+    'coverFileName', (
+      SELECT cover_file_name FROM location_versions
+      WHERE location_id = locations.id AND version = locations.published_version)
   ) AS location`;
 
 /** `participant_count` covers the hostless sessions, which are the ones that Join enters. */

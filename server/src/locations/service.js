@@ -1,5 +1,6 @@
 import { canManageLocation, isOrganisationMember } from '#protocol/permissions.js';
 import { loadPage } from '../http/paging.js';
+import { getCoverUrl, getLogoUrl } from '../locationImages/imageUrls.js';
 import { createSearchPattern } from '../platform/database.js';
 import { ApiError } from '../platform/errors.js';
 import { findLocation, findVisibleLocations } from './queries.js';
@@ -9,9 +10,9 @@ export function getLayout({ scenes }, location) {
   return location.layout ?? scenes.get(location.sceneId).layout;
 }
 
-/** Converts a location row to the API's Location object. */
-export function formatLocation(context, location) {
-  const { sceneUrl, sceneSizeBytes, coverUrl } = context.scenes.get(location.sceneId);
+/** Converts a location row to the API's Location object. `getCoverUrl` describes `tokenHash`. */
+export function formatLocation(context, location, tokenHash) {
+  const { sceneUrl, sceneSizeBytes } = context.scenes.get(location.sceneId);
   const { regions, characters } = getLayout(context, location);
   return {
     id: location.id,
@@ -27,15 +28,17 @@ export function formatLocation(context, location) {
     sceneId: location.sceneId,
     sceneUrl,
     sceneSizeBytes,
-    coverUrl,
+    coverUrl: getCoverUrl(context, location, tokenHash),
+    logoUrl: getLogoUrl(context, location),
     regions,
     characters: characters.map(({ id, name }) => ({ id, name })),
   };
 }
 
 /** Returns the API's LocationSummary object, which sessions and events embed. */
-export function formatLocationSummary({ scenes }, { id, name, kind, sceneId }) {
-  return { id, name, kind, coverUrl: scenes.get(sceneId).coverUrl };
+export function formatLocationSummary(context, location, tokenHash) {
+  const { id, name, kind } = location;
+  return { id, name, kind, coverUrl: getCoverUrl(context, location, tokenHash) };
 }
 
 export function canSeeLocation(user, location) {
@@ -62,8 +65,12 @@ function isWiderThanLocation({ visibility, orgId }, location) {
  *
  * @param {{ visibility: string, orgId: string | null }} audience
  */
+export function canHoldAtLocation(user, location, audience) {
+  return !isWiderThanLocation(audience, location) || canManageLocation(user, location);
+}
+
 export function assertCanHoldAtLocation(user, location, audience) {
-  if (isWiderThanLocation(audience, location) && !canManageLocation(user, location)) {
+  if (!canHoldAtLocation(user, location, audience)) {
     throw new ApiError(
       'forbidden',
       `Only the owner of ${location.name} or their admin can open it to people outside their organisation.`,
@@ -71,13 +78,13 @@ export function assertCanHoldAtLocation(user, location, audience) {
   }
 }
 
-export function listLocations(context, user, query) {
+export function listLocations(context, { user, tokenHash }, query) {
   const searchPattern = createSearchPattern(query.search);
   return loadPage(
     query,
     ['sequenceNumber'],
     (page) =>
       findVisibleLocations(context.database, user, { ...page, searchPattern, kind: query.kind }),
-    (location) => formatLocation(context, location),
+    (location) => formatLocation(context, location, tokenHash),
   );
 }

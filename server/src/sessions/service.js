@@ -30,15 +30,19 @@ const CREATION_RATE_LIMIT = {
   message: "You've started too many sessions. Try again later.",
 };
 
-export function listLiveSessions(context, user, query) {
+export function listLiveSessions(context, { user, tokenHash }, query) {
   const searchPattern = createSearchPattern(query.search);
   const findRows = (page) => findLiveSessions(context.database, user, { ...page, searchPattern });
-  return loadPage(query, SORT_FIELDS, findRows, (session) => formatSession(context, session));
+  return loadPage(query, SORT_FIELDS, findRows, (session) =>
+    formatSession(context, session, tokenHash),
+  );
 }
 
-export function listUserSessions(context, user, query) {
+export function listUserSessions(context, { user, tokenHash }, query) {
   const findRows = (page) => findUserSessions(context.database, user, page);
-  return loadPage(query, SORT_FIELDS, findRows, (session) => formatSession(context, session));
+  return loadPage(query, SORT_FIELDS, findRows, (session) =>
+    formatSession(context, session, tokenHash),
+  );
 }
 
 export async function createSession(context, user, body) {
