@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../global/theme.js';
 import { AvatarPortrait } from '../avatars/AvatarPortrait.js';
 import { Badge } from '../ui/Badge.js';
-import { IconButton } from '../ui/IconButton.js';
+import { MessageField } from '../ui/MessageField.js';
 import { Sheet } from '../ui/Sheet.js';
 import { Text } from '../ui/Text.js';
-import { TextField } from '../ui/TextField.js';
 import { useConfirmDiscard } from '../ui/useConfirmDiscard.js';
 import { selectLayout } from '../world/state/selectors.js';
 import { useWorld, useWorldSelector } from '../world/worldContext.js';
@@ -48,7 +47,18 @@ export function PromptSheet({ character, visible, onClose }) {
       visible={visible && !isPromptSent}
       accessibilityLabel={`Ask ${character.name}`}
       onClose={confirmClose}
-      footer={<PromptComposer form={form} characterName={character.name} />}
+      footer={
+        <MessageField
+          accessibilityLabel="Question"
+          placeholder={`Ask ${character.name} a question`}
+          value={form.text}
+          error={form.error}
+          canSend={form.canSend}
+          isSending={form.isSending}
+          onChangeText={form.changeText}
+          onSend={form.sendText}
+        />
+      }
     >
       <CharacterHeader character={character} />
       {exchange && <ExchangeCard exchange={exchange} onClose={onClose} />}
@@ -63,7 +73,7 @@ function CharacterHeader({ character }) {
   return (
     <View style={styles.header}>
       <AvatarPortrait avatar={character.avatar} size={sizes.thumbnail} />
-      <View style={styles.fill}>
+      <View style={styles.texts}>
         <View style={styles.nameRow}>
           <Text role="heading" variant="heading" numberOfLines={2} style={styles.name}>
             {character.name}
@@ -76,39 +86,9 @@ function CharacterHeader({ character }) {
   );
 }
 
-function PromptComposer({ form, characterName }) {
-  return (
-    <View style={styles.composer}>
-      <TextField
-        pill
-        accessibilityLabel="Question"
-        placeholder={`Ask ${characterName} a question`}
-        value={form.text}
-        error={form.error}
-        enterKeyHint="send"
-        submitBehavior="submit"
-        onChangeText={form.changeText}
-        onSubmitEditing={form.sendText}
-        style={styles.fill}
-      />
-      <IconButton
-        variant="primary"
-        icon="send"
-        label="Send"
-        size={sizes.control}
-        iconSize={sizes.icon}
-        disabled={!form.canSend}
-        loading={form.isSending}
-        onPress={form.sendText}
-      />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   name: { flexShrink: 1 },
-  composer: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.small },
-  fill: { flex: 1 },
+  texts: { flex: 1 },
 });

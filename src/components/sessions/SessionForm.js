@@ -11,11 +11,11 @@ import { TextField } from '../ui/TextField.js';
 import { isSettingEditable } from './sessionSettings.js';
 import { VisibilityField } from './VisibilityField.js';
 
-const INVALID_FORM_MESSAGE = 'Check the fields marked in red.';
+const INVALID_FORM_MESSAGE = 'Check the highlighted field above.';
 
 /**
  * The form of Start a session, and with `session` that of Session settings. It fills a StackScreen
- * that has `scroll={false}`. `children` follow the title.
+ * that has `scroll={false}`. `children` follow the text fields, which stay above the keyboard.
  */
 export function SessionForm({ form, session, submitLabel, children }) {
   const isEditable = (settingName) => isSettingEditable(session?.kind ?? 'hosted', settingName);
@@ -44,10 +44,10 @@ export function SessionForm({ form, session, submitLabel, children }) {
           {...form.getFieldProps('title')}
         />
       )}
-      {children}
       {isEditable('visibility') && (
         <VisibilityField form={form} savedVisibility={session?.visibility} />
       )}
+      {children}
       {isEditable('maxParticipants') && (
         <Section title="Size">
           <ListGroup>
