@@ -1,0 +1,68 @@
+/** Everything that a recording may store. A new field or event is omitted until it is listed here. */
+import { OBJECT_SERVER_EVENTS } from '#protocol/placedObjects.js';
+import { REACTION_EVENT } from '#protocol/recordingFormat.js';
+import { SERVER_EVENTS } from '#protocol/socketEvents.js';
+import { STREAM_SERVER_EVENTS } from '#protocol/streams.js';
+import { VOICE_SERVER_EVENTS } from '#protocol/voice.js';
+
+const LOCATION_FIELDS = ['id', 'name', 'kind', 'version', 'sceneId', 'brandColor'];
+const PARTICIPANT_FIELDS = [
+  'participantIndex',
+  'role',
+  'muted',
+  'seatId',
+  'outfitOverrideId',
+  'tableRegionId',
+  'handRaisedAt',
+];
+const OBJECT_FIELDS = ['id', 'contentId', 'x', 'y', 'z', 'yaw', 'scale'];
+const STREAM_FIELDS = [
+  'id',
+  'screenObjectId',
+  'active',
+  'type',
+  'contentId',
+  'pageIndex',
+  'isPlaying',
+  'positionSec',
+  'positionAtMs',
+  'durationSec',
+];
+
+function pickFields(source, fields) {
+  return Object.fromEntries(fields.map((field) => [field, source[field]]));
+}
+
+export const toStoredLocation = (location) => pickFields(location, LOCATION_FIELDS);
+export const toStoredObject = (object) => pickFields(object, OBJECT_FIELDS);
+export const toStoredStream = (stream) => pickFields(stream, STREAM_FIELDS);
+
+export function toStoredParticipant(participant, registry) {
+  return { ...pickFields(participant, PARTICIPANT_FIELDS), ...registry.addProfile(participant) };
+}
+
+function toStoredMessage({ senderId, senderName, senderAvatar, text, sentAt }, registry) {
+  const sender = { userId: senderId, displayName: senderName, avatar: senderAvatar };
+  return {
+    messageIndex: registry.takeMessageIndex(),
+    ...registry.addProfile(sender),
+    text,
+    sentAt,
+  };
+}
+
+/** For each recorded broadcast but `positions`, a function `(payload, registry) => storedPayload`. */
+export const PAYLOAD_CONVERTERS = {
+  [SERVER_EVENTS.participants]: ({ updated, removedIndexes }, registry) => ({
+    updated: updated.map((participant) => toStoredParticipant(participant, registry)),
+    removedIndexes,
+  }),
+  [SERVER_EVENTS.chatMessage]: toStoredMessage,
+  [VOICE_SERVER_EVENTS.speaking]: ({ speakingIndexes }) => ({ speakingIndexes }),
+  [REACTION_EVENT]: ({ participantIndex, reactionId }) => ({ participantIndex, reactionId }),
+  [OBJECT_SERVER_EVENTS.changed]: ({ updated, removedIds }) => ({
+    updated: updated.map(toStoredObject),
+    removedIds,
+  }),
+  [STREAM_SERVER_EVENTS.state]: toStoredStream,
+};

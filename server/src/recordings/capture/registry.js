@@ -1,0 +1,50 @@
+import { isDeepStrictEqual } from 'node:util';
+import { toStoredLocation } from './allowlist.js';
+
+/** Assigns the indexes by which records refer to the people and locations of the manifest. */
+export function createRegistry() {
+  const people = [];
+  const locations = [];
+  let changeCount = 0;
+  let messageCount = 0;
+
+  /** Returns the index of the first match, after appending `entry` if there is none. */
+  function addEntry(entries, entry, isMatch) {
+    const index = entries.findIndex(isMatch);
+    if (index >= 0) return index;
+    changeCount += 1;
+    return entries.push(entry) - 1;
+  }
+
+  function addPerson(userId) {
+    const person = { personIndex: people.length, userId, profiles: [] };
+    return addEntry(people, person, (candidate) => candidate.userId === userId);
+  }
+
+  function addProfile({ userId, displayName, avatar }) {
+    const personIndex = addPerson(userId);
+    const profile = { displayName, avatar };
+    const profileIndex = addEntry(people[personIndex].profiles, profile, (candidate) =>
+      isDeepStrictEqual(candidate, profile),
+    );
+    return { personIndex, profileIndex };
+  }
+
+  function addLocation({ location, layout }) {
+    return addEntry(
+      locations,
+      { location: toStoredLocation(location), layout },
+      ({ location: { id, version } }) => id === location.id && version === location.version,
+    );
+  }
+
+  return {
+    people,
+    locations,
+    addPerson,
+    addProfile,
+    addLocation,
+    takeMessageIndex: () => messageCount++,
+    getChangeCount: () => changeCount,
+  };
+}
