@@ -1,7 +1,7 @@
 import { assertTurnSettings } from './iceServers.js';
 import { enforceMicrophoneLock } from './muting.js';
 import { hasMicrophoneLock } from './queries.js';
-import { broadcastSpeakingChanges, createSessionVoice, updateRoutes } from './sessionVoice.js';
+import { createSessionVoice, runVoiceTick, updateRoutes } from './sessionVoice.js';
 import { createSfuPool } from './sfuPool.js';
 import { stopVoice } from './signalling.js';
 import { registerVoiceSocketHandlers } from './socketHandlers.js';
@@ -12,10 +12,7 @@ const ROUTING_FIELDS = ['muted', 'role', 'tableRegionId'];
 async function loadSessionVoice({ database }, liveSession) {
   liveSession.voice = createSessionVoice(await hasMicrophoneLock(database, liveSession.id));
 
-  liveSession.events.on('tick', () => {
-    updateRoutes(liveSession);
-    broadcastSpeakingChanges(liveSession);
-  });
+  liveSession.events.on('tick', () => runVoiceTick(liveSession));
   liveSession.events.on('participantUpdated', (_participant, changes) => {
     if ('role' in changes) enforceMicrophoneLock(liveSession);
     if (ROUTING_FIELDS.some((field) => field in changes)) updateRoutes(liveSession);

@@ -21,6 +21,7 @@ import { selectSources } from './sourceSelection.js';
  * @property {Set<Function>} packetListeners
  * @property {number[]} speakingIndexes What the participants last received.
  * @property {boolean} areMicrophonesLocked
+ * @property {boolean} hasOnsetInTick
  */
 
 /** @returns {SessionVoice} */
@@ -31,6 +32,7 @@ export function createSessionVoice(areMicrophonesLocked) {
     packetListeners: new Set(),
     speakingIndexes: [],
     areMicrophonesLocked,
+    hasOnsetInTick: false,
   };
 }
 
@@ -78,6 +80,19 @@ export function broadcastSpeakingChanges(liveSession) {
   if (isDeepStrictEqual(speakingIndexes, voice.speakingIndexes)) return;
   voice.speakingIndexes = speakingIndexes;
   broadcastEvent(liveSession, VOICE_SERVER_EVENTS.speaking, { speakingIndexes });
+}
+
+/** Only the first onset in a tick updates the routes at once, which bounds the cost of a crowd. */
+export function handleSpeechOnset(liveSession) {
+  if (liveSession.voice.hasOnsetInTick) return;
+  liveSession.voice.hasOnsetInTick = true;
+  updateRoutes(liveSession);
+}
+
+export function runVoiceTick(liveSession) {
+  liveSession.voice.hasOnsetInTick = false;
+  updateRoutes(liveSession);
+  broadcastSpeakingChanges(liveSession);
 }
 
 /**

@@ -6,7 +6,7 @@ import { consumeRateLimit } from '../rateLimits/service.js';
 import { createIceServers } from './iceServers.js';
 import { deliverPackets } from './packetCapture.js';
 import { announceAddress, removeCandidates } from './sdp.js';
-import { broadcastSpeakingChanges, updateRoutes } from './sessionVoice.js';
+import { broadcastSpeakingChanges, handleSpeechOnset, updateRoutes } from './sessionVoice.js';
 
 export const VOICE_START_RATE_LIMIT = {
   limit: 20,
@@ -48,7 +48,7 @@ function addPeer(context, participant) {
     peerId: liveSession.voice.sfuProcess.registerPeer({
       onSpeakingChange(isSpeaking) {
         peer.isSpeaking = isSpeaking;
-        if (isSpeaking) updateRoutes(liveSession);
+        if (isSpeaking) handleSpeechOnset(liveSession);
       },
       onPackets: (packets) => deliverPackets(context, participant, packets),
       onClose: () => handlePeerFailure(peer),

@@ -8,8 +8,11 @@ function isBlocking(participant, otherParticipant) {
   return participant.voiceBlockedUserIds?.has(otherParticipant.state.userId) ?? false;
 }
 
+/** `Math.hypot` is several times slower, and this runs for every pair of participants. */
 function getDistance({ pose }, { pose: otherPose }) {
-  return Math.hypot(pose.x - otherPose.x, pose.y - otherPose.y, pose.z - otherPose.z);
+  return Math.sqrt(
+    (pose.x - otherPose.x) ** 2 + (pose.y - otherPose.y) ** 2 + (pose.z - otherPose.z) ** 2,
+  );
 }
 
 function canHear(listener, source, distance) {
@@ -29,18 +32,24 @@ function compareCandidates(first, second) {
   );
 }
 
-function rankAudiblePeers({ participant: listener, sources }, unmutedPeers) {
-  const candidates = [];
+function findHighestRankedPeers({ participant: listener, sources }, unmutedPeers) {
+  const rankedCandidates = [];
   for (const peer of unmutedPeers) {
     const distance = getDistance(listener, peer.participant);
     if (!canHear(listener, peer.participant, distance)) continue;
-    candidates.push({
+    const candidate = {
       peer,
       isSpeaker: hasSpeakerRights(peer.participant.state.role),
       distance: sources.includes(peer) ? distance - DISTANCE_HYSTERESIS : distance,
-    });
+    };
+    if (rankedCandidates.length === sources.length) {
+      if (compareCandidates(candidate, rankedCandidates.at(-1)) >= 0) continue;
+      rankedCandidates.pop();
+    }
+    rankedCandidates.push(candidate);
+    rankedCandidates.sort(compareCandidates);
   }
-  return candidates.sort(compareCandidates).map(({ peer }) => peer);
+  return rankedCandidates.map(({ peer }) => peer);
 }
 
 /**
@@ -53,7 +62,7 @@ function rankAudiblePeers({ participant: listener, sources }, unmutedPeers) {
  */
 export function selectSources(listenerPeer, unmutedPeers) {
   const { sources } = listenerPeer;
-  const selectedPeers = rankAudiblePeers(listenerPeer, unmutedPeers).slice(0, sources.length);
+  const selectedPeers = findHighestRankedPeers(listenerPeer, unmutedPeers);
   const addedPeers = selectedPeers.filter((peer) => !sources.includes(peer));
   return sources.map((peer) =>
     selectedPeers.includes(peer) ? peer : (addedPeers.shift() ?? null),
