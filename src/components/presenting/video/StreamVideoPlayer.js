@@ -1,5 +1,5 @@
 import { useVideoPlayer } from 'expo-video';
-import { useCallback, useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useId, useLayoutEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 import { useWorld, useWorldSelector } from '../../world/worldContext.js';
 import { selectApprovedHosts, selectIsVideoMuted, selectVideoStream } from '../selectors.js';
@@ -88,11 +88,12 @@ function SynchronizedPlayer({ stream, url, attempt, onReload }) {
 
 function PlaybackPublisher({ status, player = null, retry }) {
   const { setValue } = getPlaybackObservable(useWorld());
+  const playerKey = useId();
   // A layout effect, so that views drop a player before `useVideoPlayer` releases it.
   useLayoutEffect(() => {
     const { isLive, duration } = hasVideoPicture(status) ? player : {};
-    setValue({ status, player, retry, isLive, durationSec: duration });
+    setValue({ status, player, playerKey, retry, isLive, durationSec: duration });
     return () => setValue(NO_PLAYBACK);
-  }, [setValue, status, player, retry]);
+  }, [setValue, status, player, playerKey, retry]);
   return null;
 }

@@ -5,11 +5,12 @@ import { useVideoPlayback } from './videoPlayback.js';
 
 /** Fills its parent with the world's video. Android can attach a player to only one at a time. */
 export function VideoSurface() {
-  const { player, status } = useVideoPlayback();
+  const { player, playerKey, status } = useVideoPlayback();
   return (
     <View style={styles.surface}>
       {player && (
         <VideoView
+          key={playerKey}
           player={player}
           nativeControls={false}
           allowsVideoFrameAnalysis={false}

@@ -9,6 +9,7 @@ import { useWorld } from '../../world/worldContext.js';
  * @typedef {object} VideoPlayback
  * @property {'ready' | 'buffering' | keyof typeof import('../statusMessages.js').STATUS_MESSAGES} status
  * @property {import('expo-video').VideoPlayer | null} player
+ * @property {string} [playerKey] Changes with `player`, so that a retry also gets a new view.
  * @property {boolean} [isLive] Known once the video has loaded, like `durationSec`.
  * @property {number} [durationSec]
  * @property {() => void} [retry]
