@@ -26,17 +26,27 @@ export async function acceptChatText(context, user, rawText) {
   return text;
 }
 
-export async function sendMessage(context, participant, rawText) {
-  const { clock, database, hooks } = context;
-  const { liveSession } = participant;
-  const { user } = participant.socket.data;
-  const draft = { text: await acceptChatText(context, user, rawText), excludedUserIds: [] };
-  const overrides = await hooks.run('chatMessageSending', {
+/**
+ * Applies the limits and the `chatMessageSending` hook to a message or a question.
+ *
+ * @returns {Promise<{ text: string, excludedUserIds: string[] }>}
+ */
+export async function prepareMessage(context, participant, rawText) {
+  const { liveSession, socket } = participant;
+  const text = await acceptChatText(context, socket.data.user, rawText);
+  const overrides = await context.hooks.run('chatMessageSending', {
     liveSession,
     participant,
-    text: draft.text,
+    text,
   });
-  const { text, excludedUserIds } = Object.assign(draft, ...overrides);
+  return Object.assign({ text, excludedUserIds: [] }, ...overrides);
+}
+
+export async function sendMessage(context, participant, rawText) {
+  const { clock, database } = context;
+  const { liveSession } = participant;
+  const { user } = participant.socket.data;
+  const { text, excludedUserIds } = await prepareMessage(context, participant, rawText);
 
   const row = await insertMessage(database, {
     sessionId: liveSession.id,

@@ -16,6 +16,7 @@ import { SERVER_EVENTS } from '#protocol/socketEvents.js';
  * @property {string | null} seatId
  * @property {string | null} outfitOverrideId
  * @property {string | null} tableRegionId
+ * @property {string | null} [handRaisedAt] An ISO time, unique in the session.
  *
  * @typedef {object} Participant
  * @property {ParticipantState} state
@@ -75,18 +76,32 @@ export function broadcastParticipants(liveSession, { updated = [], removedIndexe
   broadcastEvent(liveSession, SERVER_EVENTS.participants, { updated, removedIndexes });
 }
 
-/** Applies the same `changes` to the state of several participants, in one broadcast. */
-export function updateParticipants(liveSession, participants, changes) {
-  const changedParticipants = participants.filter(({ state }) =>
-    Object.entries(changes).some(([key, value]) => state[key] !== value),
+/**
+ * Applies each participant's own `changes` to their state, in one broadcast.
+ *
+ * @param {{ participant: Participant, changes: Partial<ParticipantState> }[]} updates
+ */
+export function applyParticipantUpdates(liveSession, updates) {
+  const effectiveUpdates = updates.filter(({ participant, changes }) =>
+    Object.entries(changes).some(([key, value]) => participant.state[key] !== value),
   );
-  if (changedParticipants.length === 0) return;
-  for (const participant of changedParticipants)
+  if (effectiveUpdates.length === 0) return;
+  for (const { participant, changes } of effectiveUpdates)
     participant.state = { ...participant.state, ...changes };
-  broadcastParticipants(liveSession, { updated: changedParticipants.map(({ state }) => state) });
-  for (const participant of changedParticipants) {
+  broadcastParticipants(liveSession, {
+    updated: effectiveUpdates.map(({ participant }) => participant.state),
+  });
+  for (const { participant, changes } of effectiveUpdates) {
     liveSession.events.emit('participantUpdated', participant, changes);
   }
+}
+
+/** Applies the same `changes` to the state of several participants, in one broadcast. */
+export function updateParticipants(liveSession, participants, changes) {
+  applyParticipantUpdates(
+    liveSession,
+    participants.map((participant) => ({ participant, changes })),
+  );
 }
 
 export function updateParticipant(participant, changes) {

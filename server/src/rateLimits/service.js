@@ -26,19 +26,31 @@ export async function consumeRateLimit(
 }
 
 /**
- * Creates middleware with a fixed-window limit in this node's memory, for high limits that protect
- * the node itself.
+ * Returns a function that counts one action of a key in a fixed window in this node's memory, or
+ * throws `rate_limited`. It causes no query.
+ *
+ * @param {{ limit: number, windowMs: number, message: string }} rateLimit
+ */
+export function createMemoryLimiter({ limit, windowMs, message }) {
+  const limiter = new RateLimiterMemory({ points: limit, duration: windowMs / 1000 });
+  return (key) =>
+    limiter.consume(key).catch(({ msBeforeNext }) => {
+      throw new ApiError('rate_limited', message, {
+        retryAfterSeconds: Math.ceil(msBeforeNext / 1000),
+      });
+    });
+}
+
+/**
+ * Creates middleware with a limit in memory, for high limits that protect the node itself.
  *
  * @param {{ limit: number, windowMs: number, getKey: (request: object) => string }} options
  */
 export function createRequestLimiter({ limit, windowMs, getKey }) {
-  const limiter = new RateLimiterMemory({ points: limit, duration: windowMs / 1000 });
+  const message = 'Too many requests. Try again in a few minutes.';
+  const consumeRequest = createMemoryLimiter({ limit, windowMs, message });
   return async (request, _response, next) => {
-    await limiter.consume(getKey(request)).catch(({ msBeforeNext }) => {
-      throw new ApiError('rate_limited', 'Too many requests. Try again in a few minutes.', {
-        retryAfterSeconds: Math.ceil(msBeforeNext / 1000),
-      });
-    });
+    await consumeRequest(getKey(request));
     next();
   };
 }
