@@ -1,9 +1,7 @@
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../../global/theme.js';
+import { FlatList, ScrollView } from 'react-native';
 import { EmptyState } from '../../ui/EmptyState.js';
-import { IconButton } from '../../ui/IconButton.js';
+import { MessageField } from '../../ui/MessageField.js';
 import { ScrollBody } from '../../ui/ScrollBody.js';
-import { TextField } from '../../ui/TextField.js';
 import { selectMessages, selectOwnParticipant } from '../state/selectors.js';
 import { useWorldSelector } from '../worldContext.js';
 import { MessageRow } from './MessageRow.js';
@@ -47,33 +45,14 @@ export function ChatTab({ chatForm }) {
 
 function Composer({ chatForm }) {
   return (
-    <View style={styles.composer}>
-      <TextField
-        pill
-        accessibilityLabel="Message"
-        placeholder="Message everyone"
-        value={chatForm.text}
-        error={chatForm.error}
-        enterKeyHint="send"
-        submitBehavior="submit"
-        onChangeText={chatForm.changeText}
-        onSubmitEditing={chatForm.sendMessage}
-        style={styles.field}
-      />
-      <IconButton
-        variant="primary"
-        icon="send"
-        label="Send"
-        size={sizes.control}
-        iconSize={sizes.icon}
-        disabled={!chatForm.canSend}
-        onPress={chatForm.sendMessage}
-      />
-    </View>
+    <MessageField
+      accessibilityLabel="Message"
+      placeholder="Message everyone"
+      value={chatForm.text}
+      error={chatForm.error}
+      canSend={chatForm.canSend}
+      onChangeText={chatForm.changeText}
+      onSend={chatForm.sendMessage}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  composer: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.small },
-  field: { flex: 1 },
-});
