@@ -459,6 +459,326 @@ paths:
           description: The request is deleted.
         default:
           $ref: "#/components/responses/Error"
+  /events/{eventId}/invitations:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+    post:
+      operationId: inviteEventGuests
+      summary: Invite up to 200 addresses by email, and at most 500 a day (host)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - emails
+              additionalProperties: false
+              properties:
+                emails:
+                  type: string
+                  maxLength: 50000
+                  description: Addresses as typed or pasted.
+      responses:
+        "201":
+          description: An address that was already invited gets no second email.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - invitedCount
+                  - alreadyInvitedCount
+                properties:
+                  invitedCount:
+                    type: integer
+                  alreadyInvitedCount:
+                    type: integer
+        default:
+          $ref: "#/components/responses/Error"
+  /events/{eventId}/guests:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+    get:
+      operationId: listEventGuests
+      summary: List those who are going, then those who are only invited (host)
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of guests.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/EventGuest"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /events/{eventId}/guests/{guestId}:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+      - name: guestId
+        in: path
+        required: true
+        schema:
+          $ref: "#/components/schemas/Id"
+    delete:
+      operationId: removeEventGuest
+      summary: Withdraw a guest's invitation and RSVP (host)
+      responses:
+        "204":
+          description: The guest is removed.
+        default:
+          $ref: "#/components/responses/Error"
+  /events/{eventId}/invite-link:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+    get:
+      operationId: getEventInviteLink
+      summary: Get the link to share (host)
+      responses:
+        "200":
+          description: Only a private event has a token, which other calls take as `inviteToken`.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - url
+                  - token
+                properties:
+                  url:
+                    type: string
+                  token:
+                    type: string
+                    nullable: true
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: resetEventInviteLink
+      summary: Replace the link's token (host)
+      responses:
+        "204":
+          description: The previous link no longer works.
+        default:
+          $ref: "#/components/responses/Error"
+  /events:
+    get:
+      operationId: listEvents
+      summary: List the live and upcoming events that the user may see, soonest first
+      parameters:
+        - name: filter
+          in: query
+          description: "`mine` is `going` and `hosting` together. `past` lists the ended events of `mine`,
+            latest first."
+          schema:
+            type: string
+            enum:
+              - all
+              - going
+              - hosting
+              - mine
+              - past
+            default: all
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of events. Cancelled events are not listed.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Event"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createEvent
+      summary: Schedule an event and create its session (plus and enterprise)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - title
+                - kind
+                - startsAt
+                - endsAt
+                - locationId
+                - visibility
+              additionalProperties: false
+              properties:
+                title:
+                  type: string
+                  maxLength: 400
+                  description: 1 to 80 characters.
+                description:
+                  type: string
+                  maxLength: 10000
+                  description: At most 2000 characters.
+                kind:
+                  $ref: "#/components/schemas/EventKind"
+                startsAt:
+                  $ref: "#/components/schemas/Timestamp"
+                endsAt:
+                  $ref: "#/components/schemas/Timestamp"
+                timeZone:
+                  $ref: "#/components/schemas/TimeZone"
+                locationId:
+                  $ref: "#/components/schemas/Id"
+                visibility:
+                  $ref: "#/components/schemas/Scope"
+                capacity:
+                  type: integer
+                  minimum: 1
+                  maximum: 99
+                  description: Excludes the host.
+      responses:
+        "201":
+          $ref: "#/components/responses/Event"
+        default:
+          $ref: "#/components/responses/Error"
+  /events/{eventId}:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+    get:
+      operationId: getEvent
+      summary: Get an event in any state
+      parameters:
+        - $ref: "#/components/parameters/EventInviteToken"
+      responses:
+        "200":
+          $ref: "#/components/responses/Event"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateEvent
+      summary: Change an upcoming or live event, and update its guests' calendars (host)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              minProperties: 1
+              additionalProperties: false
+              properties:
+                title:
+                  type: string
+                  maxLength: 400
+                  description: 1 to 80 characters.
+                description:
+                  type: string
+                  maxLength: 10000
+                  description: At most 2000 characters.
+                kind:
+                  $ref: "#/components/schemas/EventKind"
+                startsAt:
+                  $ref: "#/components/schemas/Timestamp"
+                endsAt:
+                  $ref: "#/components/schemas/Timestamp"
+                timeZone:
+                  $ref: "#/components/schemas/TimeZone"
+                locationId:
+                  $ref: "#/components/schemas/Id"
+                visibility:
+                  $ref: "#/components/schemas/Scope"
+                capacity:
+                  type: integer
+                  minimum: 1
+                  maximum: 99
+                  description: Excludes the host.
+      responses:
+        "200":
+          $ref: "#/components/responses/Event"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: cancelEvent
+      summary: Cancel an event, close its session and tell its guests (host)
+      responses:
+        "204":
+          description: The event is cancelled.
+        default:
+          $ref: "#/components/responses/Error"
+  /events/{eventId}/next-occurrence:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+    get:
+      operationId: getNextEventOccurrence
+      summary: Get the default period of a duplicate (host)
+      responses:
+        "200":
+          description: The next future week's period, at the same wall-clock time in `timeZone`.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - startsAt
+                  - endsAt
+                properties:
+                  startsAt:
+                    $ref: "#/components/schemas/Timestamp"
+                  endsAt:
+                    $ref: "#/components/schemas/Timestamp"
+        default:
+          $ref: "#/components/responses/Error"
+  /events/{eventId}/join:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+    post:
+      operationId: joinEvent
+      summary: Reserve capacity in an event's session
+      description: Hosts can join at any time. Others get `event_not_live` outside the entry window, and
+        `session_full` when they have no RSVP and the RSVPs hold the remaining capacity.
+      requestBody:
+        $ref: "#/components/requestBodies/Join"
+      responses:
+        "200":
+          $ref: "#/components/responses/JoinResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /event/{eventId}:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+    get:
+      operationId: getEventPage
+      x-eov-allow-unknown-query-parameters: true
+      summary: The page that an event's link opens in a browser
+      security: []
+      parameters:
+        - $ref: "#/components/parameters/EventInviteToken"
+      responses:
+        "200":
+          description: A page with a deep link to the app.
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          $ref: "#/components/responses/Error"
   /files/{kind}/{resourceId}/{fileName}:
     get:
       operationId: getFile
@@ -664,6 +984,233 @@ paths:
                 type: string
         default:
           $ref: "#/components/responses/Error"
+  /location-drafts:
+    get:
+      operationId: listLocationDrafts
+      summary: List the user's own locations and, for an admin, their organisation's
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of locations, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/LocationDraft"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /locations:
+    post:
+      operationId: createLocation
+      summary: Create an unpublished location from a template
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - name
+                - templateId
+              additionalProperties: false
+              properties:
+                name:
+                  type: string
+                templateId:
+                  $ref: "#/components/schemas/TemplateId"
+                scope:
+                  $ref: "#/components/schemas/Scope"
+                brandColor:
+                  $ref: "#/components/schemas/BrandColor"
+                logoContentId:
+                  type: string
+                  format: uuid
+                  nullable: true
+      responses:
+        "201":
+          description: The draft location. Its scope is private by default.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LocationDraft"
+        default:
+          $ref: "#/components/responses/Error"
+    get:
+      operationId: listLocations
+      summary: List the four plazas, then the published locations that the user may see
+      parameters:
+        - name: kind
+          in: query
+          schema:
+            type: string
+            enum:
+              - plaza
+              - client
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of locations.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Location"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /locations/{locationId}:
+    delete:
+      operationId: deleteLocation
+      summary: Delete a location, and end its sessions and events
+      parameters:
+        - name: confirmed
+          in: query
+          description: Without it, a location that is in use returns 409 `in_use` with `details.usedIn`.
+          schema:
+            type: boolean
+            default: false
+      responses:
+        "204":
+          description: The location is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+    parameters:
+      - $ref: "#/components/parameters/LocationId"
+    get:
+      operationId: getLocation
+      summary: Get a published location
+      responses:
+        "200":
+          description: The location.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Location"
+        default:
+          $ref: "#/components/responses/Error"
+  /locations/{locationId}/draft:
+    parameters:
+      - $ref: "#/components/parameters/LocationId"
+    get:
+      operationId: getLocationDraft
+      summary: Get a draft with its document, as its owner or their admin
+      responses:
+        "200":
+          description: The draft.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LocationDraft"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: saveLocationDraft
+      summary: Replace the document of a draft
+      description: Returns 409 `stale_version` unless `revision` is the stored one.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - revision
+                - document
+              additionalProperties: false
+              properties:
+                revision:
+                  $ref: "#/components/schemas/DraftRevision"
+                document:
+                  $ref: "#/components/schemas/DraftDocument"
+      responses:
+        "200":
+          description: The new revision.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - revision
+                properties:
+                  revision:
+                    $ref: "#/components/schemas/DraftRevision"
+        default:
+          $ref: "#/components/responses/Error"
+  /locations/{locationId}/draft/cover:
+    parameters:
+      - $ref: "#/components/parameters/LocationId"
+    put:
+      operationId: saveLocationCover
+      summary: Set the cover that the next version gets
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              properties:
+                file:
+                  type: string
+                  format: binary
+                  description: A JPEG of at most 5 MB.
+      responses:
+        "204":
+          description: The cover is stored.
+        default:
+          $ref: "#/components/responses/Error"
+  /locations/{locationId}/publish:
+    parameters:
+      - $ref: "#/components/parameters/LocationId"
+    post:
+      operationId: publishLocation
+      summary: Publish the draft as the location's next version
+      description: "A refusal has `details`: `problems` for 400 `invalid_request`, `heaviestItems` for 409
+        `budget_exceeded`, `narrowerItems` for 409 `conflict`, and `usedIn` for 409 `in_use`."
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                scope:
+                  $ref: "#/components/schemas/Scope"
+                revision:
+                  $ref: "#/components/schemas/DraftRevision"
+                confirmed:
+                  type: boolean
+                  description: Ends the sessions and events that the new scope does not allow.
+      responses:
+        "200":
+          description: The published location.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Location"
+        default:
+          $ref: "#/components/responses/Error"
   /locations/{locationId}/images/{fileName}:
     get:
       operationId: getLocationImage
@@ -749,17 +1296,16 @@ paths:
                         additionalProperties: true
         default:
           $ref: "#/components/responses/Error"
-  /locations:
+  /notifications:
     get:
-      operationId: listLocations
-      summary: List the four plazas, then the published locations that the user may see
+      operationId: listNotifications
+      summary: List the user's notifications of the last 90 days
       parameters:
-        - $ref: "#/components/parameters/Search"
         - $ref: "#/components/parameters/Cursor"
         - $ref: "#/components/parameters/Limit"
       responses:
         "200":
-          description: A page of locations.
+          description: A page of notifications, newest first.
           content:
             application/json:
               schema:
@@ -771,24 +1317,49 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/Location"
+                      $ref: "#/components/schemas/Notification"
                   nextCursor:
                     $ref: "#/components/schemas/NextCursor"
         default:
           $ref: "#/components/responses/Error"
-  /locations/{locationId}:
-    parameters:
-      - $ref: "#/components/parameters/LocationId"
+  /notifications/unread-count:
     get:
-      operationId: getLocation
-      summary: Get a published location
+      operationId: countUnreadNotifications
+      summary: Count the user's unread notifications
       responses:
         "200":
-          description: The location.
+          description: The count.
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/Location"
+                type: object
+                required:
+                  - unreadCount
+                properties:
+                  unreadCount:
+                    type: integer
+        default:
+          $ref: "#/components/responses/Error"
+  /notifications/read:
+    post:
+      operationId: readNotifications
+      summary: Mark the notifications in `ids` as read, or all of them without `ids`
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                ids:
+                  type: array
+                  maxItems: 100
+                  items:
+                    $ref: "#/components/schemas/Id"
+      responses:
+        "204":
+          description: The notifications are read.
         default:
           $ref: "#/components/responses/Error"
   /organisation/invitations:
@@ -1118,6 +1689,269 @@ paths:
               schema:
                 type: string
                 format: binary
+        default:
+          $ref: "#/components/responses/Error"
+  /recordings/{recordingId}/shares:
+    parameters:
+      - $ref: "#/components/parameters/RecordingId"
+    get:
+      operationId: listRecordingShares
+      summary: List whom the host has shared a recording with, newest first
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of shares.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/RecordingShare"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: shareRecording
+      summary: Share a ready recording by email address
+      description: The response is the same whether or not an address has an account.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - emails
+              additionalProperties: false
+              properties:
+                emails:
+                  type: string
+                  description: Up to 200 addresses as typed or pasted.
+                sharePrivateItems:
+                  $ref: "#/components/schemas/SharePrivateItems"
+      responses:
+        "200":
+          description: The number of addresses that did not already have a share.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - addedCount
+                additionalProperties: false
+                properties:
+                  addedCount:
+                    type: integer
+        default:
+          $ref: "#/components/responses/Error"
+  /recordings/{recordingId}/shares/{shareId}:
+    parameters:
+      - $ref: "#/components/parameters/RecordingId"
+      - name: shareId
+        in: path
+        required: true
+        schema:
+          $ref: "#/components/schemas/Id"
+    delete:
+      operationId: revokeRecordingShare
+      summary: Stop sharing a recording with one recipient
+      responses:
+        "204":
+          description: The share no longer exists.
+        default:
+          $ref: "#/components/responses/Error"
+  /recording/{recordingId}:
+    parameters:
+      - $ref: "#/components/parameters/RecordingId"
+    get:
+      operationId: getRecordingPage
+      x-eov-allow-unknown-query-parameters: true
+      summary: The page that a recording's link opens in a browser
+      security: []
+      responses:
+        "200":
+          description: A page with a deep link to the app.
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          $ref: "#/components/responses/Error"
+  /recordings:
+    get:
+      operationId: listRecordings
+      summary: List the recordings that the user hosts or may watch, newest first
+      parameters:
+        - name: source
+          in: query
+          description: One or more sources, separated by commas. The default is all four. Only `mine` has the
+            user's own recordings.
+          explode: false
+          allowReserved: true
+          schema:
+            type: array
+            minItems: 1
+            uniqueItems: true
+            items:
+              type: string
+              enum:
+                - mine
+                - received
+                - org
+                - public
+        - name: sessionId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of recordings.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Recording"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /recordings/{recordingId}:
+    parameters:
+      - $ref: "#/components/parameters/RecordingId"
+    get:
+      operationId: getRecording
+      summary: Get a recording
+      responses:
+        "200":
+          $ref: "#/components/responses/Recording"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateRecording
+      summary: Rename a recording, or change the scope of a ready one
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                title:
+                  type: string
+                scope:
+                  $ref: "#/components/schemas/Scope"
+                sharePrivateItems:
+                  $ref: "#/components/schemas/SharePrivateItems"
+      responses:
+        "200":
+          $ref: "#/components/responses/Recording"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteRecording
+      summary: Delete a ready or failed recording and its files
+      responses:
+        "204":
+          description: The recording is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /recordings/{recordingId}/retry:
+    parameters:
+      - $ref: "#/components/parameters/RecordingId"
+    post:
+      operationId: retryRecording
+      summary: Process the saved part of a failed recording again
+      responses:
+        "200":
+          $ref: "#/components/responses/Recording"
+        default:
+          $ref: "#/components/responses/Error"
+  /recordings/{recordingId}/manifest:
+    parameters:
+      - $ref: "#/components/parameters/RecordingId"
+    get:
+      operationId: getRecordingManifest
+      summary: Get the manifest of a ready recording, with current scene and track URLs
+      responses:
+        "200":
+          description: The manifest, as docs/recording-format.md defines it.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RecordingManifest"
+        default:
+          $ref: "#/components/responses/Error"
+  /recordings/{recordingId}/chunks/{chunkIndex}:
+    parameters:
+      - $ref: "#/components/parameters/RecordingId"
+      - name: chunkIndex
+        in: path
+        required: true
+        schema:
+          type: integer
+          minimum: 0
+    get:
+      operationId: getRecordingChunk
+      summary: Get one timeline chunk of a ready recording
+      responses:
+        "200":
+          description: The chunk, as docs/recording-format.md defines it.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RecordingChunk"
+        default:
+          $ref: "#/components/responses/Error"
+  /events/{eventId}/rsvp:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+    post:
+      operationId: createRsvp
+      summary: Hold capacity at an event and receive a calendar invitation
+      description: Returns `event_full` when no capacity is left. A repeated RSVP changes nothing.
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                inviteToken:
+                  type: string
+                  maxLength: 200
+                timeZone:
+                  $ref: "#/components/schemas/TimeZone"
+      responses:
+        "200":
+          $ref: "#/components/responses/Event"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: cancelRsvp
+      summary: Cancel an RSVP and its calendar invitation
+      responses:
+        "204":
+          description: The user has no RSVP.
         default:
           $ref: "#/components/responses/Error"
   /assets/scenes/{sceneId}/{fileName}:
@@ -1672,6 +2506,18 @@ components:
       required: true
       schema:
         $ref: "#/components/schemas/Id"
+    EventId:
+      name: eventId
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/Id"
+    EventInviteToken:
+      name: inviteToken
+      in: query
+      schema:
+        type: string
+        pattern: ^[A-Za-z0-9_-]{1,200}$
     InviteToken:
       name: token
       in: path
@@ -1701,6 +2547,12 @@ components:
         enum:
           - admin
           - operator
+    RecordingId:
+      name: recordingId
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/Id"
     AssetVersion:
       name: version
       in: query
@@ -1738,6 +2590,18 @@ components:
         application/json:
           schema:
             $ref: "#/components/schemas/ContentItem"
+    Event:
+      description: The event.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/Event"
+    Recording:
+      description: The recording.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/Recording"
     Session:
       description: The session.
       content:
@@ -2011,6 +2875,488 @@ components:
           nullable: true
         user:
           $ref: "#/components/schemas/AccountSummary"
+    EventGuest:
+      type: object
+      description: "`displayName` and `avatar` are null unless the guest is going."
+      required:
+        - id
+        - email
+        - isGoing
+        - displayName
+        - avatar
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        email:
+          type: string
+        isGoing:
+          type: boolean
+        displayName:
+          type: string
+          nullable: true
+        avatar:
+          $ref: "#/components/schemas/Avatar"
+    EventKind:
+      type: string
+      enum:
+        - meetup
+        - event
+        - training
+        - concert
+    TimeZone:
+      type: string
+      maxLength: 100
+      description: An IANA name. Emails show times in it.
+    Event:
+      type: object
+      required:
+        - id
+        - title
+        - description
+        - kind
+        - visibility
+        - capacity
+        - startsAt
+        - endsAt
+        - timeZone
+        - state
+        - locationId
+        - location
+        - sessionId
+        - hostId
+        - hostName
+        - orgId
+        - orgName
+        - rsvpCount
+        - participantCount
+        - isGoing
+        - isInvited
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        title:
+          type: string
+        description:
+          type: string
+        kind:
+          $ref: "#/components/schemas/EventKind"
+        visibility:
+          $ref: "#/components/schemas/Scope"
+        capacity:
+          type: integer
+        startsAt:
+          $ref: "#/components/schemas/Timestamp"
+        endsAt:
+          $ref: "#/components/schemas/Timestamp"
+        timeZone:
+          $ref: "#/components/schemas/TimeZone"
+        state:
+          type: string
+          enum:
+            - upcoming
+            - live
+            - ended
+            - cancelled
+        locationId:
+          type: string
+          format: uuid
+          nullable: true
+        location:
+          description: Null once the location of an ended or cancelled event is deleted.
+          anyOf:
+            - $ref: "#/components/schemas/LocationSummary"
+            - type: object
+              nullable: true
+              enum:
+                - null
+        sessionId:
+          type: string
+          format: uuid
+          nullable: true
+        hostId:
+          type: string
+          format: uuid
+          nullable: true
+        hostName:
+          type: string
+          nullable: true
+        orgId:
+          type: string
+          format: uuid
+          nullable: true
+        orgName:
+          type: string
+          nullable: true
+        rsvpCount:
+          type: integer
+        participantCount:
+          type: integer
+        isGoing:
+          type: boolean
+        isInvited:
+          type: boolean
+    BrandColor:
+      type: string
+      nullable: true
+      pattern: ^#[0-9A-Fa-f]{6}$
+    DraftRevision:
+      type: integer
+      format: int32
+      minimum: 1
+    DraftItemId:
+      type: string
+      pattern: ^[A-Za-z0-9-]{1,36}$
+    DraftYaw:
+      type: number
+      minimum: -7
+      maximum: 7
+      description: Radians.
+    LocationDraft:
+      type: object
+      description: A client location as its editors see it. A list omits `document`.
+      required:
+        - id
+        - name
+        - kind
+        - templateId
+        - scope
+        - ownerId
+        - ownerName
+        - ownerOrgId
+        - coverUrl
+        - revision
+        - publishedVersion
+        - hasUnpublishedChanges
+        - updatedAt
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        kind:
+          $ref: "#/components/schemas/LocationKind"
+        templateId:
+          $ref: "#/components/schemas/TemplateId"
+        scope:
+          $ref: "#/components/schemas/Scope"
+        ownerId:
+          $ref: "#/components/schemas/Id"
+        ownerName:
+          type: string
+        ownerOrgId:
+          type: string
+          format: uuid
+          nullable: true
+        coverUrl:
+          type: string
+        revision:
+          $ref: "#/components/schemas/DraftRevision"
+        publishedVersion:
+          type: integer
+          nullable: true
+        hasUnpublishedChanges:
+          type: boolean
+        updatedAt:
+          $ref: "#/components/schemas/Timestamp"
+        document:
+          $ref: "#/components/schemas/DraftDocument"
+    DraftDocument:
+      type: object
+      description: Publishing also applies the limits of `protocol/locationDrafts.js`.
+      required:
+        - name
+        - brandColor
+        - logoContentId
+        - items
+      additionalProperties: false
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        brandColor:
+          $ref: "#/components/schemas/BrandColor"
+        logoContentId:
+          type: string
+          format: uuid
+          nullable: true
+        items:
+          type: array
+          maxItems: 300
+          items:
+            oneOf:
+              - $ref: "#/components/schemas/DraftSpawnItem"
+              - $ref: "#/components/schemas/DraftPropItem"
+              - $ref: "#/components/schemas/DraftContentItem"
+              - $ref: "#/components/schemas/DraftTextItem"
+              - $ref: "#/components/schemas/DraftPortalItem"
+              - $ref: "#/components/schemas/DraftOutfitRegionItem"
+              - $ref: "#/components/schemas/DraftTableRegionItem"
+              - $ref: "#/components/schemas/DraftCharacterItem"
+    CharacterAvatar:
+      allOf:
+        - $ref: "#/components/schemas/Avatar"
+        - type: object
+    DraftSpawnItem:
+      type: object
+      required:
+        - id
+        - kind
+        - x
+        - z
+        - yaw
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/DraftItemId"
+        kind:
+          type: string
+          enum:
+            - spawn
+        x:
+          type: number
+        z:
+          type: number
+        yaw:
+          $ref: "#/components/schemas/DraftYaw"
+    DraftPropItem:
+      type: object
+      required:
+        - id
+        - kind
+        - x
+        - z
+        - yaw
+        - propId
+        - scale
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/DraftItemId"
+        kind:
+          type: string
+          enum:
+            - prop
+        x:
+          type: number
+        z:
+          type: number
+        yaw:
+          $ref: "#/components/schemas/DraftYaw"
+        propId:
+          type: string
+          maxLength: 64
+        scale:
+          type: number
+    DraftContentItem:
+      type: object
+      required:
+        - id
+        - kind
+        - x
+        - z
+        - yaw
+        - contentId
+        - scale
+        - elevation
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/DraftItemId"
+        kind:
+          type: string
+          enum:
+            - content
+        x:
+          type: number
+        z:
+          type: number
+        yaw:
+          $ref: "#/components/schemas/DraftYaw"
+        contentId:
+          $ref: "#/components/schemas/Id"
+        scale:
+          type: number
+        elevation:
+          type: number
+    DraftTextItem:
+      type: object
+      required:
+        - id
+        - kind
+        - x
+        - z
+        - yaw
+        - text
+        - scale
+        - elevation
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/DraftItemId"
+        kind:
+          type: string
+          enum:
+            - text
+        x:
+          type: number
+        z:
+          type: number
+        yaw:
+          $ref: "#/components/schemas/DraftYaw"
+        text:
+          type: string
+          maxLength: 200
+        scale:
+          type: number
+        elevation:
+          type: number
+    DraftPortalItem:
+      type: object
+      required:
+        - id
+        - kind
+        - x
+        - z
+        - yaw
+        - name
+        - targetLocationId
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/DraftItemId"
+        kind:
+          type: string
+          enum:
+            - portal
+        x:
+          type: number
+        z:
+          type: number
+        yaw:
+          $ref: "#/components/schemas/DraftYaw"
+        name:
+          type: string
+          maxLength: 200
+        targetLocationId:
+          type: string
+          format: uuid
+          nullable: true
+    DraftOutfitRegionItem:
+      type: object
+      required:
+        - id
+        - kind
+        - x
+        - z
+        - yaw
+        - name
+        - width
+        - depth
+        - outfitOverrideId
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/DraftItemId"
+        kind:
+          type: string
+          enum:
+            - outfitRegion
+        x:
+          type: number
+        z:
+          type: number
+        yaw:
+          $ref: "#/components/schemas/DraftYaw"
+        name:
+          type: string
+          maxLength: 200
+        width:
+          type: number
+        depth:
+          type: number
+        outfitOverrideId:
+          type: string
+          enum:
+            - labCoat
+            - safetyVest
+            - suit
+            - blazer
+            - knit
+            - shirt
+            - dress
+            - hoodie
+    DraftTableRegionItem:
+      type: object
+      required:
+        - id
+        - kind
+        - x
+        - z
+        - yaw
+        - name
+        - width
+        - depth
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/DraftItemId"
+        kind:
+          type: string
+          enum:
+            - tableRegion
+        x:
+          type: number
+        z:
+          type: number
+        yaw:
+          $ref: "#/components/schemas/DraftYaw"
+        name:
+          type: string
+          maxLength: 200
+        width:
+          type: number
+        depth:
+          type: number
+    DraftCharacterItem:
+      type: object
+      required:
+        - id
+        - kind
+        - x
+        - z
+        - yaw
+        - name
+        - persona
+        - notes
+        - avatar
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/DraftItemId"
+        kind:
+          type: string
+          enum:
+            - character
+        x:
+          type: number
+        z:
+          type: number
+        yaw:
+          $ref: "#/components/schemas/DraftYaw"
+        name:
+          type: string
+          maxLength: 200
+        persona:
+          type: string
+          maxLength: 2000
+        notes:
+          type: string
+          maxLength: 16000
+        avatar:
+          $ref: "#/components/schemas/CharacterAvatar"
     TemplateId:
       type: string
       enum:
@@ -2126,6 +3472,7 @@ components:
         - sceneUrl
         - sceneSizeBytes
         - coverUrl
+        - logoUrl
         - regions
         - characters
       additionalProperties: false
@@ -2166,6 +3513,10 @@ components:
           description: Before compression.
         coverUrl:
           type: string
+        logoUrl:
+          type: string
+          nullable: true
+          description: Request it with the bearer header.
         regions:
           type: array
           items:
@@ -2183,6 +3534,37 @@ components:
                 type: string
               name:
                 type: string
+    Notification:
+      type: object
+      required:
+        - id
+        - kind
+        - subjectId
+        - title
+        - message
+        - path
+        - isRead
+        - createdAt
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        kind:
+          type: string
+          description: For example `eventInvitation` or `recordingReady`.
+        subjectId:
+          $ref: "#/components/schemas/Id"
+        title:
+          type: string
+        message:
+          type: string
+        path:
+          type: string
+          description: The app path that the notification opens.
+        isRead:
+          type: boolean
+        createdAt:
+          $ref: "#/components/schemas/Timestamp"
     OrganisationInvitation:
       type: object
       required:
@@ -2337,6 +3719,184 @@ components:
           type: string
         thumbnailUrl:
           type: string
+    RecordingShare:
+      type: object
+      description: A share by address has only `email`, and a share with a user only `displayName`.
+      required:
+        - id
+        - email
+        - displayName
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        email:
+          type: string
+          nullable: true
+        displayName:
+          type: string
+          nullable: true
+    SharePrivateItems:
+      type: boolean
+      description: Whether the recording's viewers may read the host's private items in it. If it has any,
+        a request that adds viewers without this field returns 409 `confirmation_required` with
+        `details.privateItems`.
+    Recording:
+      type: object
+      required:
+        - id
+        - sessionId
+        - hostId
+        - hostName
+        - orgId
+        - title
+        - scope
+        - state
+        - stopReason
+        - failureReason
+        - isEndingSoon
+        - startedAt
+        - durationSec
+        - storageKey
+        - sizeBytes
+        - coverUrl
+        - isLimitedToOrganisation
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        sessionId:
+          $ref: "#/components/schemas/Id"
+        hostId:
+          $ref: "#/components/schemas/Id"
+        hostName:
+          type: string
+        orgId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set for the org scope.
+        title:
+          type: string
+        scope:
+          $ref: "#/components/schemas/Scope"
+        state:
+          type: string
+          enum:
+            - recording
+            - processing
+            - ready
+            - failed
+        stopReason:
+          type: string
+          nullable: true
+          enum:
+            - stopped
+            - hostLeft
+            - limit
+            - interrupted
+            - null
+        failureReason:
+          type: string
+          nullable: true
+        isEndingSoon:
+          type: boolean
+          description: True from 55 minutes until it stops.
+        startedAt:
+          $ref: "#/components/schemas/Timestamp"
+        durationSec:
+          type: integer
+        storageKey:
+          type: string
+        sizeBytes:
+          type: integer
+        coverUrl:
+          type: string
+        isLimitedToOrganisation:
+          type: boolean
+          description: True when its scope or one of its locations excludes outsiders, even those it is shared
+            with.
+    RecordingInterval:
+      type: object
+      required:
+        - personIndex
+        - startMs
+        - endMs
+      properties:
+        personIndex:
+          type: integer
+        startMs:
+          type: integer
+        endMs:
+          type: integer
+    RecordingManifest:
+      type: object
+      required:
+        - version
+        - startedAt
+        - durationMs
+        - people
+        - locations
+        - chunkStartsMs
+        - tracks
+      properties:
+        version:
+          type: integer
+        startedAt:
+          $ref: "#/components/schemas/Timestamp"
+        durationMs:
+          type: integer
+        people:
+          type: array
+          items:
+            type: object
+            additionalProperties: true
+        locations:
+          type: array
+          items:
+            type: object
+            additionalProperties: true
+        chunkStartsMs:
+          type: array
+          items:
+            type: integer
+        tracks:
+          type: array
+          items:
+            allOf:
+              - $ref: "#/components/schemas/RecordingInterval"
+              - type: object
+                required:
+                  - url
+                properties:
+                  url:
+                    type: string
+                    description: Valid for at least two hours.
+    RecordingChunk:
+      type: object
+      required:
+        - startMs
+        - endMs
+        - snapshot
+        - records
+        - speakingIntervals
+      properties:
+        startMs:
+          type: integer
+        endMs:
+          type: integer
+        snapshot:
+          type: object
+          additionalProperties: true
+        records:
+          type: array
+          items:
+            type: array
+            items: {}
+        speakingIntervals:
+          type: array
+          items:
+            $ref: "#/components/schemas/RecordingInterval"
     Visibility:
       type: string
       enum:

@@ -7,6 +7,7 @@ import { registerChat } from './chat/register.js';
 import { registerCluster } from './cluster/register.js';
 import { registerContent } from './content/register.js';
 import { registerDeletionRequests } from './deletionRequests/register.js';
+import { registerEvents } from './events/register.js';
 import { registerFlagRoutes } from './flags/routes.js';
 import { registerInviteRoutes } from './invites/routes.js';
 import { registerLiveSessions } from './liveSessions/register.js';
@@ -15,6 +16,7 @@ import { registerLocationImageRoutes } from './locationImages/routes.js';
 import { registerLocationRoutes } from './locations/routes.js';
 import { registerLocationTemplateRoutes } from './locationTemplates/routes.js';
 import { registerMetrics } from './metrics/register.js';
+import { registerNotifications } from './notifications/register.js';
 import { registerOrganisationInvitations } from './organisationInvitations/register.js';
 import { registerOrganisationRoutes } from './organisations/routes.js';
 import { registerPresenting } from './presenting/register.js';
@@ -65,4 +67,6 @@ export const FEATURES = [
   registerPresenting,
   registerCharacterSocketHandlers,
   registerApartments,
+  registerEvents,
+  registerNotifications,
 ];

@@ -2,6 +2,9 @@ import http from 'node:http';
 import { Gauge, Histogram, Registry, collectDefaultMetrics } from 'prom-client';
 import { listenOnPort } from '../platform/startup.js';
 
+/** The default of 10 ms would wake an idle process 100 times a second. */
+const EVENT_LOOP_SAMPLE_INTERVAL_MS = 500;
+
 function addGauges(registry, { io, liveSessions }) {
   const addGauge = (name, help, getValue) =>
     new Gauge({
@@ -47,7 +50,10 @@ export function registerMetrics(context) {
   if (!config.metricsPort) return;
 
   const registry = new Registry();
-  collectDefaultMetrics({ register: registry });
+  collectDefaultMetrics({
+    register: registry,
+    eventLoopMonitoringPrecision: EVENT_LOOP_SAMPLE_INTERVAL_MS,
+  });
   addGauges(registry, context);
   addRequestHistogram(registry, context.httpServer);
 

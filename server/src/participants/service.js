@@ -3,7 +3,7 @@ import { refreshSessionState } from './queries.js';
 
 /** The resources whose lists show a participant count or depend on a session's state. */
 export function notifyListingsChanged({ changes }) {
-  changes.notifyEveryone(['sessions', 'locations']);
+  changes.notifyEveryone(['sessions', 'locations', 'events']);
 }
 
 /**

@@ -3,6 +3,9 @@ import { PgBoss } from 'pg-boss';
 const POOL_SIZE = 3;
 const STOP_TIMEOUT_MS = 10_000;
 
+/** Polling finds only retries and other nodes' jobs: `enqueue` wakes this node's worker at once. */
+const WORKER_OPTIONS = { includeMetadata: true, pollingIntervalSeconds: 10 };
+
 /**
  * The job queue. Any node can take a job and a failed job is retried, so a handler must be
  * idempotent and must not rely on a live session. Job data holds ids only.
@@ -47,9 +50,7 @@ export function createJobs(config, logger) {
     await boss.start();
     for (const [name, queue] of queues) {
       await boss.createQueue(name, queue.queueOptions);
-      queue.workerId = await boss.work(name, { includeMetadata: true }, ([job]) =>
-        runJob(name, job),
-      );
+      queue.workerId = await boss.work(name, WORKER_OPTIONS, ([job]) => runJob(name, job));
     }
   }
 

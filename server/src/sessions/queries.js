@@ -1,3 +1,4 @@
+import { EARLY_ENTRY_MINUTES } from '#protocol/events.js';
 import { LOCATION_SUMMARY_COLUMN } from '../locations/queries.js';
 
 const SELECT_SESSIONS = `
@@ -18,8 +19,15 @@ export function lockSession(transaction, sessionId) {
   ]);
 }
 
-/** Returns the open hosted sessions that `user` may see, newest first. */
-export function findLiveSessions(database, user, { searchPattern, after: [createdAt, id], limit }) {
+/**
+ * Returns the open hosted sessions that `user` may see, newest first. An event's session is listed
+ * only while guests can enter.
+ */
+export function findLiveSessions(
+  database,
+  user,
+  { searchPattern, now, after: [createdAt, id], limit },
+) {
   return database.query(
     `${SELECT_SESSIONS}
      WHERE state = 'open' AND sessions.kind <> 'hostless'
@@ -28,10 +36,13 @@ export function findLiveSessions(database, user, { searchPattern, after: [create
          OR (visibility = 'private' AND EXISTS (
            SELECT FROM session_members WHERE session_id = sessions.id AND user_id = $1 AND is_invited)))
        AND NOT EXISTS (SELECT FROM session_bans WHERE session_id = sessions.id AND user_id = $1)
+       AND (sessions.kind <> 'event' OR EXISTS (
+         SELECT FROM events WHERE session_id = sessions.id AND ends_at > $7
+           AND starts_at <= $7::timestamptz + interval '${EARLY_ENTRY_MINUTES} minutes'))
        AND ($3::text IS NULL OR title ILIKE $3 OR locations.name ILIKE $3)
        AND ($4::timestamptz IS NULL OR (sessions.created_at, sessions.id) < ($4, $5::uuid))
      ORDER BY sessions.created_at DESC, sessions.id DESC LIMIT $6`,
-    [user.id, user.orgId, searchPattern, createdAt, id, limit],
+    [user.id, user.orgId, searchPattern, createdAt, id, limit, now],
   );
 }
 

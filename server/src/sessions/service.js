@@ -32,7 +32,8 @@ const CREATION_RATE_LIMIT = {
 
 export function listLiveSessions(context, { user, tokenHash }, query) {
   const searchPattern = createSearchPattern(query.search);
-  const findRows = (page) => findLiveSessions(context.database, user, { ...page, searchPattern });
+  const findRows = (page) =>
+    findLiveSessions(context.database, user, { ...page, searchPattern, now: context.clock.now() });
   return loadPage(query, SORT_FIELDS, findRows, (session) =>
     formatSession(context, session, tokenHash),
   );
