@@ -22,6 +22,8 @@ import { registerOrganisationRoutes } from './organisations/routes.js';
 import { registerPresenting } from './presenting/register.js';
 import { registerPropRoutes } from './props/routes.js';
 import { registerRateLimits } from './rateLimits/register.js';
+import { registerRecordings } from './recordings/register.js';
+import { registerRecordingShares } from './recordingShares/register.js';
 import { registerRoles } from './roles/register.js';
 import { registerSceneRoutes } from './scenes/routes.js';
 import { registerSessionOwnership } from './sessionOwnership/register.js';
@@ -65,6 +67,8 @@ export const FEATURES = [
   registerContent,
   registerUploads,
   registerPresenting,
+  registerRecordings,
+  registerRecordingShares,
   registerCharacterSocketHandlers,
   registerApartments,
   registerEvents,

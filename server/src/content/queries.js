@@ -121,7 +121,7 @@ export function lockOwner(transaction, ownerId) {
 
 export async function sumOwnedBytes(database, ownerId) {
   const { usedBytes } = await database.queryOne(
-    'SELECT coalesce(sum(size_bytes), 0)::bigint AS used_bytes FROM content_items WHERE owner_id = $1',
+    'SELECT coalesce(sum(size_bytes), 0)::bigint AS used_bytes FROM stored_items WHERE owner_id = $1',
     [ownerId],
   );
   return usedBytes;

@@ -4,15 +4,16 @@ import { StartupError } from '../platform/startup.js';
 
 const MAX_OUTPUT_BYTES = 16 * 1024 * 1024;
 
-function runProgram(program, programArguments) {
+function runProgram(program, programArguments, { signal } = {}) {
   return promisify(execFile)(program, ['-v', 'error', ...programArguments], {
     maxBuffer: MAX_OUTPUT_BYTES,
+    signal,
   });
 }
 
 /** @returns {Promise<{ stdout: string, stderr: string }>} */
-export function runFfmpeg(ffmpegArguments) {
-  return runProgram('ffmpeg', ['-nostdin', '-y', ...ffmpegArguments]);
+export function runFfmpeg(ffmpegArguments, { signal } = {}) {
+  return runProgram('ffmpeg', ['-nostdin', '-y', ...ffmpegArguments], { signal });
 }
 
 /** Returns ffprobe's `{ format, streams }`. */

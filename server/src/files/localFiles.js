@@ -1,5 +1,5 @@
 import { createReadStream, createWriteStream } from 'node:fs';
-import { cp, mkdtemp, rm, stat } from 'node:fs/promises';
+import { cp, mkdtemp, rename, rm, stat } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -36,4 +36,15 @@ export async function copyFromStorage(context, storageKey, filePath) {
   const diskPath = getDiskPath(context, storageKey);
   if (diskPath) await cp(diskPath, filePath);
   else await pipeline(await context.storage.getStream(storageKey), createWriteStream(filePath));
+}
+
+/** Like `storage.put`, but a crash or a full disk leaves the previous contents, as S3 does. */
+export async function replaceStoredFile(context, storageKey, bytes) {
+  const diskPath = getDiskPath(context, storageKey);
+  if (diskPath) {
+    await context.storage.put(`${storageKey}.partial`, bytes);
+    await rename(`${diskPath}.partial`, diskPath);
+  } else {
+    await context.storage.put(storageKey, bytes);
+  }
 }
