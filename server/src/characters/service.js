@@ -35,6 +35,7 @@ export async function answerPrompt(
   const { liveSession, socket } = participant;
   const deadline = getTimeAfter(context.clock, AI_REPLY_TIMEOUT_MS);
   const signal = AbortSignal.timeout(AI_REPLY_TIMEOUT_MS);
+  const locationId = liveSession.location.id;
   const character = await getCharacter(context, liveSession, characterId);
   const question = await acceptChatText(context, socket.data.user, text);
   const facts = await findRelevantFacts(context, { participant, character, question, timeZone });
@@ -44,6 +45,13 @@ export async function answerPrompt(
 
   const reply = await createFilteredReply(context, { character, question, facts, signal });
   if (context.clock.now() < deadline && !signal.aborted) {
+    await context.hooks.notify('aiReplySending', {
+      participant,
+      promptId,
+      locationId,
+      question,
+      text: reply,
+    });
     socket.emit(CHARACTER_EVENTS.reply, { promptId, characterId, text: reply });
   }
 }

@@ -8,14 +8,23 @@ export function insertMessage(database, { sessionId, senderId, text, sentAt, exp
 }
 
 /** Returns the newest messages first. */
-export function findRecentMessages(database, { session, now, limit }) {
+export function findRecentMessages(database, { session, viewerId, now, limit }) {
   return database.query(
     `SELECT chat_messages.id, session_id, sender_id, text, sent_at, display_name,
        get_avatar(sender_id) AS avatar
      FROM chat_messages JOIN users ON users.id = sender_id
      WHERE session_id = $1 AND sent_at >= $2 AND (expires_at IS NULL OR expires_at > $3)
+       AND NOT is_blocked_between(sender_id, $5)
      ORDER BY sequence_number DESC LIMIT $4`,
-    [session.id, session.visibilityChangedAt, now, limit],
+    [session.id, session.visibilityChangedAt, now, limit, viewerId],
+  );
+}
+
+/** Returns null when the message does not exist. */
+export function deleteMessage(database, messageId) {
+  return database.queryOne(
+    'DELETE FROM chat_messages WHERE id = $1 RETURNING id AS message_id, session_id',
+    [messageId],
   );
 }
 

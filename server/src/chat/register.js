@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { MINUTE_MS } from '#protocol/limits.js';
+import { SAFETY_SERVER_EVENTS } from '#protocol/safety.js';
 import { CLIENT_EVENTS } from '#protocol/socketEvents.js';
+import { broadcastEvent, withLiveSession } from '../liveSessions/liveSession.js';
 import { handleSessionEvent } from '../liveSessions/sessionEvents.js';
 import { deleteExpiredMessages } from './queries.js';
 import { listRecentMessages, sendMessage } from './service.js';
@@ -17,6 +19,12 @@ export function registerChat(context) {
   hooks.add('sessionSnapshot', async ({ participant }) => ({
     messages: await listRecentMessages(context, participant),
   }));
+
+  hooks.add('chatMessageRemoved', ({ sessionId, messageId }) =>
+    withLiveSession(context, sessionId, (liveSession) =>
+      broadcastEvent(liveSession, SAFETY_SERVER_EVENTS.chatRemoved, { messageId }),
+    ),
+  );
 
   sweeps.add('chatMessages', MINUTE_MS, () => deleteExpiredMessages(database, clock.now()));
 }

@@ -5,7 +5,7 @@ import { getTimeAfter } from '../platform/clock.js';
 import { parseText } from '../platform/validation.js';
 import { consumeRateLimit } from '../rateLimits/service.js';
 import { getPublicProfile } from '../users/publicProfile.js';
-import { findRecentMessages, insertMessage } from './queries.js';
+import { deleteMessage, findRecentMessages, insertMessage } from './queries.js';
 
 const HOSTLESS_RETENTION_MS = DAY_MS;
 
@@ -61,11 +61,18 @@ export async function sendMessage(context, participant, rawText) {
   return message;
 }
 
+/** Deletes a message without a permission check, and removes it from every participant's chat. */
+export async function removeMessage({ database, hooks }, messageId) {
+  const removal = await deleteMessage(database, messageId);
+  if (removal) await hooks.notifyAllNodes('chatMessageRemoved', removal);
+}
+
 /** Returns the history that a joiner sees, oldest first. */
-export async function listRecentMessages({ clock, database }, { liveSession }) {
+export async function listRecentMessages({ clock, database }, { liveSession, state }) {
   const { session } = liveSession;
   const rows = await findRecentMessages(database, {
     session,
+    viewerId: state.userId,
     now: clock.now(),
     limit: CHAT_HISTORY_COUNT,
   });

@@ -25,6 +25,8 @@ import { SERVER_EVENTS } from '#protocol/socketEvents.js';
  * @property {import('#protocol/layout.js').Pose} pose
  * @property {import('#protocol/layout.js').Pose | null} pendingPose Applied by the next tick.
  * @property {Set<string>} [voiceBlockedUserIds] Set by `setVoiceBlocks`.
+ * @property {Set<string>} blockedUserIds Whom the user has blocked. Set in `participantJoined`.
+ * @property {Set<string>} blockRelatedUserIds Those, and who has blocked the user. Never sent.
  *
  * A session in the memory of its owner node, while anyone is connected or can resume.
  *

@@ -110,10 +110,12 @@ components:
         isDeletionPending: { type: boolean }
     AdministrationSummary:
       type: object
-      required: [memberCount, invitationCount, upgradeRequestCount, deletionRequestCount]
+      required:
+        [memberCount, invitationCount, upgradeRequestCount, deletionRequestCount, reportCount]
       additionalProperties: false
       properties:
         memberCount: { type: integer }
         invitationCount: { type: integer }
         upgradeRequestCount: { type: integer }
         deletionRequestCount: { type: integer }
+        reportCount: { type: integer }

@@ -96,7 +96,7 @@ export function markOperator(database, userId) {
   return database.query('UPDATE users SET is_operator = true WHERE id = $1', [userId]);
 }
 
-export function findAdministrationSummary(database, orgId, now) {
+export function findAdministrationSummary(database, { orgId, managerId, now }) {
   return database.queryOne(
     `SELECT
        (SELECT count(*) FROM users WHERE org_id = $1) AS member_count,
@@ -104,8 +104,10 @@ export function findAdministrationSummary(database, orgId, now) {
          AS invitation_count,
        (SELECT count(*) FROM upgrade_requests WHERE ${MANAGED_ORG_CONDITION}) AS upgrade_request_count,
        (SELECT count(*) FROM deletion_requests WHERE ${MANAGED_ORG_CONDITION} AND state = 'pending')
-         AS deletion_request_count`,
-    [orgId, now],
+         AS deletion_request_count,
+       (SELECT count(*) FROM assigned_reports
+        WHERE ${MANAGED_ORG_CONDITION} AND reported_user_id IS DISTINCT FROM $3) AS report_count`,
+    [orgId, now, managerId],
   );
 }
 

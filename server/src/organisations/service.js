@@ -19,7 +19,8 @@ import {
 const NO_MEMBERSHIP = { orgId: null, tier: 'free', isOrgAdmin: false };
 
 export function getAdministrationSummary({ clock, database }, user, role) {
-  return findAdministrationSummary(database, getManagedOrgId(user, role), clock.now());
+  const orgId = getManagedOrgId(user, role);
+  return findAdministrationSummary(database, { orgId, managerId: user.id, now: clock.now() });
 }
 
 export function listMembers({ database }, admin, query) {

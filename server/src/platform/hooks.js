@@ -35,6 +35,10 @@ const HOOK_NAMES = new Set([
   'reservationExpired',
   // { liveSession, participant, text }. Return { text?, excludedUserIds? }, or throw to refuse.
   'chatMessageSending',
+  // { liveSession, participant }. After `participant.blockRelatedUserIds` changed.
+  'participantBlocksChanged',
+  // { participant, promptId, locationId, question, text }. Before the asker receives the reply.
+  'aiReplySending',
   // { user, timeZone }. Return the facts that an AI character may tell this user.
   'characterFacts',
 
@@ -44,6 +48,12 @@ const HOOK_NAMES = new Set([
   'userChanged',
   // On all nodes. { userId, sessionId }: the user's connections to other sessions must end.
   'userJoinedSession',
+  // On all nodes. { sessionId, messageId }: a manager deleted the message.
+  'chatMessageRemoved',
+  // On all nodes. { userIds }: a block between the two users was added or removed.
+  'blocksChanged',
+  // { userId, blockedUserId }. After the block is stored. Must be idempotent.
+  'userBlocked',
   // { socket }. `socket.data.user` was reloaded and differs from its previous value.
   'socketUserChanged',
 
