@@ -1,5 +1,5 @@
 import { isOrganisationMember } from '#protocol/permissions.js';
-import { assertCanHoldAtLocation } from '../locations/service.js';
+import { canHoldAtLocation } from '../locations/service.js';
 import { sendNotice } from '../organisations/notifications.js';
 import { ApiError } from '../platform/errors.js';
 import { closeSession } from '../sessions/service.js';
@@ -13,15 +13,6 @@ import { findLocationSessions } from './queries.js';
 
 export function notifyLocationLists({ changes }) {
   changes.notifyEveryone(['locations', 'locationDrafts', 'sessions', 'events']);
-}
-
-function canHoldAtLocation(user, location, audience) {
-  try {
-    assertCanHoldAtLocation(user, location, audience);
-    return true;
-  } catch {
-    return false;
-  }
 }
 
 /** A hostless session always ends, because its version was published for another audience. */

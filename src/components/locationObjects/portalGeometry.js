@@ -1,12 +1,18 @@
 import { PLACED_PORTAL_RADIUS } from '@rotunda/protocol/draftLayout.js';
-import { CircleGeometry, Color, Float32BufferAttribute, TorusGeometry } from 'three';
+import {
+  CircleGeometry,
+  Color,
+  Float32BufferAttribute,
+  SRGBColorSpace,
+  TorusGeometry,
+} from 'three';
 import { mergeGeometries } from 'three/addons/utils/BufferGeometryUtils.js';
-import { colors } from '../../global/theme.js';
 
 const RING_THICKNESS = 0.09;
 const RING_SEGMENT_COUNT = 40;
 const TUBE_SEGMENT_COUNT = 6;
 const VERTICAL_STRETCH = 1.2;
+const LIGHTNESS = { ring: 0.3, ringShading: 0.1, discCenter: 0.95, discEdge: 0.52 };
 const OUTER_RADIUS = PLACED_PORTAL_RADIUS + RING_THICKNESS;
 
 export const PORTAL_SIZE = {
@@ -15,11 +21,11 @@ export const PORTAL_SIZE = {
   depth: 2 * RING_THICKNESS,
 };
 
-/** Colours each vertex with `color`, mixed with white by `getWhiteFraction(vertexIndex)`. */
-function paintVertices(geometry, color, getWhiteFraction) {
-  const white = new Color(colors.white);
+/** Gives each vertex the hue and saturation of `color`, and `getLightness(vertexIndex)`. */
+function paintVertices(geometry, color, getLightness) {
+  const { h: hue, s: saturation } = new Color(color).getHSL({}, SRGBColorSpace);
   const values = Array.from({ length: geometry.attributes.position.count }, (_value, vertexIndex) =>
-    new Color(color).lerp(white, getWhiteFraction(vertexIndex)).toArray(),
+    new Color().setHSL(hue, saturation, getLightness(vertexIndex), SRGBColorSpace).toArray(),
   );
   return geometry.setAttribute('color', new Float32BufferAttribute(values.flat(), 3));
 }
@@ -32,13 +38,16 @@ export function createPortalGeometry(color) {
     TUBE_SEGMENT_COUNT,
     RING_SEGMENT_COUNT,
   );
+  const { normal } = ring.attributes;
   paintVertices(
     ring,
     color,
-    (vertexIndex) => 0.25 * Math.max(ring.attributes.normal.getY(vertexIndex), 0),
+    (vertexIndex) => LIGHTNESS.ring + LIGHTNESS.ringShading * normal.getY(vertexIndex),
   );
   const disc = new CircleGeometry(PLACED_PORTAL_RADIUS, RING_SEGMENT_COUNT);
-  paintVertices(disc, color, (vertexIndex) => (vertexIndex === 0 ? 1 : 0.2));
+  paintVertices(disc, color, (vertexIndex) =>
+    vertexIndex === 0 ? LIGHTNESS.discCenter : LIGHTNESS.discEdge,
+  );
   return mergeGeometries([ring, disc, disc.clone().rotateY(Math.PI)])
     .scale(1, VERTICAL_STRETCH, 1)
     .translate(0, PORTAL_SIZE.height / 2, 0);
