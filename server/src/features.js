@@ -2,6 +2,7 @@ import { registerApartments } from './apartments/register.js';
 import { registerAuditLogRoutes } from './auditLog/routes.js';
 import { registerAuth } from './auth/register.js';
 import { registerBanRoutes } from './bans/routes.js';
+import { registerBlocks } from './blocks/register.js';
 import { registerCharacterSocketHandlers } from './characters/socketHandlers.js';
 import { registerChat } from './chat/register.js';
 import { registerCluster } from './cluster/register.js';
@@ -24,16 +25,19 @@ import { registerPropRoutes } from './props/routes.js';
 import { registerRateLimits } from './rateLimits/register.js';
 import { registerRecordings } from './recordings/register.js';
 import { registerRecordingShares } from './recordingShares/register.js';
+import { registerReports } from './reports/register.js';
 import { registerRoles } from './roles/register.js';
 import { registerSceneRoutes } from './scenes/routes.js';
 import { registerSessionOwnership } from './sessionOwnership/register.js';
 import { registerSessions } from './sessions/register.js';
 import { registerSignImageRoutes } from './signImages/routes.js';
 import { registerSso } from './sso/register.js';
+import { registerSuspensionRoutes } from './suspensions/routes.js';
 import { registerUpgradeRequestRoutes } from './upgradeRequests/routes.js';
 import { registerUploads } from './uploads/register.js';
 import { registerUserRoutes } from './users/routes.js';
 import { registerVoice } from './voice/register.js';
+import { registerWordFilter } from './wordFilter/register.js';
 
 /** Each function takes the context and adds a feature's routes, socket events, hooks, sweeps and jobs. */
 export const FEATURES = [
@@ -64,6 +68,10 @@ export const FEATURES = [
   registerRoles,
   registerVoice,
   registerChat,
+  registerWordFilter,
+  registerBlocks,
+  registerReports,
+  registerSuspensionRoutes,
   registerContent,
   registerUploads,
   registerPresenting,
