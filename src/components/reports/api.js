@@ -1,0 +1,10 @@
+import { apiClient } from '../../data/apiClient.js';
+
+export async function createReport(report) {
+  await apiClient.post('/reports', report);
+}
+
+/** @param {'dismiss' | 'remove' | 'suspend'} action */
+export async function resolveReport(reportId, action) {
+  await apiClient.post(`/reports/${reportId}/resolve`, { action });
+}
