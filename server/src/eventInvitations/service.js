@@ -11,7 +11,7 @@ import { lockUser } from '../organisations/queries.js';
 import { getSecondsUntil, getTimeAfter } from '../platform/clock.js';
 import { ApiError } from '../platform/errors.js';
 import { assertNoInputError, assertPaidTier } from '../platform/validation.js';
-import { enqueueCalendarEmails } from '../rsvps/emails.js';
+import { announceCalendarChanges } from '../rsvps/emails.js';
 import { markRsvpCancelled } from '../rsvps/queries.js';
 import {
   deleteInvitation,
@@ -109,7 +109,7 @@ export async function removeGuest(context, host, eventId, guestId) {
   if (!guest) throw new ApiError('not_found', 'That person is no longer on the guest list.');
 
   await deleteInvitation(database, event, guest.email);
-  await enqueueCalendarEmails(context, await markRsvpCancelled(database, eventId, guest.userId));
+  await announceCalendarChanges(context, await markRsvpCancelled(database, eventId, guest.userId));
   await removeNotifications(context, { subjectId: eventId, emails: [guest.email] });
   notifyEventsChanged(context);
 }

@@ -10,7 +10,7 @@ const LISTED_EVENT_COUNT = 3;
 export async function getEventFacts(context, { user, timeZone }) {
   const now = context.clock.now();
   const zoneOptions = { in: tz(timeZone) };
-  const { items: events } = await listEvents(context, user, { limit: SEARCHED_EVENT_COUNT });
+  const { items: events } = await listEvents(context, { user }, { limit: SEARCHED_EVENT_COUNT });
 
   const getDayOffset = (event) => differenceInCalendarDays(event.startsAt, now, zoneOptions);
 

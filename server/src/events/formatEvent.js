@@ -8,8 +8,11 @@ export function getEventState(event, now) {
   return now >= getEntryTime(event) ? 'live' : 'upcoming';
 }
 
-/** Converts a row from `findEvent` to the API's Event object. */
-export function formatEvent(context, event) {
+/** Converts a row from `findEvent` to the API's Event object. `tokenHash` is the viewer's. */
+export function formatEvent(context, event, tokenHash) {
+  const state = getEventState(event, context.clock.now());
+  // Only an unfinished event lets its guests read a restricted location's own cover.
+  const canReadCover = event.isVisible && (state === 'upcoming' || state === 'live');
   return {
     id: event.id,
     title: event.title,
@@ -20,9 +23,11 @@ export function formatEvent(context, event) {
     startsAt: event.startsAt,
     endsAt: event.endsAt,
     timeZone: event.timeZone,
-    state: getEventState(event, context.clock.now()),
+    state,
     locationId: event.location.id,
-    location: event.location.id && formatLocationSummary(context, event.location),
+    location:
+      event.location.id &&
+      formatLocationSummary(context, event.location, canReadCover ? tokenHash : undefined),
     sessionId: event.sessionId,
     hostId: event.hostId,
     hostName: event.hostName,

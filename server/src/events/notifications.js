@@ -22,3 +22,8 @@ export function addEventNotifications(context, event, kind, recipients) {
 export function notifyEventsChanged({ changes }) {
   changes.notifyEveryone(['events']);
 }
+
+/** Apps refetch this resource on every screen, so only the affected users are told. */
+export function notifyRemindersChanged({ changes }, userIds) {
+  changes.notifyUsers(userIds, ['eventReminders']);
+}

@@ -3,10 +3,11 @@ import { deleteReceivedInvitations } from '../eventInvitations/queries.js';
 import { getTimeAfter } from '../platform/clock.js';
 import { deleteHostRsvps } from '../rsvps/queries.js';
 import { removeGuestsWithoutAccess } from '../rsvps/service.js';
+import { notifyRemindersChanged } from './notifications.js';
 import {
   deleteHostlessEvents,
   eraseHostedEvents,
-  findDependentEvents,
+  findUnfinishedHostedEvents,
   findFollowedOrganisationEvents,
   transferOrganisationEvents,
 } from './queries.js';
@@ -20,6 +21,7 @@ async function transferEvents(context, { transaction, onCommit, ...transfer }) {
   await deleteHostRsvps(transaction, transfer.successorId);
   const followedEvents = await findFollowedOrganisationEvents(transaction, transfer);
   onCommit(async () => {
+    notifyRemindersChanged(context, [transfer.userId, transfer.successorId]);
     for (const { id } of [...transferredEvents, ...followedEvents])
       await removeGuestsWithoutAccess(context, id);
     for (const { sessionId } of transferredEvents)
@@ -29,7 +31,7 @@ async function transferEvents(context, { transaction, onCommit, ...transfer }) {
 
 async function eraseUserEvents(context, user) {
   const { clock, database } = context;
-  for (const { id } of await findDependentEvents(database, user.id, clock.now()))
+  for (const { id } of await findUnfinishedHostedEvents(database, user.id, clock.now()))
     await cancelEvent(context, id);
   await eraseHostedEvents(database, user.id, getTimeAfter(clock, -CANCELLATION_RETENTION_MS));
   await deleteReceivedInvitations(database, user.email);

@@ -173,22 +173,35 @@ export function clearEndedSessionPersistence(database, now) {
   );
 }
 
-/** Returns the unfinished events that the user hosts, and those at the user's locations. */
-export function findDependentEvents(database, userId, now) {
+export function findUnfinishedHostedEvents(database, hostId, now) {
   return database.query(
-    `SELECT id FROM events
-     WHERE ends_at > $2 AND cancelled_at IS NULL
-       AND (host_id = $1 OR location_id = ANY (ARRAY(SELECT id FROM locations WHERE owner_id = $1)))`,
-    [userId, now],
+    'SELECT id FROM events WHERE host_id = $1 AND ends_at > $2 AND cancelled_at IS NULL',
+    [hostId, now],
   );
 }
 
+/** Returns the unfinished events at the location, and those whose session is there now. */
 export function findLocationEvents(database, { locationId, viewerId, now }) {
   return database.query(
-    `${SELECT_EVENTS} WHERE events.location_id = $2 AND ends_at > $3 AND cancelled_at IS NULL
+    `${SELECT_EVENTS}
+     WHERE events.id IN (
+       SELECT id FROM events WHERE location_id = $2 AND ends_at > $3 AND cancelled_at IS NULL
+       UNION SELECT events.id FROM sessions JOIN events ON session_id = sessions.id
+         WHERE sessions.location_id = $2 AND state <> 'closed')
      ORDER BY starts_at`,
     [viewerId, locationId, now],
   );
+}
+
+export async function hasVisibleEventAtLocation(database, { userId, locationId, now }) {
+  const { exists } = await database.queryOne(
+    `SELECT EXISTS (
+       SELECT FROM events, users
+       WHERE users.id = $1 AND location_id = $2 AND ends_at > $3 AND cancelled_at IS NULL
+         AND can_see_event(events, users))`,
+    [userId, locationId, now],
+  );
+  return exists;
 }
 
 /** Revokes the invite links too. Returns the id and `sessionId` of each event. */

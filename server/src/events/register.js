@@ -3,6 +3,7 @@ import { registerEventInvitations } from '../eventInvitations/register.js';
 import { registerRsvps } from '../rsvps/register.js';
 import { admitToEventSession, assertEventSessionChangesAllowed } from './eventSession.js';
 import { getEventFacts } from './facts.js';
+import { registerEventLocationHooks } from './locationHooks.js';
 import { notifyEventsChanged } from './notifications.js';
 import { registerEventOwnership } from './ownership.js';
 import { findSessionEvent, markEventEndedEarly } from './queries.js';
@@ -34,6 +35,7 @@ export function registerEvents(context) {
   registerRsvps(context);
   registerEventInvitations(context);
   registerEventOwnership(context);
+  registerEventLocationHooks(context);
   registerSessionHooks(context);
   context.hooks.add('characterFacts', (payload) => getEventFacts(context, payload));
   context.sweeps.add('liveEvents', SWEEP_INTERVAL_MS, () => announceLiveEvents(context));

@@ -8,19 +8,23 @@ export function registerEventRoutes(context) {
   const { router } = context;
 
   router.get('/events', async (request, response) => {
-    response.json(await listEvents(context, request.user, request.query));
+    response.json(await listEvents(context, request, request.query));
   });
 
   router.post('/events', async (request, response) => {
-    response.status(201).json(await createEvent(context, request.user, request.body));
+    const eventId = await createEvent(context, request.user, request.body);
+    response.status(201).json(await getEvent(context, request, eventId));
   });
 
-  router.get('/events/:eventId', async ({ user, params, query }, response) => {
-    response.json(await getEvent(context, user, params.eventId, query.inviteToken));
+  router.get('/events/:eventId', async (request, response) => {
+    response.json(
+      await getEvent(context, request, request.params.eventId, request.query.inviteToken),
+    );
   });
 
-  router.patch('/events/:eventId', async ({ user, params, body }, response) => {
-    response.json(await updateEvent(context, user, params.eventId, body));
+  router.patch('/events/:eventId', async (request, response) => {
+    await updateEvent(context, request.user, request.params.eventId, request.body);
+    response.json(await getEvent(context, request, request.params.eventId));
   });
 
   router.delete('/events/:eventId', async ({ user, params }, response) => {

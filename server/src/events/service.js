@@ -6,7 +6,7 @@ import { updateNotificationTitles } from '../notifications/queries.js';
 import { removeNotifications } from '../notifications/service.js';
 import { assertNoInputError, assertPaidTier } from '../platform/validation.js';
 import { consumeRateLimit } from '../rateLimits/service.js';
-import { enqueueCalendarEmails } from '../rsvps/emails.js';
+import { announceCalendarChanges } from '../rsvps/emails.js';
 import { incrementCalendarSequences } from '../rsvps/queries.js';
 import { removeGuestsWithoutAccess } from '../rsvps/service.js';
 import { closeSession, saveSessionChanges } from '../sessions/service.js';
@@ -14,7 +14,11 @@ import { assertEventCurrent, getHostedEvent, getVisibleEvent } from './access.js
 import { EVENT_DEFAULTS, getSessionSettings, resolveEventDetails } from './details.js';
 import { insertEventSession } from './eventSession.js';
 import { formatEvent } from './formatEvent.js';
-import { addEventNotifications, notifyEventsChanged } from './notifications.js';
+import {
+  addEventNotifications,
+  notifyEventsChanged,
+  notifyRemindersChanged,
+} from './notifications.js';
 import {
   findCurrentEvents,
   findLockedEvent,
@@ -30,19 +34,23 @@ const SAVE_RATE_LIMIT = {
   message: "You've saved a lot of events. Try again later.",
 };
 
-export function listEvents(context, user, query) {
+export function listEvents(context, { user, tokenHash }, query) {
   const { filter = 'all' } = query;
   const findEvents = filter === 'past' ? findPastEvents : findCurrentEvents;
   return loadPage(
     query,
     ['startsAt', 'id'],
     (page) => findEvents(context.database, user, { ...page, filter, now: context.clock.now() }),
-    (event) => formatEvent(context, event),
+    (event) => formatEvent(context, event, tokenHash),
   );
 }
 
-export async function getEvent(context, user, eventId, inviteToken) {
-  return formatEvent(context, await getVisibleEvent(context, user, eventId, inviteToken));
+export async function getEvent(context, { user, tokenHash }, eventId, inviteToken) {
+  return formatEvent(
+    context,
+    await getVisibleEvent(context, user, eventId, inviteToken),
+    tokenHash,
+  );
 }
 
 async function assertCanSaveEvent(context, user) {
@@ -50,6 +58,7 @@ async function assertCanSaveEvent(context, user) {
   await consumeRateLimit(context, { ...SAVE_RATE_LIMIT, key: `saveEvent:${user.id}` });
 }
 
+/** Returns the id of the new event. */
 export async function createEvent(context, user, body) {
   await assertCanSaveEvent(context, user);
   const details = await resolveEventDetails(context, user, { ...EVENT_DEFAULTS, ...body });
@@ -59,7 +68,8 @@ export async function createEvent(context, user, body) {
     return insertEvent(transaction, { ...event, sessionId });
   });
   notifyEventsChanged(context);
-  return getEvent(context, user, eventId);
+  notifyRemindersChanged(context, [user.id]);
+  return eventId;
 }
 
 async function updateSessionFromEvent(context, previousEvent, details) {
@@ -83,7 +93,7 @@ async function announceChanges(context, previousEvent, details) {
     return;
 
   const rsvps = await incrementCalendarSequences(context.database, event.id);
-  await enqueueCalendarEmails(context, rsvps, { isUpdate: true });
+  await announceCalendarChanges(context, rsvps, { isUpdate: true });
   if (isRenamed) await updateNotificationTitles(context.database, event.id, event.title);
   if (isRescheduledOrMoved) {
     await removeNotifications(context, { subjectId: event.id, kind: 'eventReminder' });
@@ -113,7 +123,7 @@ export async function updateEvent(context, user, eventId, body) {
   if (details.visibility !== event.visibility) await removeGuestsWithoutAccess(context, event.id);
   await announceChanges(context, event, details);
   notifyEventsChanged(context);
-  return getEvent(context, user, event.id);
+  notifyRemindersChanged(context, [user.id]);
 }
 
 /** Closes the session and tells the guests. Does nothing to an event that is already cancelled. */
@@ -124,13 +134,14 @@ export async function cancelEvent(context, eventId) {
   if (event.sessionId) await closeSession(context, event.sessionId);
 
   const rsvps = await incrementCalendarSequences(database, eventId);
-  await enqueueCalendarEmails(context, rsvps);
+  await announceCalendarChanges(context, rsvps);
   await removeNotifications(context, { subjectId: eventId });
   await addEventNotifications(context, event, 'eventCancellation', {
     userIds: rsvps.map(({ userId }) => userId),
     emails: await findInvitedEmails(database, eventId),
   });
   notifyEventsChanged(context);
+  notifyRemindersChanged(context, [event.hostId]);
 }
 
 export async function cancelHostedEvent(context, user, eventId) {

@@ -1,6 +1,7 @@
 import { EARLY_ENTRY_MINUTES } from '#protocol/events.js';
 import { composeEventEmail } from '../events/composeEventEmail.js';
 import { getEventState } from '../events/formatEvent.js';
+import { notifyRemindersChanged } from '../events/notifications.js';
 import { findEvent } from '../events/queries.js';
 import { defineEmailJob } from '../platform/emailJobs.js';
 import { renderEmail } from '../platform/emailLayout.js';
@@ -10,9 +11,17 @@ import { findRsvp } from './queries.js';
 const CALENDAR_QUEUE = 'eventCalendarEmail';
 const REMINDER_QUEUE = 'eventReminderEmail';
 
-/** @param {{ eventId: string, userId: string, calendarSequence: number }[]} rsvps */
-export async function enqueueCalendarEmails({ jobs }, rsvps, { isUpdate = false } = {}) {
-  for (const rsvp of rsvps) await jobs.enqueue(CALENDAR_QUEUE, { ...rsvp, isUpdate });
+/**
+ * Updates each guest's calendar by email, and the reminder on their phone.
+ *
+ * @param {{ eventId: string, userId: string, calendarSequence: number }[]} rsvps
+ */
+export async function announceCalendarChanges(context, rsvps, { isUpdate = false } = {}) {
+  for (const rsvp of rsvps) await context.jobs.enqueue(CALENDAR_QUEUE, { ...rsvp, isUpdate });
+  notifyRemindersChanged(
+    context,
+    rsvps.map(({ userId }) => userId),
+  );
 }
 
 export async function enqueueReminderEmails({ jobs }, eventId, userIds) {
@@ -47,7 +56,7 @@ async function composeCalendarEmail(context, { eventId, userId, calendarSequence
   const message = composeEventEmail(context.config, event, {
     recipient: rsvp,
     heading: `${isUpdate ? 'Updated' : "You're going"}: ${event.title}`,
-    footnote: `You can join from ${EARLY_ENTRY_MINUTES} minutes before the start. The organiser can see your name and email address.`,
+    footnote: `You can join from ${EARLY_ENTRY_MINUTES} minutes before the start. The organiser sees your name, email and how long you attend.`,
   });
   return { ...message, icalEvent: createCalendarEntry(context, 'REQUEST', event, rsvp) };
 }

@@ -1,3 +1,4 @@
+import { getEvent } from '../events/service.js';
 import { defineRsvpEmailJobs } from './emails.js';
 import { cancelRsvp, createRsvp } from './service.js';
 
@@ -5,8 +6,9 @@ export function registerRsvps(context) {
   const { router } = context;
   defineRsvpEmailJobs(context);
 
-  router.post('/events/:eventId/rsvp', async ({ user, params, body }, response) => {
-    response.json(await createRsvp(context, user, params.eventId, body));
+  router.post('/events/:eventId/rsvp', async (request, response) => {
+    await createRsvp(context, request.user, request.params.eventId, request.body);
+    response.json(await getEvent(context, request, request.params.eventId));
   });
 
   router.delete('/events/:eventId/rsvp', async ({ user, params }, response) => {

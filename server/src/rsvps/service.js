@@ -3,14 +3,13 @@ import { HOUR_MS } from '#protocol/limits.js';
 import { deleteOutsiderInvitations, insertInvitations } from '../eventInvitations/queries.js';
 import { assertEventCurrent, getVisibleEvent } from '../events/access.js';
 import { parseTimeZone } from '../events/details.js';
-import { formatEvent } from '../events/formatEvent.js';
 import { notifyEventsChanged } from '../events/notifications.js';
-import { deleteInaccessibleNotifications, findEvent, findLockedEvent } from '../events/queries.js';
+import { deleteInaccessibleNotifications, findLockedEvent } from '../events/queries.js';
 import { ApiError } from '../platform/errors.js';
 import { consumeRateLimit } from '../rateLimits/service.js';
 import { findMembership } from '../sessions/queries.js';
 import { assertNotBanned } from '../sessions/reservations.js';
-import { enqueueCalendarEmails } from './emails.js';
+import { announceCalendarChanges } from './emails.js';
 import {
   countOtherGuests,
   markInaccessibleRsvpsCancelled,
@@ -51,14 +50,16 @@ export async function createRsvp(context, user, eventId, body = {}) {
   const rsvps = await database.runTransaction((transaction) =>
     saveRsvp(context, transaction, user, { eventId, timeZone }),
   );
-  await enqueueCalendarEmails(context, rsvps);
+  await announceCalendarChanges(context, rsvps);
   notifyEventsChanged(context);
-  return formatEvent(context, await findEvent(database, eventId, user.id));
 }
 
 export async function cancelRsvp(context, user, eventId) {
   assertEventCurrent(await getVisibleEvent(context, user, eventId), context.clock.now());
-  await enqueueCalendarEmails(context, await markRsvpCancelled(context.database, eventId, user.id));
+  await announceCalendarChanges(
+    context,
+    await markRsvpCancelled(context.database, eventId, user.id),
+  );
   notifyEventsChanged(context);
 }
 
@@ -67,7 +68,7 @@ export async function removeGuestsWithoutAccess(context, eventId) {
   const { changes, clock, database } = context;
   await deleteOutsiderInvitations(database, eventId);
   await deleteInaccessibleNotifications(database, eventId);
-  await enqueueCalendarEmails(
+  await announceCalendarChanges(
     context,
     await markInaccessibleRsvpsCancelled(database, eventId, clock.now()),
   );
