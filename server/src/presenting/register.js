@@ -30,9 +30,13 @@ function addSessionHooks(context) {
   hooks.add('sessionLocationChanging', ({ transaction, sessionId }) =>
     deleteSessionContent(transaction, sessionId),
   );
-  hooks.add('liveSessionUpdated', ({ liveSession }) =>
-    publishPresentingChanges(context, liveSession),
-  );
+  hooks.add('liveSessionUpdated', async ({ liveSession, previousSession }) => {
+    // A participant can add a row between the location change's commit and this hook.
+    if (liveSession.session.locationId !== previousSession.locationId) {
+      await deleteSessionContent(database, liveSession.id);
+    }
+    await publishPresentingChanges(context, liveSession);
+  });
   hooks.add('liveSessionReleased', async ({ liveSession, reason }) => {
     if (reason === 'empty') await pauseVideo(context, liveSession);
   });

@@ -47,8 +47,14 @@ function FullScreenStream({ stream, badges, actions }) {
       icon={areControlsShown ? 'eye-off-outline' : 'eye-outline'}
       label={areControlsShown ? 'Hide controls' : 'Show controls'}
       onPress={() => setAreControlsShown(!areControlsShown)}
-      style={styles.toggle}
     />
+  );
+  // The badges say that the session is being recorded, so they stay.
+  const minimalBar = (
+    <View style={styles.minimalBar}>
+      {badges}
+      {toggleButton}
+    </View>
   );
   const topBar = (
     <TopBar
@@ -69,7 +75,7 @@ function FullScreenStream({ stream, badges, actions }) {
     <View role="region" aria-label="Full screen" style={[StyleSheet.absoluteFill, styles.viewer]}>
       <StreamContent stream={stream} details={details} />
       <ControlsFrame
-        top={areControlsShown ? topBar : toggleButton}
+        top={areControlsShown ? topBar : minimalBar}
         bottomEnd={areControlsShown && actions}
         footer={areControlsShown && <StreamControls stream={stream} details={details} />}
       />
@@ -102,7 +108,12 @@ export function StreamViewer({ badges, actions, onIdleScreenTap }) {
 
 const styles = StyleSheet.create({
   viewer: { backgroundColor: colors.heading },
-  toggle: { alignSelf: 'flex-end' },
+  minimalBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-end',
+    gap: spacing.tiny,
+  },
   controls: { alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
   slideControls: { alignSelf: 'center' },
   position: { paddingHorizontal: spacing.medium },
