@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useIsOffline } from '../../data/connectivity.js';
+import { spacing } from '../../global/theme.js';
+import { Badge } from '../ui/Badge.js';
+import { CoverCard } from '../ui/CoverCard.js';
+import { formatLiveSummary, formatTimeRange } from './eventText.js';
+import { JoinEventButton } from './JoinEventButton.js';
+
+export function LiveEventCard({ event }) {
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  return (
+    <CoverCard
+      large
+      greyed={isOffline}
+      imageUrl={event.location?.coverUrl}
+      title={event.title}
+      subtitle={formatLiveSummary(event)}
+      badge={
+        <View style={styles.badges}>
+          {!isOffline && <Badge tone="live" label="LIVE" />}
+          <Badge tone="world" label={formatTimeRange(event)} />
+        </View>
+      }
+      action={<JoinEventButton pill variant="onBrand" event={event} disabled={isOffline} />}
+      onPress={() => navigation.navigate('Event', { eventId: event.id })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', gap: spacing.tiny },
+});

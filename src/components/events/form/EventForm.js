@@ -1,0 +1,77 @@
+import {
+  EVENT_DESCRIPTION_LENGTH,
+  EVENT_KINDS,
+  MAX_EVENT_CAPACITY,
+} from '@rotunda/protocol/events.js';
+import { TITLE_LENGTH } from '@rotunda/protocol/limits.js';
+import { ScopePicker } from '../../content/ScopePicker.js';
+import { LocationField } from '../../locations/LocationField.js';
+import { Button } from '../../ui/Button.js';
+import { FieldError } from '../../ui/FieldError.js';
+import { ScrollBody } from '../../ui/ScrollBody.js';
+import { SegmentedControl } from '../../ui/SegmentedControl.js';
+import { TextField } from '../../ui/TextField.js';
+import { KIND_LABELS } from '../eventText.js';
+import { ScheduleFields } from './ScheduleFields.js';
+import { useEventForm } from './useEventForm.js';
+
+const KIND_OPTIONS = EVENT_KINDS.map((value) => ({ value, label: KIND_LABELS[value] }));
+const VISIBILITY_DESCRIPTIONS = { private: 'Only the people that you invite' };
+
+/** Fills a StackScreen that has `scroll={false}`. Without `editedEvent`, it creates an event. */
+export function EventForm({ initialValues, editedEvent }) {
+  const form = useEventForm(initialValues, editedEvent);
+  // The field with the error can be scrolled out of view.
+  const hasFieldError = Object.values(form.errors).some(Boolean);
+
+  function getControlProps(name) {
+    return { value: form.values[name], onChange: (value) => form.setValue(name, value) };
+  }
+
+  return (
+    <ScrollBody
+      footer={
+        <>
+          <FieldError
+            message={hasFieldError ? 'Check the fields marked in red.' : form.submitError}
+          />
+          <Button
+            label={editedEvent ? 'Save changes' : 'Schedule event'}
+            loading={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
+      }
+    >
+      <SegmentedControl label="Kind of event" options={KIND_OPTIONS} {...getControlProps('kind')} />
+      <TextField
+        label="Title"
+        placeholder="What is it called?"
+        maxCharacters={TITLE_LENGTH.max}
+        enterKeyHint="done"
+        {...form.getFieldProps('title')}
+      />
+      <ScheduleFields form={form} />
+      <LocationField error={form.errors.location} {...getControlProps('location')} />
+      <ScopePicker
+        label="Who can come"
+        descriptions={VISIBILITY_DESCRIPTIONS}
+        {...getControlProps('visibility')}
+      />
+      <TextField
+        label="Places"
+        hint={`Up to ${MAX_EVENT_CAPACITY} guests, besides you.`}
+        inputMode="numeric"
+        selectTextOnFocus
+        {...form.getFieldProps('capacity')}
+      />
+      <TextField
+        multiline
+        label="Description"
+        placeholder="What will happen? (optional)"
+        maxCharacters={EVENT_DESCRIPTION_LENGTH.max}
+        {...form.getFieldProps('description')}
+      />
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,11 @@
+import { Section } from '../../ui/Section.js';
+import { Text } from '../../ui/Text.js';
+
+export function EventDescription({ event }) {
+  if (event.description === '') return null;
+  return (
+    <Section title="About">
+      <Text selectable>{event.description}</Text>
+    </Section>
+  );
+}
