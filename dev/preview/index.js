@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../../src/App.js';
 import { liveWorld } from '../../src/components/world/liveWorld.js';
 import { resolveApiUrl } from '../../src/services/apiUrl.js';
+import { ignoreInterruptedPlayback } from './ignoreInterruptedPlayback.js';
 import { previewAuthBrowser } from './previewAuthBrowser.js';
 import { PreviewCanvas } from './PreviewCanvas.js';
 import { previewFiles } from './previewFiles.js';
@@ -29,4 +30,5 @@ const previewServices = {
 // Poses are not in the DOM, so end-to-end tests and the console read them here.
 window.liveWorld = liveWorld;
 
+ignoreInterruptedPlayback();
 registerRootComponent(() => <App services={previewServices} />);
