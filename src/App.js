@@ -24,6 +24,7 @@ export function App({ services }) {
       subscribeToSignOut(() => {
         store.dispatch(resetStore());
         services.files.clearCache();
+        services.localNotifications.removeAll();
       }),
     [services, store],
   );

@@ -1,5 +1,6 @@
 import { seedAccounts } from './accounts.js';
 import { seedContent } from './content.js';
+import { refreshEvents } from './events.js';
 import { seedOrganisations } from './organisations.js';
 
 /** Each function takes `{ context, url }` and runs once for a database, in this order. */
@@ -18,4 +19,5 @@ export async function seedDemoData(server) {
     await seedFunction(server);
     await database.query('INSERT INTO demo_seeds (name) VALUES ($1)', [name]);
   }
+  await refreshEvents(server);
 }

@@ -5,7 +5,9 @@ import { resolveApiUrl } from '../../src/services/apiUrl.js';
 import { ignoreInterruptedPlayback } from './ignoreInterruptedPlayback.js';
 import { previewAuthBrowser } from './previewAuthBrowser.js';
 import { PreviewCanvas } from './PreviewCanvas.js';
+import { PreviewDateTimeInput } from './PreviewDateTimeInput.js';
 import { previewFiles } from './previewFiles.js';
+import { previewLocalNotifications } from './previewLocalNotifications.js';
 import { PreviewSafeAreaProvider } from './PreviewSafeAreaProvider.js';
 import { previewShareSheet } from './previewShareSheet.js';
 import { previewUploadFiles } from './previewUploadFiles.js';
@@ -19,7 +21,9 @@ const previewServices = {
   apiUrl: resolveApiUrl(configuredApiUrl, window.location.host),
   authBrowser: previewAuthBrowser,
   Canvas: PreviewCanvas,
+  DateTimeInput: PreviewDateTimeInput,
   files: previewFiles,
+  localNotifications: previewLocalNotifications,
   orientation: { setRotationAllowed: () => {} },
   SafeAreaProvider: PreviewSafeAreaProvider,
   shareSheet: previewShareSheet,

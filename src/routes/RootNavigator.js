@@ -4,6 +4,7 @@ import { useIsSignedIn } from '../data/accessToken.js';
 import { CurrentUserContext, useCurrentUserQuery } from '../data/currentUser.js';
 import { AccountLoadingScreen } from '../screens/AccountLoadingScreen.js';
 import { SignInScreen } from '../screens/SignInScreen.js';
+import { LINKING_OPTIONS } from './deepLinks.js';
 import { StackNavigator } from './StackNavigator.js';
 import { REQUIRED_SCREENS, STACK_SCREENS } from './stackScreens.js';
 import { TabNavigator } from './TabNavigator.js';
@@ -35,7 +36,7 @@ function Navigation({ user }) {
   const screens = getScreens(user);
   return (
     <CurrentUserContext value={user}>
-      <NavigationContainer key={screens[0].name}>
+      <NavigationContainer key={screens[0].name} linking={LINKING_OPTIONS}>
         <OverlayProvider>
           <StackNavigator screens={screens} />
         </OverlayProvider>

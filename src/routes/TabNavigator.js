@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEventReminders } from '../components/events/useEventReminders.js';
 import { useOpenPendingLink } from './deepLinks.js';
 import { TabBar } from './TabBar.js';
 import { TAB_SCREENS } from './tabScreens.js';
@@ -7,6 +8,7 @@ const Tab = createBottomTabNavigator();
 
 export function TabNavigator() {
   useOpenPendingLink();
+  useEventReminders();
   return (
     <Tab.Navigator
       tabBar={(barProps) => <TabBar {...barProps} />}

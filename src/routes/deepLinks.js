@@ -20,6 +20,9 @@ const LINK_CONFIG = {
   screens: { Tabs: { screens: getPathsByName(TAB_SCREENS) }, ...getPathsByName(STACK_SCREENS) },
 };
 
+/** Lets `useLinkTo` open an app path. Links from outside the app go through `startLinkCapture`. */
+export const LINKING_OPTIONS = { enabled: false, prefixes: [SCHEME_PREFIX], config: LINK_CONFIG };
+
 const pendingAction = createObservableValue(null);
 
 /** Returns the navigation action for `url`, or undefined when no screen has its path. */

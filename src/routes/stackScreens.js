@@ -6,6 +6,7 @@ import { ContentViewerScreen } from '../screens/ContentViewerScreen.js';
 import { DeletionPendingScreen } from '../screens/DeletionPendingScreen.js';
 import { WorldScreen } from '../screens/WorldScreen.js';
 import { ADMINISTRATION_SCREENS } from './administrationScreens.js';
+import { EVENT_SCREENS } from './eventScreens.js';
 import { SESSION_SCREENS } from './sessionScreens.js';
 
 /**
@@ -29,6 +30,7 @@ export const STACK_SCREENS = [
   { name: 'EditAvatar', component: AvatarSetupScreen },
   { name: 'World', component: WorldScreen, isScene: true },
   ...ADMINISTRATION_SCREENS,
+  ...EVENT_SCREENS,
   ...SESSION_SCREENS,
 ];
 

@@ -3,7 +3,9 @@ import Constants from 'expo-constants';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { resolveApiUrl } from './apiUrl.js';
 import { authBrowser } from './authBrowser.js';
+import { DateTimeInput } from './DateTimeInput.js';
 import { files } from './files.js';
+import { localNotifications } from './localNotifications.js';
 import { orientation } from './orientation.js';
 import { shareSheet } from './shareSheet.js';
 import { uploadFiles } from './uploadFiles.js';
@@ -14,7 +16,9 @@ export const deviceServices = {
   apiUrl: resolveApiUrl(process.env.EXPO_PUBLIC_API_URL, Constants.expoConfig?.hostUri),
   authBrowser,
   Canvas,
+  DateTimeInput,
   files,
+  localNotifications,
   orientation,
   SafeAreaProvider,
   shareSheet,
