@@ -3,6 +3,7 @@ import { joinLocation } from '../server/test/support/testSessions.js';
 import { getPlanarDistance } from '../src/components/world/simulation/collisions.js';
 import { getButton } from './support/appActions.js';
 import { expect, test } from './support/fixtures.js';
+import { dragFingers } from './support/touchActions.js';
 import {
   getCameraOrbit,
   getJoystickCenter,
@@ -29,23 +30,6 @@ test.beforeEach(async ({ openApp, server }) => {
   await observer.moveTo(layout.stage);
 });
 
-/** Puts one finger on each `start`, drags it by `offset`, and keeps the fingers down. */
-async function dragFingers(fingers) {
-  const stepCount = 8;
-  const client = await page.context().newCDPSession(page);
-  for (let stepIndex = 0; stepIndex <= stepCount; stepIndex += 1) {
-    const touchPoints = fingers.map(({ start, offset }, id) => ({
-      id,
-      x: start.x + (offset.x * stepIndex) / stepCount,
-      y: start.y + (offset.y * stepIndex) / stepCount,
-    }));
-    await client.send('Input.dispatchTouchEvent', {
-      type: stepIndex === 0 ? 'touchStart' : 'touchMove',
-      touchPoints,
-    });
-  }
-}
-
 async function sitOnFirstSeat() {
   const [seat] = layout.seats;
   await teleportTo(page, getPoseInFront(seat, 1));
@@ -67,7 +51,7 @@ test('walks with one finger while another turns the camera', async () => {
   const startPose = await getOwnPose(page);
   const { yaw: startYaw } = await getCameraOrbit(page);
 
-  await dragFingers([
+  await dragFingers(page, [
     { start: await getJoystickCenter(page), offset: { x: 0, y: -30 } },
     { start: { x: 250, y: 300 }, offset: { x: 60, y: 0 } },
   ]);
@@ -84,7 +68,7 @@ test('walks with one finger while another turns the camera', async () => {
 test('zooms in with a pinch', async () => {
   const { distance: startDistance } = await getCameraOrbit(page);
 
-  await dragFingers([
+  await dragFingers(page, [
     { start: { x: 160, y: 300 }, offset: { x: -90, y: 0 } },
     { start: { x: 230, y: 300 }, offset: { x: 90, y: 0 } },
   ]);
