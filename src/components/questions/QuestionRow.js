@@ -1,0 +1,77 @@
+import { FACILITATION_CLIENT_EVENTS } from '@rotunda/protocol/facilitation.js';
+import { format } from 'date-fns/format';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../global/formatters.js';
+import { colors, sizes, spacing } from '../../global/theme.js';
+import { AvatarPortrait } from '../avatars/AvatarPortrait.js';
+import { useSessionRequest } from '../presenting/useSessionRequest.js';
+import { Badge } from '../ui/Badge.js';
+import { Button } from '../ui/Button.js';
+import { playHaptic } from '../ui/haptics.js';
+import { IconButton } from '../ui/IconButton.js';
+import { Text } from '../ui/Text.js';
+import { useWorldSheet } from '../world/WorldSheetProvider.js';
+import { QuestionSheet } from './QuestionSheet.js';
+
+export const QuestionRow = memo(function QuestionRow({ question, isOwn, isHost }) {
+  const { id: questionId, text, isAnswered, isUpvoted, upvoteCount } = question;
+  const { openSheet } = useWorldSheet();
+  const sendRequest = useSessionRequest();
+
+  function toggleUpvote() {
+    playHaptic('selection');
+    sendRequest(FACILITATION_CLIENT_EVENTS.questionUpvote, { questionId, isUpvoted: !isUpvoted });
+  }
+
+  return (
+    <View role="listitem" style={styles.row}>
+      <AvatarPortrait avatar={question.authorAvatar} size={sizes.portrait} />
+      <View style={styles.texts}>
+        <View style={styles.byline}>
+          <Text variant="label" numberOfLines={1} style={styles.name}>
+            {isOwn ? 'You' : question.authorName}
+          </Text>
+          <Text variant="metadata">{format(question.createdAt, 'HH:mm')}</Text>
+        </View>
+        <Text color={isAnswered ? colors.secondary : colors.body}>{text}</Text>
+        {isAnswered && <Badge tone="success" icon="check" label="Answered" style={styles.badge} />}
+      </View>
+      <View style={styles.actions}>
+        <Button
+          pill
+          variant={isUpvoted ? 'primary' : 'tint'}
+          icon="arrow-up"
+          label={String(upvoteCount)}
+          accessibilityLabel={`${isUpvoted ? 'Remove upvote' : 'Upvote'}, ${formatCount(upvoteCount, 'vote')}`}
+          onPress={toggleUpvote}
+        />
+        {(isHost || isOwn) && (
+          <IconButton
+            icon="dots-vertical"
+            iconSize={sizes.icon}
+            label="Question options"
+            onPress={() => openSheet(QuestionSheet, { question, isHost })}
+            style={styles.options}
+          />
+        )}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.medium,
+    paddingHorizontal: sizes.screenPadding,
+    paddingVertical: spacing.small,
+  },
+  texts: { flex: 1 },
+  byline: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.tiny },
+  name: { flexShrink: 1 },
+  badge: { marginTop: spacing.tiny },
+  actions: { flexDirection: 'row' },
+  options: { marginEnd: -spacing.medium },
+});
