@@ -35,6 +35,7 @@ export function createSceneModel(gltf, layout) {
   return {
     root,
     fog: new Fog(color, near, far),
+    occupancyGrid: root.userData.occupancyGrid ?? null,
 
     /** Advances the slow motion. A constant `timeSeconds` keeps the scene still. */
     update(timeSeconds) {
@@ -44,6 +45,10 @@ export function createSceneModel(gltf, layout) {
     /** @param {string | null} hexColor Null restores the scene's own colour. */
     setAccentColor(hexColor) {
       accentMaterial?.color.set(hexColor ?? defaultAccentColor);
+    },
+
+    setReflectionsVisible(isVisible) {
+      for (const mesh of meshes) if (mesh.name.endsWith('Reflection')) mesh.visible = isVisible;
     },
 
     dispose() {

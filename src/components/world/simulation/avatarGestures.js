@@ -21,6 +21,7 @@ export function createAvatarGestures() {
     refreshClip(avatarIndex);
   }
 
+  /** Advances the timed gestures, and returns whether any is playing. */
   function update(deltaSeconds) {
     timedGestures.forEach((gesture, avatarIndex) => {
       gesture.remainingSeconds -= deltaSeconds;
@@ -28,6 +29,7 @@ export function createAvatarGestures() {
       timedGestures.delete(avatarIndex);
       refreshClip(avatarIndex);
     });
+    return timedGestures.size > 0 && deltaSeconds > 0;
   }
 
   return { clips, playClip, holdClip, update };

@@ -83,10 +83,15 @@ export function createAvatarPoses() {
     }
   }
 
+  /** Advances the poses, and returns whether any avatar moved. */
   function update(deltaSeconds) {
+    let isInterpolating = false;
     for (let index = 0; index < MAX_PARTICIPANTS; index += 1) {
-      if (remainingSeconds[index] > 0) advanceInterpolation(index, deltaSeconds);
+      if (remainingSeconds[index] <= 0) continue;
+      advanceInterpolation(index, deltaSeconds);
+      isInterpolating = true;
     }
+    return isInterpolating && deltaSeconds > 0;
   }
 
   /** Moves every avatar to its last received pose at once, as after a seek in a recording. */

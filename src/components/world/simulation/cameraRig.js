@@ -1,5 +1,14 @@
 import { normalizeAngle } from '@rotunda/protocol/shapes.js';
-import { MathUtils, Matrix4, PerspectiveCamera, Raycaster, Vector2, Vector3 } from 'three';
+import {
+  MathUtils,
+  Matrix4,
+  PerspectiveCamera,
+  Quaternion,
+  Raycaster,
+  Vector2,
+  Vector3,
+} from 'three';
+import { isPointOccupied } from '../../scene/occupancyGrid.js';
 import { CAMERA_FAR, CAMERA_NEAR } from '../../scene/renderSettings.js';
 
 const PORTRAIT_FIELD_OF_VIEW = 70;
@@ -17,8 +26,10 @@ const RISE_PER_METER = 0.13;
 const SURFACE_CLEARANCE = 0.3;
 const COLLISION_STEP_LENGTH = 0.2;
 const DAMPING = 8;
+/** In metres and radians. Damping approaches its target without reaching it. */
+const MIN_VISIBLE_CHANGE = 0.0005;
 
-/** An orbit camera that follows a position, and stays out of obstacles and under the ceiling. */
+/** An orbit camera that follows a position, and stays out of the scene's geometry. */
 export function createCameraRig() {
   const camera = new PerspectiveCamera(PORTRAIT_FIELD_OF_VIEW, 1, CAMERA_NEAR, CAMERA_FAR);
   // Stops React Three Fiber from changing the projection.
@@ -30,12 +41,20 @@ export function createCameraRig() {
   const pivot = new Vector3();
   const orbitPosition = new Vector3();
   const samplePoint = new Vector3();
+  const previousPosition = new Vector3();
+  const previousRotation = new Quaternion();
+  let occupancyGrid = null;
   let clearFraction = 1;
   let remainingTurn = 0;
   let environment = null;
 
   function setEnvironment(nextEnvironment) {
     environment = nextEnvironment;
+  }
+
+  /** @param {import('../../scene/occupancyGrid.js').OccupancyGrid | null} grid */
+  function setOccupancyGrid(grid) {
+    occupancyGrid = grid;
   }
 
   function setViewport({ width, height }) {
@@ -61,7 +80,11 @@ export function createCameraRig() {
   function isBlocked({ x, y, z }) {
     const { walkableArea } = environment;
     const floorHeight = walkableArea.findFloorHeight(x, z) ?? 0;
-    return y < floorHeight + SURFACE_CLEARANCE || walkableArea.intersectsObstacle(x, z, y, y);
+    return (
+      y < floorHeight + SURFACE_CLEARANCE ||
+      walkableArea.intersectsObstacle(x, z, y, y) ||
+      (occupancyGrid !== null && isPointOccupied(occupancyGrid, x, y, z))
+    );
   }
 
   /** Returns the unobstructed fraction of the segment from `pivot` to `orbitPosition`. */
@@ -74,7 +97,10 @@ export function createCameraRig() {
     return 1;
   }
 
+  /** Follows `target`, and returns whether the camera moved. */
   function update(target, deltaSeconds) {
+    previousPosition.copy(camera.position);
+    previousRotation.copy(camera.quaternion);
     const turn = MathUtils.damp(0, remainingTurn, DAMPING, deltaSeconds);
     remainingTurn -= turn;
     orbit.yaw += turn;
@@ -98,6 +124,9 @@ export function createCameraRig() {
     camera.rotation.set(-pitch, yaw + Math.PI, 0, 'YXZ');
     camera.updateMatrixWorld();
     viewProjection.multiplyMatrices(camera.projectionMatrix, camera.matrixWorldInverse);
+    const change =
+      camera.position.distanceTo(previousPosition) + camera.quaternion.angleTo(previousRotation);
+    return change > MIN_VISIBLE_CHANGE;
   }
 
   /** Moves the camera to its default position behind `pose` at once. */
@@ -136,6 +165,7 @@ export function createCameraRig() {
     orbit,
     viewport,
     setEnvironment,
+    setOccupancyGrid,
     setViewport,
     setOrbit,
     turnTo,

@@ -10,8 +10,8 @@ export function createEmitter() {
     };
   }
 
-  function emit(name, payload) {
-    listenersByName.get(name)?.forEach((listener) => listener(payload));
+  function emit(name, ...values) {
+    listenersByName.get(name)?.forEach((listener) => listener(...values));
   }
 
   function hasListeners(name) {

@@ -67,6 +67,10 @@ export function createMovement() {
     walkTo(findLastStandingPoint(environment.walkableArea, pose, point));
   }
 
+  function stopWalking() {
+    path = null;
+  }
+
   function getDestination() {
     return path?.waypoints.at(-1) ?? null;
   }
@@ -134,6 +138,7 @@ export function createMovement() {
     setPose,
     walkTo,
     walkTowards,
+    stopWalking,
     getDestination,
     update,
   };

@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { SERVER_EVENTS } from '@rotunda/protocol/socketEvents.js';
 import { createWalkableArea } from '@rotunda/protocol/walkableArea.js';
+import { createObservableValue } from '../../../data/observableValue.js';
 import { LOCAL_EVENTS } from '../state/coreSlices.js';
 import { selectOwnSeat } from '../state/selectors.js';
 import { worldReducer } from '../state/worldReducer.js';
@@ -12,6 +13,9 @@ import { createMovement } from './movement.js';
 import { createTapDispatcher } from './tapDispatcher.js';
 
 const FRAME_EVENT = Symbol('frame');
+
+/** A world is idle after this long without movement or a change of state. */
+export const IDLE_DELAY_SECONDS = 1;
 
 function isSameView(previousState, state) {
   return (
@@ -45,6 +49,7 @@ export function createWorld({ getServerTimeMs } = {}) {
     getServerTimeMs: getServerTimeMs ?? getLiveServerTimeMs,
   };
   let walkableArea = null;
+  let idleSeconds = 0;
 
   function getLiveServerTimeMs() {
     return Date.now() + store.getState().connection.serverTimeOffsetMs;
@@ -89,7 +94,8 @@ export function createWorld({ getServerTimeMs } = {}) {
     if (eventName === SERVER_EVENTS.sessionSnapshot) loadSnapshot(payload, previousState);
     if (eventName === SERVER_EVENTS.participants) moveToNewSeat(previousState);
     if (eventName === SERVER_EVENTS.teleport) teleportViewer(payload);
-    emitter.emit(eventName, payload);
+    if (store.getState() !== previousState) idleSeconds = 0;
+    emitter.emit(eventName, payload, previousState);
   }
 
   function update(deltaSeconds) {
@@ -97,12 +103,14 @@ export function createWorld({ getServerTimeMs } = {}) {
     if (layout === null) return;
     const scaledSeconds = deltaSeconds * clock.rate;
     clock.timeSeconds += scaledSeconds;
-    poses.update(scaledSeconds);
-    gestures.update(scaledSeconds);
+    const hasAvatarMoved = poses.update(scaledSeconds);
+    const isGesturePlaying = gestures.update(scaledSeconds);
 
     const isWalking = movement.update(deltaSeconds, cameraRig.orbit.yaw);
     if (participantIndex !== null) poses.setPose(participantIndex, movement.pose, isWalking);
-    cameraRig.update(movement.pose, deltaSeconds);
+    const hasCameraMoved = cameraRig.update(movement.pose, deltaSeconds);
+    const hasMotion = hasAvatarMoved || isGesturePlaying || isWalking || hasCameraMoved;
+    idleSeconds = hasMotion ? 0 : idleSeconds + deltaSeconds;
     emitter.emit(FRAME_EVENT, deltaSeconds);
   }
 
@@ -114,12 +122,17 @@ export function createWorld({ getServerTimeMs } = {}) {
     cameraRig,
     clock,
     taps: createTapDispatcher({ store, poses, cameraRig, getWalkableArea }),
+    fullScreenViewCount: createObservableValue(0),
+    isIdle: () => idleSeconds >= IDLE_DELAY_SECONDS,
     getWalkableArea,
     applyEvent,
     update,
     reset: () => applyEvent(LOCAL_EVENTS.reset),
     setSpeakingIndexes: (avatarIndexes) => applyEvent(LOCAL_EVENTS.speakingChanged, avatarIndexes),
-    subscribeToEvent: emitter.subscribe,
+    subscribeToEvent: (eventName, listener) =>
+      emitter.subscribe(eventName, (payload) => listener(payload)),
+    /** Like `subscribeToEvent`, but calls `listener(payload, previousState)`. */
+    subscribeToTransition: emitter.subscribe,
     subscribeToFrames: (listener) => emitter.subscribe(FRAME_EVENT, listener),
   };
 }
