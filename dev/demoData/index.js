@@ -1,6 +1,7 @@
 import { seedAccounts } from './accounts.js';
 import { seedContent } from './content.js';
 import { refreshEvents } from './events.js';
+import { seedLocations } from './locations.js';
 import { seedOrganisations } from './organisations.js';
 
 /** Each function takes `{ context, url }` and runs once for a database, in this order. */
@@ -9,6 +10,7 @@ const SEED_FUNCTIONS = [
   seedAccounts,
   seedContent,
   seedOrganisations,
+  seedLocations,
 ];
 
 export async function seedDemoData(server) {

@@ -3,6 +3,7 @@ import { App } from '../../src/App.js';
 import { liveWorld } from '../../src/components/world/liveWorld.js';
 import { resolveApiUrl } from '../../src/services/apiUrl.js';
 import { ignoreInterruptedPlayback } from './ignoreInterruptedPlayback.js';
+import { capturePreviewCanvas } from './capturePreviewCanvas.js';
 import { previewAuthBrowser } from './previewAuthBrowser.js';
 import { PreviewCanvas } from './PreviewCanvas.js';
 import { PreviewDateTimeInput } from './PreviewDateTimeInput.js';
@@ -22,6 +23,7 @@ const previewServices = {
   authBrowser: previewAuthBrowser,
   Canvas: PreviewCanvas,
   DateTimeInput: PreviewDateTimeInput,
+  captureCanvas: capturePreviewCanvas,
   files: previewFiles,
   localNotifications: previewLocalNotifications,
   orientation: { setRotationAllowed: () => {} },

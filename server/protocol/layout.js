@@ -30,10 +30,11 @@
  * @property {(Pose & { id: string, role: 'logo' | 'title', width: number, height: number })[]} signs
  *   Quads that show a location's logo and name.
  * @property {(Pose & { id: string, label: string, radius: number, targetLocationId: string | null })[]} portals
- *   A null `targetLocationId` opens the directory of published locations.
+ *   A null `targetLocationId` opens the directory of published locations. One from the editor has `isPlaced`.
  * @property {Region[]} regions
  * @property {(Pose & { id: string, name: string, avatar: object })[]} characters
  * @property {(Pose & { id: string, kind: 'prop' | 'content' | 'text', scale: number, propId?: string, contentId?: string, text?: string })[]} objects
+ * @property {{ triangleCount: number, drawCallCount: number }} [objectCost] Of what the editor placed.
  * @property {Lighting} lighting
  *
  * @typedef {object} Lighting Light values for avatars and models; a scene's own light is baked.

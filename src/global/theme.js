@@ -50,6 +50,18 @@ export const tones = {
   world: { foreground: colors.white, background: colors.worldLabel },
 };
 
+/** The names of the colours that the world editor offers. White text is readable on each. */
+export const brandColorPresets = {
+  '#4900FF': 'Violet',
+  '#1463E6': 'Blue',
+  '#0A7C8C': 'Teal',
+  '#1E7A50': 'Green',
+  '#C75000': 'Orange',
+  '#D11018': 'Red',
+  '#C2187A': 'Pink',
+  '#1B2559': 'Navy',
+};
+
 export const gradients = {
   coverShade: [
     'rgba(1, 13, 55, 0)',

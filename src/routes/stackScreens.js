@@ -4,6 +4,8 @@ import { BrowseContentScreen } from '../screens/BrowseContentScreen.js';
 import { ContentItemScreen } from '../screens/ContentItemScreen.js';
 import { ContentViewerScreen } from '../screens/ContentViewerScreen.js';
 import { DeletionPendingScreen } from '../screens/DeletionPendingScreen.js';
+import { NewWorldScreen } from '../screens/NewWorldScreen.js';
+import { WorldEditorScreen } from '../screens/WorldEditorScreen.js';
 import { WorldScreen } from '../screens/WorldScreen.js';
 import { ADMINISTRATION_SCREENS } from './administrationScreens.js';
 import { EVENT_SCREENS } from './eventScreens.js';
@@ -28,7 +30,14 @@ export const STACK_SCREENS = [
   { name: 'ContentItem', component: ContentItemScreen, path: 'content/:contentId' },
   { name: 'ContentViewer', component: ContentViewerScreen, isScene: true },
   { name: 'EditAvatar', component: AvatarSetupScreen },
+  { name: 'NewWorld', component: NewWorldScreen },
   { name: 'World', component: WorldScreen, isScene: true },
+  {
+    name: 'WorldEditor',
+    component: WorldEditorScreen,
+    path: 'worlds/:locationId/edit',
+    isScene: true,
+  },
   ...ADMINISTRATION_SCREENS,
   ...EVENT_SCREENS,
   ...SESSION_SCREENS,

@@ -6,6 +6,7 @@ import { CharacterController } from '../components/characters/CharacterControlle
 import { CharacterTiles } from '../components/characters/CharacterTiles.js';
 import { InviteReminder } from '../components/invites/InviteReminder.js';
 import { InviteTile } from '../components/invites/InviteTile.js';
+import { LocationContentTaps } from '../components/locationObjects/LocationContentTaps.js';
 import { ObjectPanel } from '../components/presenting/objects/ObjectPanel.js';
 import { ObjectTouchLayer } from '../components/presenting/objects/ObjectTouchLayer.js';
 import { SelectionMarker } from '../components/presenting/objects/SelectionMarker.js';
@@ -57,7 +58,7 @@ export const WORLD_EXTENSIONS = {
   underlays: [StreamVideoUnderlay],
 
   /** Native views between the scene and the controls, such as a WorldAnchor. */
-  overlays: [ChatBubble, ObjectTouchLayer, CharacterBubble],
+  overlays: [ChatBubble, ObjectTouchLayer, LocationContentTaps, CharacterBubble],
 
   /** Before the participant count in the top bar. */
   subtitleBadges: [],

@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { resolveApiUrl } from './apiUrl.js';
 import { authBrowser } from './authBrowser.js';
 import { DateTimeInput } from './DateTimeInput.js';
+import { captureCanvas } from './captureCanvas.js';
 import { files } from './files.js';
 import { localNotifications } from './localNotifications.js';
 import { orientation } from './orientation.js';
@@ -17,6 +18,7 @@ export const deviceServices = {
   authBrowser,
   Canvas,
   DateTimeInput,
+  captureCanvas,
   files,
   localNotifications,
   orientation,

@@ -10,7 +10,7 @@ import { hasUsableData } from '../ui/QueryState.js';
 /** Leaves several attempts before a URL expires. */
 export const URL_RENEWAL_INTERVAL_MS = MIN_FILE_URL_LIFETIME_MS / 8;
 
-function getItemQueryKey(contentId) {
+export function getItemQueryKey(contentId) {
   return ['content', 'item', contentId];
 }
 

@@ -1,3 +1,5 @@
+import { NewWorldButton } from '../editor/library/NewWorldButton.js';
+import { WorldsSegment } from '../editor/library/WorldsSegment.js';
 import { UploadButton } from '../uploads/UploadButton.js';
 import { ContentSegment } from './ContentSegment.js';
 
@@ -9,4 +11,5 @@ import { ContentSegment } from './ContentSegment.js';
  */
 export const CREATE_SEGMENTS = [
   { value: 'content', label: 'Content', Body: ContentSegment, Action: UploadButton },
+  { value: 'worlds', label: 'Worlds', Body: WorldsSegment, Action: NewWorldButton },
 ];
