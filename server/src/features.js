@@ -1,15 +1,22 @@
 import { registerApartments } from './apartments/register.js';
+import { registerAttendance } from './attendance/register.js';
+import { registerAudience } from './audience/register.js';
 import { registerAuditLogRoutes } from './auditLog/routes.js';
 import { registerAuth } from './auth/register.js';
 import { registerBanRoutes } from './bans/routes.js';
 import { registerBlocks } from './blocks/register.js';
+import { registerCardRoutes } from './cards/routes.js';
 import { registerCharacterSocketHandlers } from './characters/socketHandlers.js';
 import { registerChat } from './chat/register.js';
 import { registerCluster } from './cluster/register.js';
+import { registerContacts } from './contacts/register.js';
 import { registerContent } from './content/register.js';
 import { registerDeletionRequests } from './deletionRequests/register.js';
+import { registerEventRecordingRoutes } from './eventRecordings/routes.js';
+import { registerEventReportRoutes } from './eventReports/routes.js';
 import { registerEvents } from './events/register.js';
 import { registerFlagRoutes } from './flags/routes.js';
+import { registerHands } from './hands/register.js';
 import { registerInviteRoutes } from './invites/routes.js';
 import { registerLiveSessions } from './liveSessions/register.js';
 import { registerLocationDrafts } from './locationDrafts/register.js';
@@ -20,9 +27,12 @@ import { registerMetrics } from './metrics/register.js';
 import { registerNotifications } from './notifications/register.js';
 import { registerOrganisationInvitations } from './organisationInvitations/register.js';
 import { registerOrganisationRoutes } from './organisations/routes.js';
+import { registerPolls } from './polls/register.js';
 import { registerPresenting } from './presenting/register.js';
 import { registerPropRoutes } from './props/routes.js';
+import { registerQuestions } from './questions/register.js';
 import { registerRateLimits } from './rateLimits/register.js';
+import { registerReactions } from './reactions/register.js';
 import { registerRecordings } from './recordings/register.js';
 import { registerRecordingShares } from './recordingShares/register.js';
 import { registerReports } from './reports/register.js';
@@ -66,6 +76,13 @@ export const FEATURES = [
   registerInviteRoutes,
   registerBanRoutes,
   registerRoles,
+  registerReactions,
+  registerHands,
+  registerPolls,
+  registerQuestions,
+  registerAudience,
+  registerCardRoutes,
+  registerContacts,
   registerVoice,
   registerChat,
   registerWordFilter,
@@ -81,4 +98,7 @@ export const FEATURES = [
   registerApartments,
   registerEvents,
   registerNotifications,
+  registerAttendance,
+  registerEventReportRoutes,
+  registerEventRecordingRoutes,
 ];
