@@ -1,6 +1,6 @@
 import { colors } from '../../../global/theme.js';
+import { LogoSign } from '../../locationObjects/LogoSign.js';
 import { DEFAULT_SIGN_TEXT_COLOR } from '../../scene/signGeometry.js';
-import { LogoMark } from './LogoMark.js';
 import { ScreenQuad } from './ScreenQuad.js';
 import { SignQuad } from './SignQuad.js';
 import { getSignImageUrl } from './signImageUrl.js';
@@ -12,7 +12,7 @@ export function SceneSigns({ layout, location, title }) {
     <>
       {layout.signs.map((sign) =>
         sign.role === 'logo' ? (
-          <LogoMark key={sign.id} sign={sign} />
+          <LogoSign key={sign.id} sign={sign} logoUrl={location.logoUrl} />
         ) : (
           <TitleSign key={sign.id} sign={sign} text={location.name} />
         ),

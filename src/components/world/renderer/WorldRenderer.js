@@ -4,6 +4,7 @@ import { useServices } from '../../../global/services.js';
 import { colors } from '../../../global/theme.js';
 import { useIsScreenFocused } from '../../../global/useIsScreenFocused.js';
 import { useAvatarAssets } from '../../avatars/useAvatarAssets.js';
+import { LocationObjects } from '../../locationObjects/LocationObjects.js';
 import { selectLayout, selectLocation, selectTitle } from '../state/selectors.js';
 import { useWorld, useWorldSelector } from '../worldContext.js';
 import { Crowd } from './Crowd.js';
@@ -74,6 +75,7 @@ export function WorldRenderer({
               accentColor={location.brandColor}
             />
             <SceneSigns key={location.id} layout={layout} location={location} title={title} />
+            <LocationObjects layout={layout} brandColor={location.brandColor} />
             <Crowd
               avatarAssets={avatars.avatarAssets}
               lighting={layout.lighting}
