@@ -10,6 +10,7 @@ import { PreviewDateTimeInput } from './PreviewDateTimeInput.js';
 import { previewFiles } from './previewFiles.js';
 import { previewLocalNotifications } from './previewLocalNotifications.js';
 import { PreviewSafeAreaProvider } from './PreviewSafeAreaProvider.js';
+import { previewScreenReader } from './previewScreenReader.js';
 import { previewShareSheet } from './previewShareSheet.js';
 import { previewUploadFiles } from './previewUploadFiles.js';
 import { previewVoice } from './previewVoice.js';
@@ -28,6 +29,7 @@ const previewServices = {
   localNotifications: previewLocalNotifications,
   orientation: { setRotationAllowed: () => {} },
   SafeAreaProvider: PreviewSafeAreaProvider,
+  screenReader: previewScreenReader,
   shareSheet: previewShareSheet,
   uploadFiles: previewUploadFiles,
   voice: previewVoice,

@@ -7,6 +7,15 @@ import { startPreviewServer } from './previewServer.js';
 /** React logs an error that an error boundary caught, and does not throw it. */
 const LOGGED_ERROR_PATTERN = /^\w*Error: /;
 
+/** Automatic graphics would step down under software GL. */
+const DEFAULT_PREFERENCES = { graphics: 'high', hasSeenControlsGuide: true };
+
+function createLocalStorage(user, preferences) {
+  const value = JSON.stringify({ ...DEFAULT_PREFERENCES, ...preferences });
+  const tokenEntries = user ? [{ name: STORAGE_KEYS.accessToken, value: user.token }] : [];
+  return [{ name: STORAGE_KEYS.preferences, value }, ...tokenEntries];
+}
+
 function collectErrors(page, errors) {
   page.on('pageerror', (error) => errors.push(error.stack || error.message));
   page.on('console', (message) => {
@@ -41,6 +50,7 @@ export const test = baseTest.extend({
   /**
    * `openApp(user, options)` opens a fresh install, signed in as `user` unless that is null.
    * `path` is a deep link, `canvas: true` draws the 3D scene, and `query` adds query parameters.
+   * `preferences` are those stored on the phone.
    * `beforeLoad(page)` runs before the app's first request. Other options go to
    * `browser.newContext`. An uncaught error in the page fails the test.
    */
@@ -49,8 +59,11 @@ export const test = baseTest.extend({
     const pageErrors = [];
 
     await provide(
-      async (user, { path = '/', canvas = false, query, beforeLoad, ...contextOptions } = {}) => {
-        const localStorage = user ? [{ name: STORAGE_KEYS.accessToken, value: user.token }] : [];
+      async (
+        user,
+        { path = '/', canvas = false, query, preferences, beforeLoad, ...contextOptions } = {},
+      ) => {
+        const localStorage = createLocalStorage(user, preferences);
         const context = await browser.newContext({
           permissions: ['microphone'],
           reducedMotion: 'reduce',

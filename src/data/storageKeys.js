@@ -3,5 +3,6 @@ export const STORAGE_KEYS = {
   accessToken: 'rotunda.accessToken',
   queryCache: 'rotunda.queryCache',
   pendingLink: 'rotunda.pendingLink',
+  preferences: 'rotunda.preferences',
   draftPrefix: 'rotunda.draft',
 };

@@ -8,6 +8,7 @@ import { captureCanvas } from './captureCanvas.js';
 import { files } from './files.js';
 import { localNotifications } from './localNotifications.js';
 import { orientation } from './orientation.js';
+import { screenReader } from './screenReader.js';
 import { shareSheet } from './shareSheet.js';
 import { uploadFiles } from './uploadFiles.js';
 import { voice } from './voice.js';
@@ -23,6 +24,7 @@ export const deviceServices = {
   localNotifications,
   orientation,
   SafeAreaProvider,
+  screenReader,
   shareSheet,
   uploadFiles,
   voice,

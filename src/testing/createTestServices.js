@@ -18,6 +18,11 @@ export function createTestServices(overrides) {
     files: { clearCache: jest.fn() },
     orientation: { setRotationAllowed: jest.fn() },
     SafeAreaProvider: TestSafeAreaProvider,
+    screenReader: {
+      isEnabled: async () => false,
+      subscribeToChanges: () => () => {},
+      queueAnnouncement: jest.fn(),
+    },
     uploadFiles: { deleteAllDraftFiles: jest.fn() },
     voice: createTestVoice(),
     ...overrides,

@@ -10,6 +10,7 @@ import { useEffect, useState } from 'react';
 import { restoreAccessToken } from '../../data/accessToken.js';
 import { setApiUrl } from '../../data/apiClient.js';
 import { startLiveUpdates } from '../../data/liveUpdates.js';
+import { restorePreferences } from '../../data/preferences.js';
 import { restoreQueryCache, startQueryPersistence } from '../../data/queryClient.js';
 
 const FONT_FILES = {
@@ -22,8 +23,8 @@ const FONT_FILES = {
 };
 
 /**
- * Loads the fonts, the access token and the persisted queries, then starts the data layer and hides
- * the splash screen. Returns whether the app can render.
+ * Loads the fonts, the access token, the preferences and the persisted queries, then starts the data
+ * layer and hides the splash screen. Returns whether the app can render.
  */
 export function useStartup(apiUrl) {
   const [isReady, setIsReady] = useState(false);
@@ -32,7 +33,12 @@ export function useStartup(apiUrl) {
     async function loadResources() {
       setApiUrl(apiUrl);
       // The app also works with system fonts, signed out or with an empty cache.
-      await Promise.allSettled([loadFonts(FONT_FILES), restoreAccessToken(), restoreQueryCache()]);
+      await Promise.allSettled([
+        loadFonts(FONT_FILES),
+        restoreAccessToken(),
+        restorePreferences(),
+        restoreQueryCache(),
+      ]);
       setIsReady(true);
     }
     loadResources();
