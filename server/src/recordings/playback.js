@@ -6,7 +6,8 @@ import { getStorageKeys, readJsonFile } from './storedFiles.js';
 
 export const RECORDING_FILE_KIND = 'recordings';
 
-const TRACK_FILE_PATTERN = /^(\d+)\.m4a$/;
+/** A track by person index, or a logo by location index. */
+const FILE_NAME_PATTERN = /^(?<index>\d{1,9})\.(?<extension>m4a|png)$/;
 
 async function getPlayableRecording(context, user, recordingId) {
   const recording = await getVisibleRecording(context, user, recordingId);
@@ -14,29 +15,33 @@ async function getPlayableRecording(context, user, recordingId) {
   return recording;
 }
 
-function addSceneUrls({ scenes }, { location, layout }) {
-  const { sceneUrl, sceneSizeBytes, coverUrl } = scenes.get(location.sceneId);
-  return { location: { ...location, sceneUrl, sceneSizeBytes, coverUrl }, layout };
-}
-
 /**
- * Returns the stored manifest with current URLs for its scenes and tracks.
+ * Returns the stored manifest with current URLs for its scenes, logos and tracks.
  *
  * @param {import('../content/formatContent.js').Viewer} viewer
  */
 export async function getManifest(context, viewer, recordingId) {
   const recording = await getPlayableRecording(context, viewer.user, recordingId);
   const manifest = await readJsonFile(context, getStorageKeys(recording).manifest);
-  const createTrackUrl = ({ personIndex }) =>
-    createFileUrl(context, viewer.tokenHash, {
-      kind: RECORDING_FILE_KIND,
-      resourceId: recording.id,
-      fileName: `${personIndex}.m4a`,
-    });
+
+  function createUrl(fileName) {
+    const file = { kind: RECORDING_FILE_KIND, resourceId: recording.id, fileName };
+    return createFileUrl(context, viewer.tokenHash, file);
+  }
+
+  function addLocationUrls({ location, layout }, locationIndex) {
+    const { sceneUrl, sceneSizeBytes, coverUrl } = context.scenes.get(location.sceneId);
+    const logoUrl = location.logoFileName ? createUrl(`${locationIndex}.png`) : null;
+    return { location: { ...location, sceneUrl, sceneSizeBytes, coverUrl, logoUrl }, layout };
+  }
+
   return {
     ...manifest,
-    locations: manifest.locations.map((entry) => addSceneUrls(context, entry)),
-    tracks: manifest.tracks.map((track) => ({ ...track, url: createTrackUrl(track) })),
+    locations: manifest.locations.map(addLocationUrls),
+    tracks: manifest.tracks.map((track) => ({
+      ...track,
+      url: createUrl(`${track.personIndex}.m4a`),
+    })),
   };
 }
 
@@ -47,10 +52,12 @@ export async function getChunkKey(context, user, recordingId, chunkIndex) {
   throw new ApiError('not_found', "We couldn't find that part of the recording.");
 }
 
-export async function findTrackKey({ database, storage }, user, { resourceId, fileName }) {
-  const personIndex = fileName.match(TRACK_FILE_PATTERN)?.[1];
+export async function findRecordingFileKey({ database, storage }, user, { resourceId, fileName }) {
+  const match = fileName.match(FILE_NAME_PATTERN);
   const recording = await findVisibleRecording(database, user, resourceId);
-  if (personIndex === undefined || recording?.state !== 'ready') return null;
-  const trackKey = getStorageKeys(recording).getTrackKey(personIndex);
-  return (await storage.exists(trackKey)) ? trackKey : null;
+  if (!match || recording?.state !== 'ready') return null;
+  const { index, extension } = match.groups;
+  const keys = getStorageKeys(recording);
+  const storageKey = extension === 'm4a' ? keys.getTrackKey(index) : keys.getLogoKey(index);
+  return (await storage.exists(storageKey)) ? storageKey : null;
 }

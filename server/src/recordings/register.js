@@ -4,7 +4,7 @@ import { registerCapture } from './capture/register.js';
 import { hasContentGrant, revokeGrantsUnlessPrivate } from './contents/queries.js';
 import { listAffectedRecordingNames } from './contents/service.js';
 import { eraseUserFromRecordings } from './erasure/service.js';
-import { RECORDING_FILE_KIND, findTrackKey } from './playback.js';
+import { RECORDING_FILE_KIND, findRecordingFileKey } from './playback.js';
 import { registerProcessing } from './processing/jobs.js';
 import { transferOrganisationRecordings } from './queries.js';
 import { registerRecordingRoutes } from './routes.js';
@@ -19,7 +19,9 @@ async function transferRecordings({ changes }, { transaction, onCommit, ...trans
 export function registerRecordings(context) {
   const { database, hooks } = context;
   registerRecordingRoutes(context);
-  registerFileKind(context, RECORDING_FILE_KIND, (user, file) => findTrackKey(context, user, file));
+  registerFileKind(context, RECORDING_FILE_KIND, (user, file) =>
+    findRecordingFileKey(context, user, file),
+  );
   registerCapture(context);
   registerProcessing(context);
 

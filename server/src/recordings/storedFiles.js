@@ -13,6 +13,7 @@ export function getStorageKeys({ storageKey }) {
     trackPrefix: `${prefix}/tracks`,
     getSegmentKey: (segmentIndex) => `${prefix}/segments/${segmentIndex}.json.gz`,
     getChunkKey: (chunkIndex) => `${prefix}/chunks/${chunkIndex}.json.gz`,
+    getLogoKey: (locationIndex) => `${prefix}/logos/${locationIndex}.png`,
     getTrackKey: (personIndex) => `${prefix}/tracks/${personIndex}.m4a`,
   };
 }

@@ -5,7 +5,7 @@ import { SERVER_EVENTS } from '#protocol/socketEvents.js';
 import { STREAM_SERVER_EVENTS } from '#protocol/streams.js';
 import { VOICE_SERVER_EVENTS } from '#protocol/voice.js';
 
-const LOCATION_FIELDS = ['id', 'name', 'kind', 'version', 'sceneId', 'brandColor'];
+const LOCATION_FIELDS = ['id', 'name', 'kind', 'version', 'sceneId', 'brandColor', 'logoFileName'];
 const PARTICIPANT_FIELDS = [
   'participantIndex',
   'role',

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { copyToStorage, withTemporaryDirectory } from '../../files/localFiles.js';
+import { getImageKey } from '../../locationImages/storage.js';
 import { getStorageKeys, readJsonFile, replaceJsonFile, writeJsonFile } from '../storedFiles.js';
 import { createChunkBuilder } from './chunkBuilder.js';
 import { getPacketDurationMs } from './opusPackets.js';
@@ -15,6 +16,16 @@ function groupPacketsByPerson({ voicePackets }) {
     }))
     .filter(({ payload }) => getPacketDurationMs(payload) > 0);
   return Map.groupBy(packets, ({ personIndex }) => personIndex);
+}
+
+/** A location's own files are deleted with it, so the recording keeps a copy of each logo. */
+async function copyLogos({ storage }, keys, locations) {
+  for (const [locationIndex, { location }] of locations.entries()) {
+    const sourceKey = location.logoFileName && getImageKey(location.id, location.logoFileName);
+    if (sourceKey && (await storage.exists(sourceKey))) {
+      await storage.put(keys.getLogoKey(locationIndex), await storage.getBytes(sourceKey));
+    }
+  }
 }
 
 /**
@@ -63,6 +74,7 @@ export function convertSegments(context, recording, { signal }) {
     const { durationMs } = recording;
     const partialManifest = await readJsonFile(context, keys.manifest);
     const manifest = { ...partialManifest, durationMs, chunkStartsMs, tracks };
+    await copyLogos(context, keys, manifest.locations);
     await replaceJsonFile(context, keys.manifest, manifest);
     return sizeBytes;
   }

@@ -1,0 +1,21 @@
+import { MenuTile } from '../../world/menu/MenuTile.js';
+import { useWorldSelector } from '../../world/worldContext.js';
+import { selectCanRecord, selectIsRecording } from './recordingSlice.js';
+import { useRecordingControls } from './useRecordingControls.js';
+
+export function RecordTile() {
+  const canRecord = useWorldSelector(selectCanRecord);
+  const isRecording = useWorldSelector(selectIsRecording);
+  const { startRecording, stopRecording } = useRecordingControls();
+  if (!canRecord) return null;
+  return isRecording ? (
+    <MenuTile
+      icon="stop-circle-outline"
+      tone="error"
+      label="Stop recording"
+      onPress={stopRecording}
+    />
+  ) : (
+    <MenuTile icon="record-circle-outline" tone="error" label="Record" onPress={startRecording} />
+  );
+}

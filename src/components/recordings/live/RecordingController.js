@@ -1,0 +1,29 @@
+import { useEffect, useRef } from 'react';
+import { useToast } from '../../ui/useToast.js';
+import { selectOwnRole } from '../../world/state/selectors.js';
+import { useWorldSelector } from '../../world/worldContext.js';
+import { selectCanRecord, selectIsRecording, selectRecording } from './recordingSlice.js';
+
+/** Null when RecordingBanner reports the change. */
+function selectChangeMessage(state) {
+  const recordingState = selectRecording(state)?.state;
+  if (recordingState === 'recording') return selectCanRecord(state) ? 'Recording is on' : null;
+  if (recordingState === 'failed' && selectCanRecord(state)) return null;
+  return selectOwnRole(state) === 'host'
+    ? 'Recording stopped. Find it in Create, under Recordings.'
+    : 'Recording stopped';
+}
+
+/** Shows a toast when recording starts or stops. */
+export function RecordingController() {
+  const isRecording = useWorldSelector(selectIsRecording);
+  const message = useWorldSelector(selectChangeMessage);
+  const wasRecording = useRef(false);
+  const { showToast } = useToast();
+
+  useEffect(() => {
+    if (isRecording !== wasRecording.current && message) showToast(message);
+    wasRecording.current = isRecording;
+  }, [isRecording, message, showToast]);
+  return null;
+}
