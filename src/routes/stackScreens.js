@@ -1,6 +1,8 @@
 import { AccountSuspendedScreen } from '../screens/AccountSuspendedScreen.js';
 import { AvatarSetupScreen } from '../screens/AvatarSetupScreen.js';
+import { BlockedUsersScreen } from '../screens/BlockedUsersScreen.js';
 import { BrowseContentScreen } from '../screens/BrowseContentScreen.js';
+import { CommunityRulesScreen } from '../screens/CommunityRulesScreen.js';
 import { ContentItemScreen } from '../screens/ContentItemScreen.js';
 import { ContentViewerScreen } from '../screens/ContentViewerScreen.js';
 import { DeletionPendingScreen } from '../screens/DeletionPendingScreen.js';
@@ -26,7 +28,9 @@ import { SESSION_SCREENS } from './sessionScreens.js';
  * rotate and has no swipe-back gesture. An `isPublic` screen also opens before sign-in.
  */
 export const STACK_SCREENS = [
+  { name: 'BlockedUsers', component: BlockedUsersScreen },
   { name: 'BrowseContent', component: BrowseContentScreen },
+  { name: 'CommunityRules', component: CommunityRulesScreen, isPublic: true },
   { name: 'ContentItem', component: ContentItemScreen, path: 'content/:contentId' },
   { name: 'ContentViewer', component: ContentViewerScreen, isScene: true },
   { name: 'EditAvatar', component: AvatarSetupScreen },

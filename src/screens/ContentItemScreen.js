@@ -6,6 +6,7 @@ import { ContentDetails } from '../components/content/ContentDetails.js';
 import { ContentItemState } from '../components/content/ContentItemState.js';
 import { formatContentSummary } from '../components/content/contentLabels.js';
 import { ContentPreview } from '../components/content/ContentPreview.js';
+import { ReportContentButton } from '../components/reports/ReportContentButton.js';
 import { CardSkeleton } from '../components/ui/CardSkeleton.js';
 import { StackScreen } from '../components/ui/StackScreen.js';
 import { useCurrentUser } from '../data/currentUser.js';
@@ -30,7 +31,11 @@ export function ContentItemScreen() {
     );
   }
   return (
-    <StackScreen title={item.title} subtitle={formatContentSummary(item)}>
+    <StackScreen
+      title={item.title}
+      subtitle={formatContentSummary(item)}
+      action={<ReportContentButton item={item} />}
+    >
       <ContentPreview key={item.id} item={item} />
       {canManageContent(user, item) && <ContentActions item={item} onDeleted={navigation.goBack} />}
       <ContentDetails item={item} />

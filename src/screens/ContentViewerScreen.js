@@ -4,6 +4,7 @@ import { useContentItem } from '../components/content/api.js';
 import { ContentItemState } from '../components/content/ContentItemState.js';
 import { ContentViewer } from '../components/content/viewers/ContentViewer.js';
 import { FullScreenFrame } from '../components/content/viewers/FullScreenFrame.js';
+import { ReportContentButton } from '../components/reports/ReportContentButton.js';
 import { Card } from '../components/ui/Card.js';
 import { colors, sizes } from '../global/theme.js';
 
@@ -14,7 +15,11 @@ export function ContentViewerScreen() {
   const { item, query } = useContentItem(contentId);
 
   return (
-    <FullScreenFrame title={item?.title} onClose={navigation.goBack}>
+    <FullScreenFrame
+      title={item?.title}
+      action={item && <ReportContentButton item={item} />}
+      onClose={navigation.goBack}
+    >
       {item && (
         <ContentViewer
           item={item}

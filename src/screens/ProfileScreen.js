@@ -3,6 +3,7 @@ import { ReceivedInvitations } from '../components/organisation/ReceivedInvitati
 import { AccountSection } from '../components/profile/AccountSection.js';
 import { PhoneSection } from '../components/profile/PhoneSection.js';
 import { ProfileHeader } from '../components/profile/ProfileHeader.js';
+import { SafetySection } from '../components/profile/SafetySection.js';
 import { SpacesSection } from '../components/profile/SpacesSection.js';
 import { TabScreen } from '../components/ui/TabScreen.js';
 
@@ -13,6 +14,7 @@ export function ProfileScreen() {
       <SpacesSection />
       <OrganisationSection />
       <PhoneSection />
+      <SafetySection />
       <AccountSection />
     </TabScreen>
   );

@@ -1,5 +1,7 @@
 import { BanListTile } from '../components/bans/BanListTile.js';
 import { KickAction } from '../components/bans/KickAction.js';
+import { BlockParticipantAction, BlockSenderAction } from '../components/blocks/BlockActions.js';
+import { getBlockStatus } from '../components/blocks/blockStatus.js';
 import { CharacterBanner } from '../components/characters/CharacterBanner.js';
 import { CharacterBubble } from '../components/characters/CharacterBubble.js';
 import { CharacterController } from '../components/characters/CharacterController.js';
@@ -17,6 +19,11 @@ import { SessionStreamViewer } from '../components/presenting/streams/SessionStr
 import { StreamBanner } from '../components/presenting/streams/StreamBanner.js';
 import { StreamVideoPlayer } from '../components/presenting/video/StreamVideoPlayer.js';
 import { StreamVideoUnderlay } from '../components/presenting/video/StreamVideoUnderlay.js';
+import {
+  ReportMessageAction,
+  ReportParticipantAction,
+  ReportReplyAction,
+} from '../components/reports/WorldReportActions.js';
 import { RoleActions } from '../components/roles/RoleActions.js';
 import { RoleController } from '../components/roles/RoleController.js';
 import {
@@ -99,17 +106,24 @@ export const WORLD_EXTENSIONS = {
   peopleActions: [HostMicrophoneActions],
 
   /** Functions `(participant, worldState) => ({ icon, label, color?, isSubtitle? }) | null`. */
-  participantStatuses: [getMicrophoneStatus],
+  participantStatuses: [getBlockStatus, getMicrophoneStatus],
 
   /** Below the name on a participant's card. Props: `participant`. */
   participantDetails: [],
 
   /** ListRows on another participant's card. Props: `participant`, `onClose`. */
-  participantActions: [WalkOverAction, MuteParticipantAction, RoleActions, KickAction],
+  participantActions: [
+    WalkOverAction,
+    MuteParticipantAction,
+    RoleActions,
+    KickAction,
+    BlockParticipantAction,
+    ReportParticipantAction,
+  ],
 
   /** ListRows for a pressed chat message. Props: `message`, `onClose`. */
-  messageActions: [CopyMessageAction],
+  messageActions: [CopyMessageAction, ReportMessageAction, BlockSenderAction],
 
   /** Pill Buttons below an AI character's reply. Props: `exchange`, `onClose`. */
-  replyActions: [],
+  replyActions: [ReportReplyAction],
 };

@@ -58,6 +58,12 @@ export function ManageMenu({ role, summary }) {
             />
           )}
           <ListRow
+            icon="account-lock-outline"
+            title="Suspended people"
+            subtitle="Let someone back in"
+            onPress={() => openScreen('Suspensions')}
+          />
+          <ListRow
             icon="history"
             title="Audit log"
             subtitle="Who changed what, and when"

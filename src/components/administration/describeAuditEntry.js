@@ -1,5 +1,6 @@
 import { TIER_LABELS } from '@rotunda/protocol/organisations.js';
 import { formatCount } from '../../global/formatters.js';
+import { REPORT_KINDS } from '../reports/reportLabels.js';
 import { getAccountName } from './formatters.js';
 
 /** The name of an actor that has no account. */
@@ -64,6 +65,27 @@ const DESCRIPTIONS = {
     icon: 'shield-account-outline',
     tone: 'brand',
     getText: ({ subject }) => `made ${subject} an operator`,
+  },
+  reportDismissed: {
+    icon: 'flag-off-outline',
+    tone: 'neutral',
+    getText: ({ subject, kind }) =>
+      `dismissed a report about ${kind === 'aiReply' ? 'an AI reply' : subject}`,
+  },
+  reportTargetRemoved: {
+    icon: 'flag-remove-outline',
+    tone: 'warning',
+    getText: ({ subject, kind }) => `removed a reported ${REPORT_KINDS[kind].noun} from ${subject}`,
+  },
+  userSuspended: {
+    icon: 'account-lock-outline',
+    tone: 'error',
+    getText: ({ subject }) => `suspended ${subject}`,
+  },
+  suspensionLifted: {
+    icon: 'account-lock-open-outline',
+    tone: 'success',
+    getText: ({ subject }) => `lifted the suspension of ${subject}`,
   },
   deletionRequested: {
     icon: 'delete-clock-outline',

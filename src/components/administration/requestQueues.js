@@ -1,5 +1,6 @@
 /** What waits for an admin or operator. `countField` is a field of `GET /administration/summary`. */
 export const REQUEST_QUEUES = [
+  { routeName: 'Reports', icon: 'flag-outline', title: 'Reports', countField: 'reportCount' },
   {
     routeName: 'UpgradeRequests',
     icon: 'arrow-up-circle-outline',

@@ -1,3 +1,4 @@
+import { CommunityRulesLink } from '../communityRules/CommunityRulesLink.js';
 import { OrganisationSignInButton } from '../sso/OrganisationSignInButton.js';
 import { Button } from '../ui/Button.js';
 import { TextField } from '../ui/TextField.js';
@@ -30,6 +31,7 @@ export function EmailStep({ initialEmail, onCodeSent }) {
         loading={pendingMethod === 'sso'}
         onPress={() => submitWithMethod('sso')}
       />
+      <CommunityRulesLink />
     </>
   );
 }

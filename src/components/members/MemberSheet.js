@@ -5,6 +5,7 @@ import { sizes, spacing } from '../../global/theme.js';
 import { getAccountName } from '../administration/formatters.js';
 import { TierPicker } from '../administration/TierPicker.js';
 import { AvatarPortrait } from '../avatars/AvatarPortrait.js';
+import { MemberSuspensionButton } from '../suspensions/MemberSuspensionButton.js';
 import { Button } from '../ui/Button.js';
 import { ListGroup } from '../ui/ListGroup.js';
 import { Sheet } from '../ui/Sheet.js';
@@ -51,6 +52,7 @@ function MemberSettings({ member }) {
           onChange={member.isOrgAdmin ? actions.revokeAdminRole : actions.grantAdminRole}
         />
       </ListGroup>
+      {!actions.isCurrentUser && <MemberSuspensionButton member={member} />}
       {!actions.isCurrentUser && (
         <Button
           variant="dangerOutline"

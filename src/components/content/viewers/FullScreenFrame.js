@@ -4,8 +4,8 @@ import { colors, spacing } from '../../../global/theme.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { Text } from '../../ui/Text.js';
 
-/** A dark screen with a close button and a title, which a viewer fills. */
-export function FullScreenFrame({ title, onClose, children }) {
+/** A dark screen with a close button, a title and `action`, which a viewer fills. */
+export function FullScreenFrame({ title, action, onClose, children }) {
   const { top, right, bottom, left } = useSafeAreaInsets();
   return (
     <View
@@ -30,6 +30,7 @@ export function FullScreenFrame({ title, onClose, children }) {
         >
           {title}
         </Text>
+        {action}
       </View>
       {children}
     </View>

@@ -15,6 +15,9 @@ export function ChatBubble() {
   const sender = useWorldSelector(
     (state) => message && selectParticipantByUserId(state, message.senderId),
   );
+  const isRemoved = useWorldSelector(
+    ({ messages }) => !messages.some(({ id }) => id === message?.id),
+  );
   const { openTabId } = useDrawer();
   useWorldEvent(SERVER_EVENTS.chatMessage, setMessage);
 
@@ -24,7 +27,7 @@ export function ChatBubble() {
     return () => clearTimeout(timer);
   }, [message]);
 
-  if (sender === null || openTabId !== null) return null;
+  if (sender === null || isRemoved || openTabId !== null) return null;
   return (
     <SpeechBubble
       key={message.id}

@@ -1,3 +1,4 @@
+import { SAFETY_SERVER_EVENTS } from '@rotunda/protocol/safety.js';
 import { SERVER_EVENTS } from '@rotunda/protocol/socketEvents.js';
 import { VOICE_SERVER_EVENTS } from '@rotunda/protocol/voice.js';
 
@@ -36,6 +37,10 @@ export const messagesSlice = {
   handlers: {
     [SERVER_EVENTS.chatMessage]: (messages, message) =>
       [...messages, message].slice(-MAX_MESSAGE_COUNT),
+    [SAFETY_SERVER_EVENTS.chatRemoved]: (messages, { messageId }) =>
+      messages.filter(({ id }) => id !== messageId),
+    [SAFETY_SERVER_EVENTS.blocksChanged]: (messages, { blockedUserIds }) =>
+      messages.filter(({ senderId }) => !blockedUserIds.includes(senderId)),
   },
 };
 

@@ -1,3 +1,4 @@
+import { blockedUserIdsSlice } from '../../blocks/blockState.js';
 import {
   placedObjectsSlice,
   presentingViewSlice,
@@ -23,6 +24,7 @@ import {
  */
 export const WORLD_SLICES = {
   areMicrophonesLocked: microphoneLockSlice,
+  blockedUserIds: blockedUserIdsSlice,
   connection: connectionSlice,
   layout: { initialState: null },
   location: { initialState: null },
