@@ -4,13 +4,13 @@ import { colors, radii, sizes, spacing, typography } from '../../src/global/them
 
 const INPUT_STYLE = {
   height: sizes.pill,
-  padding: `0 ${spacing.small}px 0 ${spacing.medium}px`,
+  padding: `0 ${spacing.small}px`,
   border: 0,
   borderRadius: radii.pill,
   background: colors.actionTint,
   color: colors.actionText,
   fontFamily: typography.count.fontFamily,
-  fontSize: typography.label.fontSize,
+  fontSize: typography.count.fontSize,
 };
 
 /** The stand-in for `src/services/DateTimeInput.js`. */

@@ -36,8 +36,8 @@ export function EventScreen({ route }) {
 
   return (
     <StackScreen
-      title={event?.title ?? 'Event'}
-      subtitle={event && `${KIND_LABELS[event.kind]} · ${getOrganiserName(event)}`}
+      title={KIND_LABELS[event?.kind ?? 'event']}
+      subtitle={event && getOrganiserName(event)}
       scroll={false}
     >
       {NOT_FOUND_ERROR_CODES.includes(query.error?.code) ? (

@@ -1,14 +1,33 @@
-import { EmptyState } from '../components/ui/EmptyState.js';
+import { useState } from 'react';
+import { EventList } from '../components/events/EventList.js';
+import { NewEventButton } from '../components/events/NewEventButton.js';
+import { SegmentedControl } from '../components/ui/SegmentedControl.js';
 import { TabScreen } from '../components/ui/TabScreen.js';
 
+const FILTER_OPTIONS = [
+  { value: 'all', label: 'All' },
+  { value: 'going', label: 'Going' },
+  { value: 'hosting', label: 'Hosting' },
+];
+
 export function EventsScreen() {
+  const [filter, setFilter] = useState('all');
   return (
-    <TabScreen title="Events" subtitle="Times are in your time zone">
-      <EmptyState
-        icon="calendar-month-outline"
-        title="No events scheduled"
-        message="Meetups, training days and concerts will appear here."
-      />
+    <TabScreen
+      title="Events"
+      subtitle="Times are in your time zone"
+      action={<NewEventButton />}
+      toolbar={
+        <SegmentedControl
+          label="Events to show"
+          options={FILTER_OPTIONS}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
+      scroll={false}
+    >
+      <EventList key={filter} filter={filter} />
     </TabScreen>
   );
 }

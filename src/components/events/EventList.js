@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isFuture } from 'date-fns/isFuture';
 import { EmptyState } from '../ui/EmptyState.js';
 import { PagedList } from '../ui/PagedList.js';
 import { Section } from '../ui/Section.js';
@@ -21,7 +22,8 @@ const ONLY_LIVE_EVENTS_TEXTS = { title: 'Nothing else is coming up' };
 export function EventList({ filter }) {
   const navigation = useNavigation();
   const query = useEventsQuery(filter);
-  const events = query.data?.items ?? [];
+  // After a failed refetch, the cached list can be days old.
+  const events = (query.data?.items ?? []).filter(({ endsAt }) => !query.error || isFuture(endsAt));
   const liveEvents = events.filter(({ state }) => state === 'live');
   const upcomingEvents = events.filter(({ state }) => state === 'upcoming');
   const hasLiveEvents = liveEvents.length > 0;

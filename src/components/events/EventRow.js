@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isEventHost } from '@rotunda/protocol/events.js';
 import { useCurrentUser } from '../../data/currentUser.js';
-import { sizes } from '../../global/theme.js';
 import { Badge } from '../ui/Badge.js';
-import { Icon } from '../ui/Icon.js';
 import { ListRow } from '../ui/ListRow.js';
 import { Text } from '../ui/Text.js';
 import { DateTile } from './DateTile.js';
@@ -17,11 +15,6 @@ export function EventRow({ event }) {
     <ListRow
       leading={<DateTile date={event.startsAt} />}
       title={event.title}
-      titleAccessory={
-        event.visibility === 'private' && (
-          <Icon name="lock-outline" label="Private" size={sizes.iconSmall} />
-        )
-      }
       subtitle={formatStartAndLocation(event)}
       accessory={isHost && <Badge label="Hosting" />}
       trailing={!isHost && event.state === 'upcoming' && <RsvpButton pill event={event} />}
@@ -29,6 +22,7 @@ export function EventRow({ event }) {
       onPress={() => navigation.navigate('Event', { eventId: event.id })}
     >
       <Text variant="metadata" numberOfLines={1}>
+        {event.visibility === 'private' && 'Private · '}
         {getOrganiserName(event)}
       </Text>
     </ListRow>

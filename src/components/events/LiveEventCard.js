@@ -4,7 +4,7 @@ import { useIsOffline } from '../../data/connectivity.js';
 import { spacing } from '../../global/theme.js';
 import { Badge } from '../ui/Badge.js';
 import { CoverCard } from '../ui/CoverCard.js';
-import { formatLiveSummary, formatTimeRange } from './eventText.js';
+import { formatLiveSummary, formatTime } from './eventText.js';
 import { JoinEventButton } from './JoinEventButton.js';
 
 export function LiveEventCard({ event }) {
@@ -20,7 +20,10 @@ export function LiveEventCard({ event }) {
       badge={
         <View style={styles.badges}>
           {!isOffline && <Badge tone="live" label="LIVE" />}
-          <Badge tone="world" label={formatTimeRange(event)} />
+          <Badge
+            tone="world"
+            label={`${formatTime(event.startsAt)} to ${formatTime(event.endsAt)}`}
+          />
         </View>
       }
       action={<JoinEventButton pill variant="onBrand" event={event} disabled={isOffline} />}

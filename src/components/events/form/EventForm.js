@@ -59,7 +59,7 @@ export function EventForm({ initialValues, editedEvent }) {
         {...getControlProps('visibility')}
       />
       <TextField
-        label="Places"
+        label="Guest limit"
         hint={`Up to ${MAX_EVENT_CAPACITY} guests, besides you.`}
         inputMode="numeric"
         selectTextOnFocus

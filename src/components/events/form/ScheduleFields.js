@@ -2,10 +2,9 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../../global/services.js';
-import { spacing } from '../../../global/theme.js';
+import { sizes, spacing } from '../../../global/theme.js';
+import { Card } from '../../ui/Card.js';
 import { FieldError } from '../../ui/FieldError.js';
-import { ListGroup } from '../../ui/ListGroup.js';
-import { ListRow } from '../../ui/ListRow.js';
 import { Section } from '../../ui/Section.js';
 import { Text } from '../../ui/Text.js';
 import { getDeviceTimeZone } from '../api.js';
@@ -14,15 +13,15 @@ function DateTimeRow({ label, value, onChange }) {
   const { DateTimeInput } = useServices();
   const inputProps = { value, onChange: (date) => onChange(startOfMinute(date)) };
   return (
-    <ListRow
-      title={label}
-      trailing={
-        <View style={styles.inputs}>
-          <DateTimeInput mode="date" label={`${label} date`} {...inputProps} />
-          <DateTimeInput mode="time" label={`${label} time`} {...inputProps} />
-        </View>
-      }
-    />
+    <View style={styles.row}>
+      <Text variant="bodyStrong" style={styles.label}>
+        {label}
+      </Text>
+      <View style={styles.inputs}>
+        <DateTimeInput mode="date" label={`${label} date`} {...inputProps} />
+        <DateTimeInput mode="time" label={`${label} time`} {...inputProps} />
+      </View>
+    </View>
   );
 }
 
@@ -39,14 +38,14 @@ export function ScheduleFields({ form }) {
 
   return (
     <Section title="When">
-      <ListGroup>
+      <Card>
         <DateTimeRow label="Start" value={startsAt} onChange={moveStart} />
         <DateTimeRow
           label="End"
           value={endsAt}
           onChange={(date) => form.setValue('endsAt', date)}
         />
-      </ListGroup>
+      </Card>
       <FieldError message={form.errors.endsAt} />
       <Text variant="metadata">In your time zone. Guests see it in theirs.</Text>
     </Section>
@@ -54,5 +53,18 @@ export function ScheduleFields({ form }) {
 }
 
 const styles = StyleSheet.create({
-  inputs: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+  },
+  label: { flexGrow: 1, minWidth: sizes.touchTarget },
+  inputs: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.tiny,
+  },
 });

@@ -1,15 +1,23 @@
 import { Badge } from '../../ui/Badge.js';
 import { CoverCard } from '../../ui/CoverCard.js';
+import { Text } from '../../ui/Text.js';
 
-export function EventCover({ event: { location, state } }) {
-  if (!location) return null;
+/** The location's picture, and the title in full. */
+export function EventCover({ event: { title, location, state } }) {
   return (
-    <CoverCard
-      large
-      greyed={state === 'cancelled'}
-      imageUrl={location.coverUrl}
-      title={location.name}
-      badge={state === 'live' && <Badge tone="live" label="LIVE" />}
-    />
+    <>
+      {location && (
+        <CoverCard
+          large
+          greyed={state === 'cancelled'}
+          imageUrl={location.coverUrl}
+          title={location.name}
+          badge={state === 'live' && <Badge tone="live" label="LIVE" />}
+        />
+      )}
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+    </>
   );
 }

@@ -33,18 +33,17 @@ function HostActions({ event }) {
 }
 
 function GuestActions({ event, inviteToken }) {
+  if (!isEventCurrent(event)) return null;
   const isLive = event.state === 'live';
   return (
     <>
       <Text variant="metadata" align="center">
         {GUEST_PRIVACY_NOTICE}
       </Text>
-      {isEventCurrent(event) && (
-        <Grid columnCount={isLive && event.isGoing ? 2 : 1}>
-          {(!isLive || event.isGoing) && <RsvpButton event={event} inviteToken={inviteToken} />}
-          {isLive && <JoinEventButton event={event} inviteToken={inviteToken} />}
-        </Grid>
-      )}
+      <Grid columnCount={isLive && event.isGoing ? 2 : 1}>
+        {(!isLive || event.isGoing) && <RsvpButton event={event} inviteToken={inviteToken} />}
+        {isLive && <JoinEventButton event={event} inviteToken={inviteToken} />}
+      </Grid>
     </>
   );
 }
