@@ -35,6 +35,7 @@ export const colors = {
   worldControl: 'rgba(1, 13, 55, 0.88)',
   worldLabel: 'rgba(1, 13, 55, 0.68)',
   onWorldSecondary: '#D5D9EA',
+  onWorldError: '#FF6B6B',
   backdrop: 'rgba(1, 13, 55, 0.45)',
 };
 

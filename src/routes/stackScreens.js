@@ -11,6 +11,7 @@ import { WorldEditorScreen } from '../screens/WorldEditorScreen.js';
 import { WorldScreen } from '../screens/WorldScreen.js';
 import { ADMINISTRATION_SCREENS } from './administrationScreens.js';
 import { EVENT_SCREENS } from './eventScreens.js';
+import { RECORDING_SCREENS } from './recordingScreens.js';
 import { SESSION_SCREENS } from './sessionScreens.js';
 
 /**
@@ -44,6 +45,7 @@ export const STACK_SCREENS = [
   },
   ...ADMINISTRATION_SCREENS,
   ...EVENT_SCREENS,
+  ...RECORDING_SCREENS,
   ...SESSION_SCREENS,
 ];
 

@@ -19,6 +19,10 @@ import { SessionStreamViewer } from '../components/presenting/streams/SessionStr
 import { StreamBanner } from '../components/presenting/streams/StreamBanner.js';
 import { StreamVideoPlayer } from '../components/presenting/video/StreamVideoPlayer.js';
 import { StreamVideoUnderlay } from '../components/presenting/video/StreamVideoUnderlay.js';
+import { RecordingBadge } from '../components/recordings/live/RecordingBadge.js';
+import { RecordingBanner } from '../components/recordings/live/RecordingBanner.js';
+import { RecordingController } from '../components/recordings/live/RecordingController.js';
+import { RecordTile } from '../components/recordings/live/RecordTile.js';
 import {
   ReportMessageAction,
   ReportParticipantAction,
@@ -53,6 +57,7 @@ export const WORLD_EXTENSIONS = {
   controllers: [
     VoiceController,
     RoleController,
+    RecordingController,
     StreamVideoPlayer,
     SessionStreamViewer,
     CharacterController,
@@ -68,10 +73,11 @@ export const WORLD_EXTENSIONS = {
   overlays: [ChatBubble, ObjectTouchLayer, LocationContentTaps, CharacterBubble],
 
   /** Before the participant count in the top bar. */
-  subtitleBadges: [],
+  subtitleBadges: [RecordingBadge],
 
   /** Below the top bar. */
   banners: [
+    RecordingBanner,
     VoiceBanner,
     StreamBanner,
     ObjectPanel,
@@ -88,6 +94,7 @@ export const WORLD_EXTENSIONS = {
 
   /** Each renders a MenuTile. */
   menuTiles: [
+    RecordTile,
     PresentingTiles,
     LocationTile,
     InviteTile,

@@ -11,6 +11,7 @@ export function ContentFormSheet({
   form,
   submitLabel,
   canChangeScope = true,
+  scopeDescriptions,
   onClose,
   ...sheetProps
 }) {
@@ -33,6 +34,7 @@ export function ContentFormSheet({
       {canChangeScope && (
         <ScopePicker
           value={form.values.scope}
+          descriptions={scopeDescriptions}
           onChange={(scope) => form.setValue('scope', scope)}
         />
       )}

@@ -1,5 +1,6 @@
 import { NewWorldButton } from '../editor/library/NewWorldButton.js';
 import { WorldsSegment } from '../editor/library/WorldsSegment.js';
+import { RecordingsSegment } from '../recordings/library/RecordingsSegment.js';
 import { UploadButton } from '../uploads/UploadButton.js';
 import { ContentSegment } from './ContentSegment.js';
 
@@ -12,4 +13,5 @@ import { ContentSegment } from './ContentSegment.js';
 export const CREATE_SEGMENTS = [
   { value: 'content', label: 'Content', Body: ContentSegment, Action: UploadButton },
   { value: 'worlds', label: 'Worlds', Body: WorldsSegment, Action: NewWorldButton },
+  { value: 'recordings', label: 'Recordings', Body: RecordingsSegment },
 ];

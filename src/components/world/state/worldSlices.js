@@ -4,6 +4,7 @@ import {
   presentingViewSlice,
   streamsSlice,
 } from '../../presenting/presentingSlices.js';
+import { recordingSlice } from '../../recordings/live/recordingSlice.js';
 import { microphoneLockSlice } from '../../voice/voiceSlices.js';
 import {
   connectionSlice,
@@ -33,6 +34,7 @@ export const WORLD_SLICES = {
   participants: participantsSlice,
   placedObjects: placedObjectsSlice,
   presentingView: presentingViewSlice,
+  recording: recordingSlice,
   session: sessionSlice,
   speakingIndexes: speakingIndexesSlice,
   streams: streamsSlice,
