@@ -5,7 +5,7 @@ import {
   joinSession,
 } from '../../server/test/support/testSessions.js';
 import { getButton, openTab } from './appActions.js';
-import { getWorldState, lookAt, openMenu, waitForWorld } from './worldActions.js';
+import { getWorldState, openMenu, tapWorldPoint, waitForWorld } from './worldActions.js';
 
 export function getSheet(page, name) {
   return page.getByRole('dialog', { name, exact: true });
@@ -76,11 +76,16 @@ export async function shareInvite(page) {
   return message;
 }
 
-/** Uses the mouse: the click that Chromium adds after a touch would hit the new sheet's backdrop. */
 export async function tapCharacter(page) {
   const [character] = (await getWorldState(page)).layout.characters;
-  const { x, y } = await lookAt(page, { ...character, y: character.y + 1 });
-  await page.mouse.click(x, y);
+  // Chromium follows a touch with a click, which would hit the new sheet's backdrop.
+  await page.evaluate(() =>
+    window.addEventListener('touchend', (event) => event.preventDefault(), {
+      capture: true,
+      once: true,
+    }),
+  );
+  await tapWorldPoint(page, { ...character, y: character.y + 1 });
 }
 
 export async function submitQuestion(page, question) {

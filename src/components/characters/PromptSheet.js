@@ -8,15 +8,15 @@ import { Sheet } from '../ui/Sheet.js';
 import { Text } from '../ui/Text.js';
 import { useConfirmDiscard } from '../ui/useConfirmDiscard.js';
 import { selectLayout } from '../world/state/selectors.js';
-import { useWorld, useWorldSelector } from '../world/worldContext.js';
+import { useWorldSelector } from '../world/worldContext.js';
 import { ExchangeCard } from './ExchangeCard.js';
 import { SuggestedQuestions } from './SuggestedQuestions.js';
 import { useExchange } from './useExchange.js';
+import { useFaceCharacter } from './useFaceCharacter.js';
 import { usePromptForm } from './usePromptForm.js';
 
-/** Takes a question for `character`, then closes and turns the camera towards the speech bubble. */
+/** Takes a question for `character`, then closes to uncover the speech bubble. */
 export function PromptSheet({ character, visible, onClose }) {
-  const { cameraRig, movement } = useWorld();
   const latestExchange = useExchange();
   const exchange = latestExchange?.characterId === character.id ? latestExchange : null;
   // Closing in the render that has the new exchange keeps its card out of the closing sheet.
@@ -25,9 +25,10 @@ export function PromptSheet({ character, visible, onClose }) {
   const form = usePromptForm({
     characterId: character.id,
     initialText: exchange?.status === 'timedOut' ? exchange.question : '',
-    onSent: showBubble,
+    onSent: onClose,
   });
   const confirmClose = useConfirmDiscard(form.hasUnsentText, onClose);
+  useFaceCharacter(character);
 
   // The session can move to a location with other characters while the sheet is open.
   const isCharacterPresent = useWorldSelector(selectLayout).characters.some(
@@ -36,11 +37,6 @@ export function PromptSheet({ character, visible, onClose }) {
   useEffect(() => {
     if (!isCharacterPresent) onClose();
   }, [isCharacterPresent, onClose]);
-
-  function showBubble() {
-    cameraRig.turnTo(Math.atan2(character.x - movement.pose.x, character.z - movement.pose.z));
-    onClose();
-  }
 
   return (
     <Sheet

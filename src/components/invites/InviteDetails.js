@@ -33,7 +33,7 @@ export function InviteDetails({ session, token }) {
         badge={participantCount > 0 && <Badge tone="live" label="LIVE" />}
       />
       <ListGroup>
-        <ListRow icon="account-star-outline" title={hostName} subtitle="Host" />
+        <ListRow icon="account-outline" title={hostName} subtitle="Host" />
         <ListRow icon="map-marker-outline" title={location.name} subtitle="Location" />
         <ListRow
           icon="account-group-outline"

@@ -1,0 +1,64 @@
+import { AI_REPLY_TIMEOUT_MS } from '@rotunda/protocol/characters.js';
+import { createScriptedReplyProvider } from '../../dev/scriptedReplyProvider.js';
+import { createPublishedLocation } from '../../server/test/support/testLocations.js';
+import { getButton } from '../support/appActions.js';
+import { expect, test } from '../support/fixtures.js';
+import {
+  getDirectoryPortal,
+  openHostedSession,
+  pressMenuTile,
+  submitQuestion,
+  tapCharacter,
+} from '../support/sessionActions.js';
+import { closeSheet, joinPlaza, openMenu, teleportTo } from '../support/worldActions.js';
+import { STILL_CANVAS } from '../support/worldCanvas.js';
+import { LANDSCAPE_VIEWPORTS, captureWorld } from './captureWorld.js';
+
+test.use({ serverOptions: { replyProvider: createScriptedReplyProvider({}) } });
+
+/** Captures World view once it shows `text`. */
+async function captureState(page, name, text, viewports) {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureWorld(page, name, viewports);
+}
+
+test('The host menu and its sheets', async ({ openApp, server }) => {
+  const { page, host } = await openHostedSession({ openApp, server }, {}, STILL_CANVAS);
+  const menu = await openMenu(page);
+  await captureState(page, 'host-menu', 'Host controls');
+  await menu.getByRole('button', { name: 'Tom B' }).click();
+  await captureState(page, 'host-participant', 'Remove from session');
+  await getButton(page, 'Remove from session').click();
+  await getButton(page, 'Remove').click();
+  await pressMenuTile(page, 'Removed people');
+  await captureState(page, 'host-bans', 'Allow back');
+  await closeSheet(page);
+
+  await pressMenuTile(page, 'Location');
+  await captureState(page, 'host-location', 'Public plaza');
+  await captureState(page, 'host-location', 'Public plaza', LANDSCAPE_VIEWPORTS);
+  await closeSheet(page);
+
+  await createPublishedLocation(host, { name: 'Partner expo' });
+  await teleportTo(page, await getDirectoryPortal(page));
+  await captureState(page, 'host-directory-portal', 'Partner expo');
+});
+
+test('An AI character', async ({ openApp, server }) => {
+  const page = await openApp(await server.createUser(), {
+    ...STILL_CANVAS,
+    beforeLoad: (newPage) => newPage.clock.install(),
+  });
+  await joinPlaza(page, 'Education Plaza');
+  await tapCharacter(page);
+  await captureState(page, 'character-prompt', 'Which sessions are live?');
+  await getButton(page, 'Where is Lab zone?').click();
+  await captureState(page, 'character-reply', 'Lab zone is');
+  await pressMenuTile(page, 'Ask Noor');
+  await captureState(page, 'character-exchange', 'Which sessions are live?');
+  await captureState(page, 'character-exchange', 'Which sessions are live?', LANDSCAPE_VIEWPORTS);
+  await submitQuestion(page, 'wait');
+  await captureState(page, 'character-thinking', 'Thinking…');
+  await page.clock.fastForward(AI_REPLY_TIMEOUT_MS);
+  await captureState(page, 'character-timeout', 'try again');
+});
