@@ -22,6 +22,11 @@ export function SpacesSection() {
           title="Your sessions"
           onPress={() => navigation.navigate('UserSessions')}
         />
+        <ListRow
+          icon="play-box-multiple-outline"
+          title="Shared with you"
+          onPress={() => navigation.navigate('SharedRecordings')}
+        />
       </ListGroup>
     </Section>
   );
