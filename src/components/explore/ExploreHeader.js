@@ -4,6 +4,7 @@ import { useIsOffline } from '../../data/connectivity.js';
 import { useCurrentUser } from '../../data/currentUser.js';
 import { sizes, spacing } from '../../global/theme.js';
 import { AvatarPortrait } from '../avatars/AvatarPortrait.js';
+import { NotificationBell } from '../notifications/NotificationBell.js';
 import { HeaderTitle } from '../ui/HeaderTitle.js';
 import { IconButton } from '../ui/IconButton.js';
 import { Logo } from '../ui/Logo.js';
@@ -37,6 +38,7 @@ export function ExploreHeader() {
             label="Search"
             onPress={() => navigation.navigate('Search')}
           />
+          <NotificationBell />
           <Touchable
             aria-label="Your profile"
             onPress={() => navigation.navigate('Profile')}

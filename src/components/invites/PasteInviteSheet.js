@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getStringAsync } from 'expo-clipboard';
+import { parseEventLink } from '../events/eventLinks.js';
 import { Button } from '../ui/Button.js';
 import { FieldError } from '../ui/FieldError.js';
 import { Grid } from '../ui/Grid.js';
@@ -9,6 +10,14 @@ import { useForm } from '../ui/useForm.js';
 import { useToast } from '../ui/useToast.js';
 import { preloadInvite } from './api.js';
 import { getInviteTextError, parseInviteToken } from './inviteText.js';
+
+async function resolveRoute(text) {
+  const eventParams = parseEventLink(text);
+  if (eventParams) return { name: 'Event', params: eventParams };
+  const token = parseInviteToken(text);
+  await preloadInvite(token);
+  return { name: 'Invite', params: { token } };
+}
 
 /** Opens the invite in pasted text. The text stays in the field when the sheet is closed. */
 export function PasteInviteSheet({ visible, onClose }) {
@@ -22,11 +31,10 @@ export function PasteInviteSheet({ visible, onClose }) {
   });
 
   async function openInvite({ text }) {
-    const token = parseInviteToken(text);
-    await preloadInvite(token);
+    const { name, params } = await resolveRoute(text);
     form.resetForm();
     onClose();
-    navigation.navigate('Invite', { token });
+    navigation.navigate(name, params);
   }
 
   async function pasteText() {

@@ -1,4 +1,5 @@
 import { INVITE_TOKEN_LENGTH } from '@rotunda/protocol/invites.js';
+import { parseEventLink } from '../events/eventLinks.js';
 
 const TOKEN_GROUP = `([\\w-]{${INVITE_TOKEN_LENGTH}})`;
 
@@ -15,9 +16,9 @@ export function parseInviteToken(text) {
   return match?.[1] ?? null;
 }
 
-/** Returns a message for the user when `text` holds no token, otherwise null. */
+/** Returns a message for the user when `text` holds no token or event link, otherwise null. */
 export function getInviteTextError(text) {
-  if (parseInviteToken(text)) return null;
+  if (parseInviteToken(text) || parseEventLink(text)) return null;
   if (text.trim() === '') return 'Paste the invite that you were sent.';
   return LINK_PATH_PATTERN.test(text)
     ? 'That link is cut off. Copy all of it and paste it again.'
