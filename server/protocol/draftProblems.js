@@ -95,7 +95,7 @@ function getDocumentError({ name, logoContentId }, layout, { contentById }) {
     return `A world can have at most ${MAX_CHARACTER_COUNT} characters.`;
   }
   if (logoContentId && contentById.get(logoContentId)?.type !== 'image') {
-    return "The logo isn't an image that you can use. Choose another one.";
+    return "The logo isn't ready yet, or isn't an image that you can use.";
   }
   return getLocationNameError(name);
 }

@@ -182,7 +182,7 @@ export function transferOrganisationLocations(transaction, { userId, orgId, succ
 /** Returns the locations with the item in their draft, their published version or a session's. */
 export function findLocationsWithContent(database, contentId) {
   return database.query(
-    `SELECT * FROM locations WHERE id IN (
+    `SELECT ${SUMMARY_COLUMNS} FROM ${DRAFT_TABLES} WHERE id IN (
        SELECT location_id FROM location_drafts WHERE content_ids @> ARRAY[$1::uuid]
        UNION
        SELECT id FROM location_versions JOIN locations ON id = location_id

@@ -10,11 +10,9 @@ import { registerLocationDraftRoutes } from './routes.js';
 
 /** Omits the names that `user` may not know. */
 function describeLocation(user, location) {
-  const isKnown =
-    location.publishedVersion === null
-      ? canManageLocation(user, location)
-      : canSeeLocation(user, location);
-  return isKnown ? location.name : "someone else's world";
+  if (canManageLocation(user, location)) return location.draftName;
+  const isVisible = location.publishedVersion !== null && canSeeLocation(user, location);
+  return isVisible ? location.name : "someone else's world";
 }
 
 /** Names the locations whose visitors can lose the item when it gets `scope`, which is null to delete it. */

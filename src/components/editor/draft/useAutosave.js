@@ -4,7 +4,7 @@ import { useCurrentUser } from '../../../data/currentUser.js';
 import { useAutomaticRetry } from '../../presenting/useAutomaticRetry.js';
 import { createDraftSaver } from './draftSaver.js';
 
-/** Saves `document` after each change, when the connection returns and when the editor closes. */
+/** Saves `document` after each change, when the connection changes, and when the editor opens or closes. */
 export function useAutosave(record, document) {
   const userId = useCurrentUser().id;
   const isOffline = useIsOffline();
@@ -13,7 +13,7 @@ export function useAutosave(record, document) {
 
   useEffect(() => saver.setDocument(document), [saver, document]);
   useEffect(() => {
-    if (!isOffline) saver.attemptSave();
+    saver.attemptSave();
   }, [saver, isOffline]);
   useEffect(
     () => () => {

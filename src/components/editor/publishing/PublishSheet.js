@@ -1,4 +1,5 @@
 import { findDraftProblems } from '@rotunda/protocol/draftProblems.js';
+import { useIsOffline } from '../../../data/connectivity.js';
 import { ScopePicker } from '../../content/ScopePicker.js';
 import { Button } from '../../ui/Button.js';
 import { CoverCard } from '../../ui/CoverCard.js';
@@ -18,8 +19,10 @@ const SCOPE_DESCRIPTIONS = { private: 'You, your admins and the guests you invit
 function ProblemList({ onClose }) {
   const { document, resources } = useEditor();
   const { focusItem } = useItemActions();
+  // Offline, content that cannot be loaded would be reported as deleted.
+  const isOffline = useIsOffline();
   const problems = findDraftProblems(document, resources);
-  if (problems.length === 0) return null;
+  if (isOffline || problems.length === 0) return null;
 
   function showItem(itemId) {
     onClose();
