@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { formatCount } from '../../../global/formatters.js';
 import { sizes, spacing } from '../../../global/theme.js';
+import { selectIsRecording } from '../../recordings/live/recordingSlice.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { ChatControl } from '../chat/ChatControl.js';
 import { ExtensionPoint } from '../ExtensionPoint.js';
@@ -43,10 +44,12 @@ function SessionTopBar() {
   const { openSheet } = useWorldSheet();
   const title = useWorldSelector(selectTitle);
   const participantCount = useWorldSelector(selectParticipantCount);
+  const isRecording = useWorldSelector(selectIsRecording);
+  const countText = formatCount(participantCount, 'person', 'people');
   return (
     <TopBar
       title={title}
-      subtitle={`${formatCount(participantCount, 'person', 'people')} here`}
+      subtitle={isRecording ? countText : `${countText} here`}
       badges={<ExtensionPoint name="subtitleBadges" />}
       backLabel="Leave"
       onBack={() => navigation.goBack()}

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useServices } from '../../../global/services.js';
@@ -29,6 +30,7 @@ const LEFT_TO_RIGHT = { direction: 'ltr' };
  * @param {import('react').ReactNode} [props.overlay] Native views above it, such as WorldAnchors.
  * @param {boolean} [props.isFrozen] Stops movement, animation and drawing.
  * @param {number} [props.maxAvatarCount] Draws only that many of the nearest avatars.
+ * @param {(isLoaded: boolean) => void} [props.onLoadChange] False while the cover hides the scene.
  */
 export function WorldRenderer({
   gesture,
@@ -36,6 +38,7 @@ export function WorldRenderer({
   overlay,
   isFrozen = false,
   maxAvatarCount,
+  onLoadChange,
   children,
 }) {
   const { Canvas } = useServices();
@@ -49,6 +52,9 @@ export function WorldRenderer({
   const failedLoads = [scene, avatars].filter(({ error }) => error);
   const isRunning = useIsScreenFocused() && !isFrozen;
   useFrameLoop(world, isRunning);
+  useEffect(() => {
+    onLoadChange?.(isLoaded);
+  }, [onLoadChange, isLoaded]);
 
   function resizeViewport({ nativeEvent }) {
     // A screen that the stack has hidden reports no size.
