@@ -31,6 +31,15 @@ export function selectVideoStream(state) {
   return state.streams.find(({ type }) => type === 'video') ?? null;
 }
 
+/** Prefers the viewer's own slides, then the video. */
+export function selectMainStream(state) {
+  const userId = selectOwnParticipant(state)?.userId;
+  const ownSlides = state.streams.find(
+    ({ type, presenterId }) => type === 'slides' && presenterId === userId,
+  );
+  return ownSlides ?? selectVideoStream(state) ?? state.streams[0] ?? null;
+}
+
 export function selectOpenStream(state) {
   return state.streams.find(({ id }) => id === state.presentingView.openStreamId) ?? null;
 }

@@ -28,7 +28,7 @@ function BudgetMeter() {
   );
 }
 
-function ObjectRow({ object, onClose }) {
+export function ObjectRow({ object, onClose }) {
   const { item, title, icon, canTransform, canRemove, ...actions } = useObjectActions(object);
 
   function editObject() {

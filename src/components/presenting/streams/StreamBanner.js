@@ -1,11 +1,10 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IconButton } from '../../ui/IconButton.js';
 import { Touchable } from '../../ui/Touchable.js';
-import { selectOwnParticipant } from '../../world/state/selectors.js';
 import { useWorld, useWorldSelector } from '../../world/worldContext.js';
 import { useWorldSheet } from '../../world/WorldSheetProvider.js';
 import { setOpenStream } from '../presentingSlices.js';
-import { selectSelectedObject, selectStreams, selectVideoStream } from '../selectors.js';
+import { selectMainStream, selectSelectedObject, selectStreams } from '../selectors.js';
 import { STATUS_MESSAGES } from '../statusMessages.js';
 import { WorldCard, WorldCardLabel } from '../WorldCard.js';
 import { ScreensSheet } from './ScreensSheet.js';
@@ -16,14 +15,9 @@ import { PlayButton, VideoProgressText, VideoSoundButton } from './VideoControls
 /** A full-width banner would cover the screen that the viewer faces. */
 const LANDSCAPE_WIDTH = 280;
 
-/** Prefers the viewer's own slides, then the video. The panel of an edited object hides the banner. */
+/** The panel of an edited object hides the banner. */
 function selectBannerStream(state) {
-  if (selectSelectedObject(state)) return null;
-  const userId = selectOwnParticipant(state)?.userId;
-  const ownSlides = state.streams.find(
-    ({ type, presenterId }) => type === 'slides' && presenterId === userId,
-  );
-  return ownSlides ?? selectVideoStream(state) ?? state.streams[0] ?? null;
+  return selectSelectedObject(state) ? null : selectMainStream(state);
 }
 
 function getSubtitle(stream, { item, status, screenName }) {

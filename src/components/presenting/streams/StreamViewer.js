@@ -7,6 +7,7 @@ import { useBackButton } from '../../ui/useBackButton.js';
 import { ControlsFrame } from '../../world/controls/ControlsFrame.js';
 import { TopBar } from '../../world/controls/TopBar.js';
 import { useWorld, useWorldSelector, useWorldTap } from '../../world/worldContext.js';
+import { useFullScreenView } from '../../world/worldVisibility.js';
 import { setOpenStream } from '../presentingSlices.js';
 import { findStream, selectOpenStream, selectStreams } from '../selectors.js';
 import { hasVideoPicture } from '../video/videoPlayback.js';
@@ -39,6 +40,7 @@ function FullScreenStream({ stream, badges, actions }) {
   const stopStream = useStopStream(stream);
   const [areControlsShown, setAreControlsShown] = useState(true);
   const closeViewer = () => setOpenStream(world, null);
+  useFullScreenView();
   useBackButton(true, closeViewer);
 
   const toggleButton = (
