@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../../global/theme.js';
+import { ReportContentButton } from '../../reports/ReportContentButton.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { Text } from '../../ui/Text.js';
 import { useBackButton } from '../../ui/useBackButton.js';
@@ -66,6 +67,7 @@ function FullScreenStream({ stream, badges, actions }) {
       backLabel="Close full screen"
       onBack={closeViewer}
     >
+      {details.item && <ReportContentButton variant="world" item={details.item} />}
       {stopStream && (
         <IconButton variant="world" icon="stop" label="Stop showing" onPress={stopStream} />
       )}
