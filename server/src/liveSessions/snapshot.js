@@ -30,7 +30,10 @@ export function createSharedSnapshot(context, liveSession) {
  */
 export async function sendSnapshot(context, participant, send) {
   const { liveSession, socket } = participant;
-  const featureParts = await context.hooks.run('sessionSnapshot', { liveSession, participant });
+  const featureParts = await context.hooks.runConcurrently('sessionSnapshot', {
+    liveSession,
+    participant,
+  });
   if (socket.connected) socket.join(liveSession.roomName);
   send(
     Object.assign(

@@ -103,6 +103,11 @@ export function createHooks(io, logger) {
     return results;
   }
 
+  /** Like `run`, for handlers that only read. */
+  function runConcurrently(name, payload) {
+    return Promise.all(getHandlers(name).map(async (handler) => handler(payload)));
+  }
+
   /** Runs every handler for a change that has already happened. Errors are logged. */
   async function notify(name, payload) {
     for (const handler of getHandlers(name)) {
@@ -126,5 +131,5 @@ export function createHooks(io, logger) {
   // A node of a newer version can send a name that this node lacks.
   io.on(CLUSTER_EVENT, (name, payload) => HOOK_NAMES.has(name) && notify(name, payload));
 
-  return { add, run, notify, notifyAllNodes };
+  return { add, run, runConcurrently, notify, notifyAllNodes };
 }

@@ -2,11 +2,12 @@ import { EARLY_ENTRY_MINUTES } from '#protocol/events.js';
 import { LOCATION_SUMMARY_COLUMN } from '../locations/queries.js';
 
 const SELECT_SESSIONS = `
-  SELECT sessions.*, ${LOCATION_SUMMARY_COLUMN},
+  SELECT sessions.*,
+    (SELECT ${LOCATION_SUMMARY_COLUMN} FROM locations WHERE id = sessions.location_id),
     (SELECT display_name FROM users WHERE id = sessions.host_id) AS host_name,
     (SELECT count(*) FROM participants
      WHERE session_id = sessions.id AND node_id IS NOT NULL) AS participant_count
-  FROM sessions JOIN locations ON locations.id = sessions.location_id`;
+  FROM sessions`;
 
 export function findSession(database, sessionId) {
   return database.queryOne(`${SELECT_SESSIONS} WHERE sessions.id = $1`, [sessionId]);
@@ -39,7 +40,8 @@ export function findLiveSessions(
        AND (sessions.kind <> 'event' OR EXISTS (
          SELECT FROM events WHERE session_id = sessions.id AND ends_at > $7
            AND starts_at <= $7::timestamptz + interval '${EARLY_ENTRY_MINUTES} minutes'))
-       AND ($3::text IS NULL OR title ILIKE $3 OR locations.name ILIKE $3)
+       AND ($3::text IS NULL OR title ILIKE $3
+         OR (SELECT name FROM locations WHERE id = sessions.location_id) ILIKE $3)
        AND ($4::timestamptz IS NULL OR (sessions.created_at, sessions.id) < ($4, $5::uuid))
      ORDER BY sessions.created_at DESC, sessions.id DESC LIMIT $6`,
     [user.id, user.orgId, searchPattern, createdAt, id, limit, now],
