@@ -1,7 +1,7 @@
 import { addNotifications } from '../notifications/service.js';
 
 const MESSAGES_BY_KIND = {
-  eventInvitation: "You're invited. RSVP to keep a place.",
+  eventInvitation: "You're invited to this event.",
   eventChange: 'The time or place has changed.',
   eventCancellation: 'This event was cancelled.',
   eventReminder: 'Starting soon. The doors are open.',
