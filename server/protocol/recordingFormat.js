@@ -3,8 +3,6 @@ import { SERVER_EVENTS } from './socketEvents.js';
 
 export const RECORDING_FORMAT_VERSION = 1;
 
-export const REACTION_EVENT = 'reaction';
-
 /**
  * @typedef {object} Person
  * @property {number} personIndex Unlike a participant index, it is never reused.

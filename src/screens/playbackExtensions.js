@@ -1,8 +1,10 @@
+import { getHandStatus } from '../components/hands/handStatus.js';
 import { PlacedObjectsLayer } from '../components/presenting/scene/PlacedObjectsLayer.js';
 import { StreamScreensLayer } from '../components/presenting/scene/StreamScreensLayer.js';
 import { StreamBanner } from '../components/presenting/streams/StreamBanner.js';
 import { StreamVideoPlayer } from '../components/presenting/video/StreamVideoPlayer.js';
 import { StreamVideoUnderlay } from '../components/presenting/video/StreamVideoUnderlay.js';
+import { ReactionLayer } from '../components/reactions/ReactionLayer.js';
 import { VoicePlayback } from '../components/recordings/playback/VoicePlayback.js';
 import { getMicrophoneStatus } from '../components/voice/microphoneStatus.js';
 import { ChatBubble } from '../components/world/chat/ChatBubble.js';
@@ -16,7 +18,7 @@ export const PLAYBACK_EXTENSIONS = {
   sceneLayers: [PlacedObjectsLayer, StreamScreensLayer],
   underlays: [StreamVideoUnderlay],
   /** These remount after each seek. */
-  overlays: [ChatBubble],
+  overlays: [ChatBubble, ReactionLayer],
   banners: [StreamBanner],
-  participantStatuses: [getMicrophoneStatus],
+  participantStatuses: [getHandStatus, getMicrophoneStatus],
 };

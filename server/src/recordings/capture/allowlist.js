@@ -1,6 +1,6 @@
 /** Everything that a recording may store. A new field or event is omitted until it is listed here. */
+import { FACILITATION_SERVER_EVENTS } from '#protocol/facilitation.js';
 import { OBJECT_SERVER_EVENTS } from '#protocol/placedObjects.js';
-import { REACTION_EVENT } from '#protocol/recordingFormat.js';
 import { SERVER_EVENTS } from '#protocol/socketEvents.js';
 import { STREAM_SERVER_EVENTS } from '#protocol/streams.js';
 import { VOICE_SERVER_EVENTS } from '#protocol/voice.js';
@@ -41,10 +41,10 @@ export function toStoredParticipant(participant, registry) {
   return { ...pickFields(participant, PARTICIPANT_FIELDS), ...registry.addProfile(participant) };
 }
 
-function toStoredMessage({ senderId, senderName, senderAvatar, text, sentAt }, registry) {
+function toStoredMessage({ id, senderId, senderName, senderAvatar, text, sentAt }, registry) {
   const sender = { userId: senderId, displayName: senderName, avatar: senderAvatar };
   return {
-    messageIndex: registry.takeMessageIndex(),
+    messageIndex: registry.addMessage(id),
     ...registry.addProfile(sender),
     text,
     sentAt,
@@ -59,7 +59,10 @@ export const PAYLOAD_CONVERTERS = {
   }),
   [SERVER_EVENTS.chatMessage]: toStoredMessage,
   [VOICE_SERVER_EVENTS.speaking]: ({ speakingIndexes }) => ({ speakingIndexes }),
-  [REACTION_EVENT]: ({ participantIndex, reactionId }) => ({ participantIndex, reactionId }),
+  [FACILITATION_SERVER_EVENTS.reaction]: ({ participantIndex, reactionId }) => ({
+    participantIndex,
+    reactionId,
+  }),
   [OBJECT_SERVER_EVENTS.changed]: ({ updated, removedIds }) => ({
     updated: updated.map(toStoredObject),
     removedIds,

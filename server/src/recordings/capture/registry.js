@@ -1,12 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import { toStoredLocation } from './allowlist.js';
 
-/** Assigns the indexes by which records refer to the people and locations of the manifest. */
+/** Assigns the indexes by which records refer to people, locations and messages. */
 export function createRegistry() {
   const people = [];
   const locations = [];
+  const messageIds = [];
+  const removedMessageIndexes = [];
   let changeCount = 0;
-  let messageCount = 0;
 
   /** Returns the index of the first match, after appending `entry` if there is none. */
   function addEntry(entries, entry, isMatch) {
@@ -38,13 +39,21 @@ export function createRegistry() {
     );
   }
 
+  function removeMessage(messageId) {
+    if (!messageIds.includes(messageId)) return;
+    removedMessageIndexes.push(messageIds.indexOf(messageId));
+    changeCount += 1;
+  }
+
   return {
     people,
     locations,
+    removedMessageIndexes,
     addPerson,
     addProfile,
     addLocation,
-    takeMessageIndex: () => messageCount++,
+    addMessage: (messageId) => messageIds.push(messageId) - 1,
+    removeMessage,
     getChangeCount: () => changeCount,
   };
 }

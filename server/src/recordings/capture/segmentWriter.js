@@ -39,6 +39,7 @@ export function createSegmentWriter(context, recording, { registry, getLocationO
       people: [...registry.people],
       locations: [...registry.locations],
       tracks: [],
+      removedMessageIndexes: [...registry.removedMessageIndexes],
     };
   }
 

@@ -1,6 +1,6 @@
 /** Pure functions that remove one person from a recording's files. Each one is idempotent. */
+import { FACILITATION_SERVER_EVENTS } from '#protocol/facilitation.js';
 import { createPositionTable, decodePositions } from '#protocol/positions.js';
-import { REACTION_EVENT } from '#protocol/recordingFormat.js';
 import { SERVER_EVENTS } from '#protocol/socketEvents.js';
 import { VOICE_SERVER_EVENTS } from '#protocol/voice.js';
 import { createPositionEncoder } from '../positionEncoder.js';
@@ -70,7 +70,8 @@ function createTimelineFilter(person) {
       const speakingIndexes = filterSpeakingIndexes(payload.speakingIndexes);
       return speakingIndexes.join() !== previousIndexes.join() && { speakingIndexes };
     },
-    [REACTION_EVENT]: (reaction) => keptIndexes.has(reaction.participantIndex) && reaction,
+    [FACILITATION_SERVER_EVENTS.reaction]: (reaction) =>
+      keptIndexes.has(reaction.participantIndex) && reaction,
   };
 
   function filterSnapshot(snapshot) {

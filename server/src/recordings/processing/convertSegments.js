@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { SERVER_EVENTS } from '#protocol/socketEvents.js';
 import { copyToStorage, withTemporaryDirectory } from '../../files/localFiles.js';
 import { getImageKey } from '../../locationImages/storage.js';
 import { getStorageKeys, readJsonFile, replaceJsonFile, writeJsonFile } from '../storedFiles.js';
@@ -16,6 +17,14 @@ function groupPacketsByPerson({ voicePackets }) {
     }))
     .filter(({ payload }) => getPacketDurationMs(payload) > 0);
   return Map.groupBy(packets, ({ personIndex }) => personIndex);
+}
+
+function omitMessages(segment, messageIndexes) {
+  const records = segment.records.filter(
+    ([, eventName, payload]) =>
+      eventName !== SERVER_EVENTS.chatMessage || !messageIndexes.includes(payload.messageIndex),
+  );
+  return { ...segment, records };
 }
 
 /** A location's own files are deleted with it, so the recording keeps a copy of each logo. */
@@ -62,17 +71,17 @@ export function convertSegments(context, recording, { signal }) {
   }
 
   async function writeFiles(directory) {
+    const partialManifest = await readJsonFile(context, keys.manifest);
     for (let segmentIndex = 0; segmentIndex < recording.segmentCount; segmentIndex += 1) {
       signal.throwIfAborted();
       const segment = await readJsonFile(context, keys.getSegmentKey(segmentIndex));
-      await chunkBuilder.addSegment(segment);
+      await chunkBuilder.addSegment(omitMessages(segment, partialManifest.removedMessageIndexes));
       await addVoicePackets(segment, directory);
     }
     await chunkBuilder.closeChunk();
     for (const [personIndex, writer] of trackWriters) await storeTrack(personIndex, writer);
 
     const { durationMs } = recording;
-    const partialManifest = await readJsonFile(context, keys.manifest);
     const manifest = { ...partialManifest, durationMs, chunkStartsMs, tracks };
     await copyLogos(context, keys, manifest.locations);
     await replaceJsonFile(context, keys.manifest, manifest);

@@ -1,5 +1,6 @@
+import { secondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
-import { formatDuration } from '../../../global/formatters.js';
+import { formatMinutes } from '../../eventReports/reportText.js';
 
 export const RECORDING_STATES = {
   recording: { label: 'Recording', tone: 'live' },
@@ -14,9 +15,16 @@ export const UNAVAILABLE_MESSAGE = {
   message: "It may have been deleted, or it isn't shared with you.",
 };
 
-/** "9 Jan 2027 · 48:00" */
+/** Beside a date, "18:01" would read as a time of day. */
+function formatLength(durationSec) {
+  return durationSec < secondsInMinute
+    ? `${Math.max(1, durationSec)} sec`
+    : formatMinutes(Math.round(durationSec / secondsInMinute));
+}
+
+/** "9 Jan 2027 · 48 min" */
 export function formatRecordingSummary({ startedAt, durationSec, state }) {
   return state === 'recording'
     ? `Started at ${format(startedAt, 'HH:mm')}`
-    : `${format(startedAt, 'd MMM yyyy')} · ${formatDuration(durationSec)}`;
+    : `${format(startedAt, 'd MMM yyyy')} · ${formatLength(durationSec)}`;
 }

@@ -20,7 +20,7 @@ function PrivateItemChoice({ items, onChange }) {
         <ListRow key={id} icon={CONTENT_TYPES[type].icon} title={title} />
       ))}
       <SwitchRow
-        title="Let viewers see these"
+        title="Show to viewers"
         subtitle="When off, they see a placeholder"
         value={isIncluded}
         onChange={changeChoice}

@@ -9,12 +9,7 @@ export function RecordTile() {
   const { startRecording, stopRecording } = useRecordingControls();
   if (!canRecord) return null;
   return isRecording ? (
-    <MenuTile
-      icon="stop-circle-outline"
-      tone="error"
-      label="Stop recording"
-      onPress={stopRecording}
-    />
+    <MenuTile icon="stop" tone="error" label="Stop recording" onPress={stopRecording} />
   ) : (
     <MenuTile icon="record-circle-outline" tone="error" label="Record" onPress={startRecording} />
   );

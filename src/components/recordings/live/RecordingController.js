@@ -6,9 +6,10 @@ import { selectCanRecord, selectIsRecording, selectRecording } from './recording
 
 /** Null when RecordingBanner reports the change. */
 function selectChangeMessage(state) {
-  const recordingState = selectRecording(state)?.state;
+  const { state: recordingState, stopReason } = selectRecording(state) ?? {};
   if (recordingState === 'recording') return selectCanRecord(state) ? 'Recording is on' : null;
-  if (recordingState === 'failed' && selectCanRecord(state)) return null;
+  if ((recordingState === 'failed' || stopReason === 'limit') && selectCanRecord(state))
+    return null;
   return selectOwnRole(state) === 'host'
     ? 'Recording stopped. Find it in Create, under Recordings.'
     : 'Recording stopped';

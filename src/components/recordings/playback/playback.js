@@ -1,6 +1,6 @@
+import { FACILITATION_SERVER_EVENTS } from '@rotunda/protocol/facilitation.js';
 import { SECOND_MS } from '@rotunda/protocol/limits.js';
 import {
-  REACTION_EVENT,
   findChunkIndex,
   restorePayload,
   restoreSnapshot,
@@ -12,6 +12,8 @@ import { createChunkCache } from './chunkCache.js';
 
 /** The next chunk is requested this long before it is needed. */
 export const PREFETCH_LEAD_MS = 10 * SECOND_MS;
+
+const TRANSIENT_EVENT_NAMES = [SERVER_EVENTS.chatMessage, FACILITATION_SERVER_EVENTS.reaction];
 
 /**
  * @typedef {object} PlaybackState
@@ -80,7 +82,7 @@ export function createPlayback({ manifest: initialManifest, title, fetchChunk })
       session,
     });
     skippedRecords
-      .filter(([, eventName]) => ![SERVER_EVENTS.chatMessage, REACTION_EVENT].includes(eventName))
+      .filter(([, eventName]) => !TRANSIENT_EVENT_NAMES.includes(eventName))
       .forEach(applyRecord);
     world.poses.finishInterpolation();
   }
