@@ -3,10 +3,13 @@ import { AvatarSetupScreen } from '../screens/AvatarSetupScreen.js';
 import { BlockedUsersScreen } from '../screens/BlockedUsersScreen.js';
 import { BrowseContentScreen } from '../screens/BrowseContentScreen.js';
 import { CommunityRulesScreen } from '../screens/CommunityRulesScreen.js';
+import { ContactsScreen } from '../screens/ContactsScreen.js';
 import { ContentItemScreen } from '../screens/ContentItemScreen.js';
 import { ContentViewerScreen } from '../screens/ContentViewerScreen.js';
 import { DeletionPendingScreen } from '../screens/DeletionPendingScreen.js';
+import { EventReportScreen } from '../screens/EventReportScreen.js';
 import { NewWorldScreen } from '../screens/NewWorldScreen.js';
+import { OwnCardScreen } from '../screens/OwnCardScreen.js';
 import { WorldEditorScreen } from '../screens/WorldEditorScreen.js';
 import { WorldScreen } from '../screens/WorldScreen.js';
 import { ADMINISTRATION_SCREENS } from './administrationScreens.js';
@@ -32,10 +35,13 @@ export const STACK_SCREENS = [
   { name: 'BlockedUsers', component: BlockedUsersScreen },
   { name: 'BrowseContent', component: BrowseContentScreen },
   { name: 'CommunityRules', component: CommunityRulesScreen, isPublic: true },
+  { name: 'Contacts', component: ContactsScreen },
   { name: 'ContentItem', component: ContentItemScreen, path: 'content/:contentId' },
   { name: 'ContentViewer', component: ContentViewerScreen, isScene: true },
   { name: 'EditAvatar', component: AvatarSetupScreen },
   { name: 'NewWorld', component: NewWorldScreen },
+  { name: 'EventReport', component: EventReportScreen, path: 'event/:eventId/report' },
+  { name: 'OwnCard', component: OwnCardScreen },
   { name: 'World', component: WorldScreen, isScene: true },
   {
     name: 'WorldEditor',

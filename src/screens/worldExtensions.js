@@ -1,3 +1,5 @@
+import { AudienceController } from '../components/audience/AudienceController.js';
+import { AudienceTile } from '../components/audience/AudienceTile.js';
 import { BanListTile } from '../components/bans/BanListTile.js';
 import { KickAction } from '../components/bans/KickAction.js';
 import { BlockParticipantAction, BlockSenderAction } from '../components/blocks/BlockActions.js';
@@ -6,9 +8,19 @@ import { CharacterBanner } from '../components/characters/CharacterBanner.js';
 import { CharacterBubble } from '../components/characters/CharacterBubble.js';
 import { CharacterController } from '../components/characters/CharacterController.js';
 import { CharacterTiles } from '../components/characters/CharacterTiles.js';
+import { ParticipantOccupation } from '../components/contacts/CardOccupation.js';
+import { ContactAction } from '../components/contacts/ContactAction.js';
+import { ContactRequestBanner } from '../components/contacts/ContactRequestBanner.js';
+import { AttendanceNotice } from '../components/eventReports/AttendanceNotice.js';
+import { FACILITATION_DRAWER_TABS } from '../components/facilitation/drawerTabs.js';
+import { HandButton } from '../components/hands/HandButton.js';
+import { HandNotice } from '../components/hands/HandNotice.js';
+import { getHandStatus } from '../components/hands/handStatus.js';
 import { InviteReminder } from '../components/invites/InviteReminder.js';
 import { InviteTile } from '../components/invites/InviteTile.js';
 import { LocationContentTaps } from '../components/locationObjects/LocationContentTaps.js';
+import { PollBanner } from '../components/polls/PollBanner.js';
+import { PollTile } from '../components/polls/PollTile.js';
 import { ObjectPanel } from '../components/presenting/objects/ObjectPanel.js';
 import { ObjectTouchLayer } from '../components/presenting/objects/ObjectTouchLayer.js';
 import { SelectionMarker } from '../components/presenting/objects/SelectionMarker.js';
@@ -19,6 +31,9 @@ import { SessionStreamViewer } from '../components/presenting/streams/SessionStr
 import { StreamBanner } from '../components/presenting/streams/StreamBanner.js';
 import { StreamVideoPlayer } from '../components/presenting/video/StreamVideoPlayer.js';
 import { StreamVideoUnderlay } from '../components/presenting/video/StreamVideoUnderlay.js';
+import { QuestionsButton } from '../components/questions/QuestionsButton.js';
+import { ReactionButton } from '../components/reactions/ReactionButton.js';
+import { ReactionLayer } from '../components/reactions/ReactionLayer.js';
 import { RecordingBadge } from '../components/recordings/live/RecordingBadge.js';
 import { RecordingBanner } from '../components/recordings/live/RecordingBanner.js';
 import { RecordingController } from '../components/recordings/live/RecordingController.js';
@@ -61,6 +76,7 @@ export const WORLD_EXTENSIONS = {
     StreamVideoPlayer,
     SessionStreamViewer,
     CharacterController,
+    AudienceController,
   ],
 
   /** React Three Fiber components. They mount only while GL draws the scene. */
@@ -70,7 +86,7 @@ export const WORLD_EXTENSIONS = {
   underlays: [StreamVideoUnderlay],
 
   /** Native views between the scene and the controls, such as a WorldAnchor. */
-  overlays: [ChatBubble, ObjectTouchLayer, LocationContentTaps, CharacterBubble],
+  overlays: [ReactionLayer, ChatBubble, ObjectTouchLayer, LocationContentTaps, CharacterBubble],
 
   /** Before the participant count in the top bar. */
   subtitleBadges: [RecordingBadge],
@@ -78,9 +94,13 @@ export const WORLD_EXTENSIONS = {
   /** Below the top bar. */
   banners: [
     RecordingBanner,
+    AttendanceNotice,
     VoiceBanner,
     StreamBanner,
     ObjectPanel,
+    PollBanner,
+    ContactRequestBanner,
+    HandNotice,
     AudienceNotice,
     InviteReminder,
     CharacterBanner,
@@ -90,7 +110,7 @@ export const WORLD_EXTENSIONS = {
   primaryActions: [MuteButton],
 
   /** 48-point buttons above the primary action, or beside it in landscape. */
-  secondaryActions: [],
+  secondaryActions: [QuestionsButton, HandButton, ReactionButton],
 
   /** Each renders a MenuTile. */
   menuTiles: [
@@ -99,6 +119,8 @@ export const WORLD_EXTENSIONS = {
     LocationTile,
     InviteTile,
     SettingsTile,
+    PollTile,
+    AudienceTile,
     BanListTile,
     CharacterTiles,
     SeatTile,
@@ -107,20 +129,21 @@ export const WORLD_EXTENSIONS = {
   ],
 
   /** Objects `{ id, label, Component, isAvailable(worldState) }`, after the Chat tab. */
-  drawerTabs: [],
+  drawerTabs: FACILITATION_DRAWER_TABS,
 
   /** Beside the heading of the participant list. */
   peopleActions: [HostMicrophoneActions],
 
   /** Functions `(participant, worldState) => ({ icon, label, color?, isSubtitle? }) | null`. */
-  participantStatuses: [getBlockStatus, getMicrophoneStatus],
+  participantStatuses: [getBlockStatus, getMicrophoneStatus, getHandStatus],
 
   /** Below the name on a participant's card. Props: `participant`. */
-  participantDetails: [],
+  participantDetails: [ParticipantOccupation],
 
   /** ListRows on another participant's card. Props: `participant`, `onClose`. */
   participantActions: [
     WalkOverAction,
+    ContactAction,
     MuteParticipantAction,
     RoleActions,
     KickAction,

@@ -8,7 +8,7 @@ export const MAX_CACHE_SIZE_BYTES = 200 * 1024 * 1024;
 const CACHED_EXTENSION = '.cached';
 const PARTIAL_EXTENSION = '.partial';
 
-function getCacheDirectory() {
+export function getCacheDirectory() {
   return new Directory(Paths.cache, 'downloads');
 }
 

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../data/currentUser.js';
 import { colors, radii, sizes, spacing } from '../../global/theme.js';
 import { AvatarPortrait } from '../avatars/AvatarPortrait.js';
+import { useOwnCardQuery } from '../contacts/api.js';
+import { describeOccupation } from '../contacts/cardText.js';
 import { Badge } from '../ui/Badge.js';
 import { Button } from '../ui/Button.js';
 import { HeaderTitle } from '../ui/HeaderTitle.js';
@@ -12,6 +14,7 @@ const MAX_LARGE_NAME_LENGTH = 16;
 export function ProfileHeader() {
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const jobTitle = useOwnCardQuery().data?.jobTitle;
   return (
     <View style={styles.header}>
       <View style={styles.identity}>
@@ -22,7 +25,7 @@ export function ProfileHeader() {
           <HeaderTitle
             variant={user.displayName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
             title={user.displayName}
-            subtitle={user.organisation?.name}
+            subtitle={describeOccupation({ jobTitle, organisationName: user.organisation?.name })}
           />
           <Badge label={user.tier.toUpperCase()} />
         </View>
@@ -34,6 +37,13 @@ export function ProfileHeader() {
           icon="tshirt-crew-outline"
           label="Edit avatar"
           onPress={() => navigation.navigate('EditAvatar')}
+        />
+        <Button
+          pill
+          variant="onBrandOutline"
+          icon="card-account-details-outline"
+          label="My card"
+          onPress={() => navigation.navigate('OwnCard')}
         />
       </View>
     </View>

@@ -1,4 +1,5 @@
-import { SERVER_EVENTS } from '@rotunda/protocol/socketEvents.js';
+import { FACILITATION_CLIENT_EVENTS } from '@rotunda/protocol/facilitation.js';
+import { CLIENT_EVENTS, SERVER_EVENTS } from '@rotunda/protocol/socketEvents.js';
 import { useState } from 'react';
 import { IconButton } from '../../ui/IconButton.js';
 import { useUnsavedChangesGuard } from '../../ui/useUnsavedChangesGuard.js';
@@ -21,13 +22,14 @@ function useUnreadCount(isChatShown) {
   return unreadCount;
 }
 
-/** The chat button and its drawer. An unsent message survives closing the drawer. */
+/** The chat button and its drawer. Unsent text survives closing the drawer. */
 export function ChatControl() {
   const { openTabId, openDrawer } = useDrawer();
   const unreadCount = useUnreadCount(openTabId === CHAT_TAB_ID);
-  const chatForm = useChatForm();
+  const chatForm = useChatForm(CLIENT_EVENTS.chatSend, 'A message');
+  const questionForm = useChatForm(FACILITATION_CLIENT_EVENTS.questionAsk, 'A question');
   const isJoined = useWorldSelector(selectIsJoined);
-  useUnsavedChangesGuard(isJoined && chatForm.hasText);
+  useUnsavedChangesGuard(isJoined && (chatForm.hasText || questionForm.hasText));
 
   return (
     <>
@@ -38,7 +40,7 @@ export function ChatControl() {
         badgeCount={unreadCount}
         onPress={() => openDrawer(CHAT_TAB_ID)}
       />
-      <SessionDrawer chatForm={chatForm} />
+      <SessionDrawer chatForm={chatForm} questionForm={questionForm} />
     </>
   );
 }

@@ -10,7 +10,7 @@ import { CHAT_TAB_ID, useDrawer } from './DrawerProvider.js';
 
 const DRAWER_HEIGHT = 400;
 
-export function SessionDrawer({ chatForm }) {
+export function SessionDrawer({ chatForm, questionForm }) {
   const { openTabId, openDrawer, closeDrawer } = useDrawer();
   return (
     <Sheet
@@ -21,12 +21,17 @@ export function SessionDrawer({ chatForm }) {
       height={DRAWER_HEIGHT}
       onClose={closeDrawer}
     >
-      <DrawerTabs tabId={openTabId} chatForm={chatForm} onChangeTab={openDrawer} />
+      <DrawerTabs
+        tabId={openTabId}
+        chatForm={chatForm}
+        questionForm={questionForm}
+        onChangeTab={openDrawer}
+      />
     </Sheet>
   );
 }
 
-function DrawerTabs({ tabId, chatForm, onChangeTab }) {
+function DrawerTabs({ tabId, chatForm, questionForm, onChangeTab }) {
   const drawerTabs = useWorldExtensions('drawerTabs');
   const extraTabs = useWorldSelector((state) =>
     drawerTabs.filter(({ isAvailable }) => isAvailable(state)),
@@ -52,7 +57,11 @@ function DrawerTabs({ tabId, chatForm, onChangeTab }) {
           Chat
         </Text>
       )}
-      {selectedTab ? <selectedTab.Component /> : <ChatTab chatForm={chatForm} />}
+      {selectedTab ? (
+        <selectedTab.Component questionForm={questionForm} />
+      ) : (
+        <ChatTab chatForm={chatForm} />
+      )}
     </>
   );
 }

@@ -1,4 +1,6 @@
+import { FACILITATION_SERVER_EVENTS } from '@rotunda/protocol/facilitation.js';
 import { blockedUserIdsSlice } from '../../blocks/blockState.js';
+import { pollsSlice, questionsSlice } from '../../facilitation/listSlices.js';
 import {
   placedObjectsSlice,
   presentingViewSlice,
@@ -33,7 +35,9 @@ export const WORLD_SLICES = {
   participantIndex: { initialState: null },
   participants: participantsSlice,
   placedObjects: placedObjectsSlice,
+  polls: pollsSlice,
   presentingView: presentingViewSlice,
+  questions: questionsSlice,
   recording: recordingSlice,
   session: sessionSlice,
   speakingIndexes: speakingIndexesSlice,
@@ -41,4 +45,7 @@ export const WORLD_SLICES = {
 };
 
 /** Session events that change no state. Components receive them with `useWorldEvent`. */
-export const TRANSIENT_EVENT_NAMES = [];
+export const TRANSIENT_EVENT_NAMES = [
+  FACILITATION_SERVER_EVENTS.reaction,
+  FACILITATION_SERVER_EVENTS.audienceMoved,
+];
