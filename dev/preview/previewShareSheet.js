@@ -15,4 +15,11 @@ async function shareText(message) {
   dialog.remove();
 }
 
-export const previewShareSheet = { shareText };
+/** Downloads the file, in place of the phone's share sheet. */
+async function shareFile({ fileName, mimeType, bytes }) {
+  const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  URL.revokeObjectURL(href);
+}
+
+export const previewShareSheet = { shareText, shareFile };

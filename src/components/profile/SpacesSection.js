@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFlagsQuery } from '../apartment/api.js';
 import { ComingSoonBadge } from '../apartment/ComingSoonBadge.js';
+import { ContactsRow } from '../contacts/ContactsRow.js';
 import { ListGroup } from '../ui/ListGroup.js';
 import { ListRow } from '../ui/ListRow.js';
 import { Section } from '../ui/Section.js';
@@ -9,7 +10,7 @@ export function SpacesSection() {
   const navigation = useNavigation();
   const { data: flags } = useFlagsQuery();
   return (
-    <Section title="Your spaces">
+    <Section title="Your spaces and people">
       <ListGroup>
         <ListRow
           icon="home-city-outline"
@@ -17,6 +18,7 @@ export function SpacesSection() {
           accessory={flags?.apartment === false && <ComingSoonBadge />}
           onPress={() => navigation.navigate('Apartment')}
         />
+        <ContactsRow />
         <ListRow
           icon="pin-outline"
           title="Your sessions"
