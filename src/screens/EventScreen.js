@@ -1,3 +1,4 @@
+import { EventRecordings } from '../components/eventReports/EventRecordings.js';
 import { useEventQuery } from '../components/events/api.js';
 import { KIND_LABELS, getOrganiserName } from '../components/events/eventText.js';
 import { EventCover } from '../components/events/page/EventCover.js';
@@ -28,6 +29,7 @@ export function EventScreen({ route }) {
     >
       <EventCover event={event} />
       <EventStatus event={event} />
+      <EventRecordings event={event} />
       <EventSummary event={event} />
       <EventDescription event={event} />
       <HostTools event={event} />

@@ -37,6 +37,14 @@ export function HostTools({ event }) {
   return (
     <Section title="Hosting">
       <ListGroup>
+        {event.state !== 'upcoming' && (
+          <ListRow
+            icon="chart-line"
+            title="Attendance report"
+            subtitle="Minutes, poll results and questions"
+            onPress={() => navigation.navigate('EventReport', { eventId: event.id })}
+          />
+        )}
         <ListRow
           icon="account-multiple-outline"
           title="Guest list"
