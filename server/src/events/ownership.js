@@ -1,15 +1,19 @@
 import { DAY_MS, HOUR_MS } from '#protocol/limits.js';
 import { deleteReceivedInvitations } from '../eventInvitations/queries.js';
+import { updateNotificationTitles } from '../notifications/queries.js';
 import { getTimeAfter } from '../platform/clock.js';
 import { deleteHostRsvps } from '../rsvps/queries.js';
 import { removeGuestsWithoutAccess } from '../rsvps/service.js';
+import { eraseNames } from '../users/eraseNames.js';
 import { notifyRemindersChanged } from './notifications.js';
 import {
   deleteHostlessEvents,
   eraseHostedEvents,
   findUnfinishedHostedEvents,
   findFollowedOrganisationEvents,
+  findHostedEventTitles,
   transferOrganisationEvents,
+  updateEventTitle,
 } from './queries.js';
 import { cancelEvent } from './service.js';
 
@@ -29,11 +33,21 @@ async function transferEvents(context, { transaction, onCommit, ...transfer }) {
   });
 }
 
+/** A cancelled event outlives its host, and its title can name them. */
+async function eraseHostFromTitles({ database }, user) {
+  for (const event of await findHostedEventTitles(database, user.id)) {
+    const title = eraseNames(event.title, { profiles: [user] });
+    await updateEventTitle(database, event.id, title);
+    await updateNotificationTitles(database, event.id, title);
+  }
+}
+
 async function eraseUserEvents(context, user) {
   const { clock, database } = context;
   for (const { id } of await findUnfinishedHostedEvents(database, user.id, clock.now()))
     await cancelEvent(context, id);
   await eraseHostedEvents(database, user.id, getTimeAfter(clock, -CANCELLATION_RETENTION_MS));
+  await eraseHostFromTitles(context, user);
   await deleteReceivedInvitations(database, user.email);
 }
 

@@ -257,6 +257,14 @@ export function eraseHostedEvents(database, userId, cancellationCutoff) {
   );
 }
 
+export function findHostedEventTitles(database, hostId) {
+  return database.query('SELECT id, title FROM events WHERE host_id = $1', [hostId]);
+}
+
+export function updateEventTitle(database, eventId, title) {
+  return database.query('UPDATE events SET title = $2 WHERE id = $1', [eventId, title]);
+}
+
 export function deleteHostlessEvents(database, cancellationCutoff) {
   return database.query('DELETE FROM events WHERE host_id IS NULL AND cancelled_at <= $1', [
     cancellationCutoff,
