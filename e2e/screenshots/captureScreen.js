@@ -30,3 +30,9 @@ export async function captureScreen(page, name, viewports = PHONE_VIEWPORTS) {
   }
   await page.setViewportSize(originalViewport);
 }
+
+/** Like `captureScreen`, once `text` is visible. */
+export async function captureWithText(page, text, name) {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+  await captureScreen(page, name);
+}

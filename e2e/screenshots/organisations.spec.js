@@ -4,7 +4,7 @@ import { suspendUser } from '../../server/test/support/testOrganisations.js';
 import { getButton, signInByEmail } from '../support/appActions.js';
 import { test } from '../support/fixtures.js';
 import { failRequests, goOffline, holdRequests } from '../support/network.js';
-import { captureScreen } from './captureScreen.js';
+import { captureWithText } from './captureScreen.js';
 
 const COVER_URL = new URL('../../server/assets/scenes/central/cover.jpg', import.meta.url);
 const MEMBERS = [
@@ -33,11 +33,6 @@ async function createMembers(server) {
 
 function pressRow(page, name) {
   return page.getByRole('button', { name }).click();
-}
-
-async function captureWithText(page, text, name) {
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
-  await captureScreen(page, name);
 }
 
 test('Manage with members and requests', async ({ openApp, server }) => {

@@ -64,6 +64,7 @@ export async function eraseUser(context, actor, request) {
   const user = await findUser(database, request.userId);
   if (user.orgId) await transferAssetsToSuccessor(context, user);
   await context.hooks.run('userErasing', { user });
+  await context.jobs.deleteUserJobs(user.id);
   await database.runTransaction(async (transaction) => {
     await deleteUser(transaction, user.id);
     await markDeletionRequestDone(transaction, request.id, clock.now());

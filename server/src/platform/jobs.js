@@ -8,7 +8,8 @@ const WORKER_OPTIONS = { includeMetadata: true, pollingIntervalSeconds: 10 };
 
 /**
  * The job queue. Any node can take a job and a failed job is retried, so a handler must be
- * idempotent and must not rely on a live session. Job data holds ids only.
+ * idempotent and must not rely on a live session. Job data holds ids only, and a user's id only as
+ * `userId`, so that `deleteUserJobs` finds it.
  */
 export function createJobs(config, logger) {
   const boss = new PgBoss({
@@ -34,6 +35,17 @@ export function createJobs(config, logger) {
     return jobId;
   }
 
+  /** Deletes a user's jobs in any state, because the queue keeps a finished job for days. */
+  async function deleteUserJobs(userId) {
+    for (const name of queues.keys()) {
+      let jobPage;
+      do {
+        jobPage = await boss.findJobs(name, { where: { data: { userId } } });
+        for (const { id } of jobPage) await boss.deleteJob(name, id);
+      } while (jobPage.length > 0);
+    }
+  }
+
   async function runJob(name, job) {
     try {
       await queues.get(name).handler(job.data, job);
@@ -54,5 +66,11 @@ export function createJobs(config, logger) {
     }
   }
 
-  return { define, enqueue, start, stop: () => boss.stop({ timeout: STOP_TIMEOUT_MS }) };
+  return {
+    define,
+    enqueue,
+    deleteUserJobs,
+    start,
+    stop: () => boss.stop({ timeout: STOP_TIMEOUT_MS }),
+  };
 }

@@ -5,6 +5,13 @@ import { createPng } from '../support/sampleFiles.js';
 import { createTestCluster } from '../support/testCluster.js';
 import { requestFile, uploadContent } from '../support/testContent.js';
 import {
+  blockUser,
+  listTargetReports,
+  resolveReport,
+  sendChat,
+  sendReport,
+} from '../support/testSafety.js';
+import {
   getSuccessBody,
   joinSession,
   requestJoin,
@@ -77,6 +84,26 @@ describe('with two nodes', () => {
     await secondNode.routeUser(nonHost.user).post('/auth/sign-out');
 
     assert.equal((await nonHost.waitForEvent('session:closed')).reason, 'signedOut');
+  });
+
+  test('applies a block that the other node handled', async () => {
+    const { host, nonHost } = await startHostedSession(firstNode);
+
+    await blockUser(secondNode.routeUser(host.user), nonHost.user);
+
+    assert.deepEqual((await host.waitForEvent('blocks:changed')).blockedUserIds, [nonHost.user.id]);
+  });
+
+  test('removes a reported message that the other node deleted', async () => {
+    const { host, nonHost } = await startHostedSession(firstNode);
+    const operator = await secondNode.createUser({ isOperator: true });
+    const message = await sendChat(nonHost, 'Go away');
+    await sendReport(host.user, 'message', message.id);
+    const [report] = await listTargetReports(operator, message.id);
+
+    await resolveReport(operator, report, 'remove');
+
+    assert.equal((await host.waitForEvent('chat:removed')).messageId, message.id);
   });
 
   test('tells a socket on the other node that the listings changed', async () => {
