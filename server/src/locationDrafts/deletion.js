@@ -1,4 +1,8 @@
+import { canManageLocation } from '#protocol/permissions.js';
 import { deleteLocationImages } from '../locationImages/storage.js';
+import { findLocation } from '../locations/queries.js';
+import { canSeeLocation } from '../locations/service.js';
+import { ApiError } from '../platform/errors.js';
 import {
   anonymizeLocation,
   findOwnedLocations,
@@ -23,7 +27,16 @@ async function eraseLocation(context, user, location) {
   notifyLocationLists(context);
 }
 
+/** A published location is no secret from those who can see it, so they get 403 and not 404. */
+async function refuseVisitor({ database }, user, locationId) {
+  const location = await findLocation(database, locationId);
+  if (location && canSeeLocation(user, location) && !canManageLocation(user, location)) {
+    throw new ApiError('forbidden', 'Only its owner can delete this world.');
+  }
+}
+
 export async function deleteLocation(context, user, locationId, { confirmed }) {
+  await refuseVisitor(context, user, locationId);
   const location = await getManagedDraft(context, user, locationId);
   await assertRestrictionConfirmed(context, { user, location, isDeleted: true }, confirmed);
   await eraseLocation(context, user, location);

@@ -162,7 +162,9 @@ export function findOwnedLocations(database, ownerId) {
 export function anonymizeLocation(database, locationId) {
   return database.query(
     `WITH versions AS (
-       UPDATE location_versions SET layout = NULL, brand_color = NULL WHERE location_id = $1)
+       UPDATE location_versions SET layout = NULL, brand_color = NULL WHERE location_id = $1),
+     hostless_sessions AS (
+       UPDATE sessions SET title = 'Deleted world' WHERE location_id = $1 AND kind = 'hostless')
      UPDATE locations SET name = 'Deleted world', owner_id = NULL WHERE id = $1`,
     [locationId],
   );

@@ -44,10 +44,10 @@ describe('deleting a location', () => {
     assert.equal(await countStoredFiles(location), 0);
   });
 
-  test('returns 404 to a user who does not manage it', async () => {
+  test('returns 403 to a user who can see it but does not manage it', async () => {
     const { host, location } = await createLocationInUse();
 
-    await requestDeletion(host, location, { confirmed: true }).expect(404);
+    await requestDeletion(host, location, { confirmed: true }).expect(403);
   });
 
   test('returns in_use with the titles of its sessions', async () => {
