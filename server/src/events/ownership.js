@@ -44,10 +44,10 @@ async function eraseHostFromTitles({ database }, user) {
 
 async function eraseUserEvents(context, user) {
   const { clock, database } = context;
+  await eraseHostFromTitles(context, user);
   for (const { id } of await findUnfinishedHostedEvents(database, user.id, clock.now()))
     await cancelEvent(context, id);
   await eraseHostedEvents(database, user.id, getTimeAfter(clock, -CANCELLATION_RETENTION_MS));
-  await eraseHostFromTitles(context, user);
   await deleteReceivedInvitations(database, user.email);
 }
 

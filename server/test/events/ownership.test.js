@@ -76,7 +76,11 @@ test("cancels a removed member's RSVP to an org event", async () => {
 
 test("cancels an erased host's event without naming them", async () => {
   const host = await server.createUser({ tier: 'plus', displayName: 'Zelda Q' });
-  const { event } = await scheduleEvent(server, { host, description: 'With Zelda Q' });
+  const { event } = await scheduleEvent(server, {
+    host,
+    title: 'Ask Zelda Q',
+    description: 'With Zelda Q',
+  });
   const guest = await createAttendee(server, event);
 
   await eraseUser(host);
