@@ -190,6 +190,90 @@ paths:
           description: The user can join again.
         default:
           $ref: "#/components/responses/Error"
+  /me/blocks:
+    get:
+      operationId: listBlockedUsers
+      summary: List the users whom the caller has blocked
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of blocked users, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/BlockedUser"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /me/blocks/{userId}:
+    parameters:
+      - name: userId
+        in: path
+        required: true
+        schema:
+          $ref: "#/components/schemas/Id"
+    put:
+      operationId: blockUser
+      summary: Stop voice, chat, questions and contact requests in both directions
+      responses:
+        "204":
+          description: The user is blocked, and is not told.
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: unblockUser
+      summary: Remove the caller's block of a user
+      responses:
+        "204":
+          description: The caller has no block of this user.
+        default:
+          $ref: "#/components/responses/Error"
+  /me/card:
+    get:
+      operationId: getOwnCard
+      summary: Get the editable fields of the user's card
+      responses:
+        "200":
+          $ref: "#/components/responses/CardFields"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: saveOwnCard
+      summary: Replace the editable fields of the user's card
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CardFields"
+      responses:
+        "200":
+          $ref: "#/components/responses/CardFields"
+        default:
+          $ref: "#/components/responses/Error"
+  /cards/{userId}:
+    parameters:
+      - $ref: "#/components/parameters/UserId"
+    get:
+      operationId: getCard
+      summary: Get the card of a contact, a requester or someone in the same session
+      responses:
+        "200":
+          $ref: "#/components/responses/Card"
+        default:
+          $ref: "#/components/responses/Error"
   /health:
     get:
       operationId: getHealth
@@ -209,6 +293,71 @@ paths:
                     type: string
                     enum:
                       - ready
+        default:
+          $ref: "#/components/responses/Error"
+  /contacts:
+    get:
+      operationId: listContacts
+      summary: List or search the user's contacts
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          $ref: "#/components/responses/CardPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /contacts/{userId}:
+    parameters:
+      - $ref: "#/components/parameters/UserId"
+    put:
+      operationId: agreeToContactExchange
+      summary: Ask someone in the same session to exchange details, or accept their request
+      responses:
+        "200":
+          $ref: "#/components/responses/Card"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: endContactExchange
+      summary: Withdraw or decline a request, or remove a contact
+      responses:
+        "204":
+          description: Neither user can read the other's details.
+        default:
+          $ref: "#/components/responses/Error"
+  /contact-requests:
+    get:
+      operationId: listContactRequests
+      summary: List the unanswered requests that the user has received or sent
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          $ref: "#/components/responses/CardPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /contact-counts:
+    get:
+      operationId: countContacts
+      summary: Count the user's contacts and received requests
+      responses:
+        "200":
+          description: The counts.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - contactCount
+                  - receivedRequestCount
+                properties:
+                  contactCount:
+                    type: integer
+                  receivedRequestCount:
+                    type: integer
         default:
           $ref: "#/components/responses/Error"
   /content:
@@ -570,6 +719,96 @@ paths:
       responses:
         "204":
           description: The previous link no longer works.
+        default:
+          $ref: "#/components/responses/Error"
+  /events/{eventId}/recordings:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+    get:
+      operationId: listEventRecordings
+      summary: List the recordings of an event that the user may see
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of recordings, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/EventRecording"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /events/{eventId}/recordings/{recordingId}/shares:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+      - $ref: "#/components/parameters/RecordingId"
+    post:
+      operationId: shareRecordingWithAttendees
+      summary: Share a recording with everyone who attended the event (host)
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                sharePrivateItems:
+                  type: boolean
+                  description: Required, by `confirmation_required`, when it shows the host's private items.
+      responses:
+        "200":
+          description: The number of attendees who gained it.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - addedCount
+                properties:
+                  addedCount:
+                    type: integer
+        default:
+          $ref: "#/components/responses/Error"
+  /events/{eventId}/report:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+    get:
+      operationId: getEventReport
+      summary: Get an event's attendance, poll results and questions (host)
+      responses:
+        "200":
+          description: The report so far.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/EventReport"
+        default:
+          $ref: "#/components/responses/Error"
+  /events/{eventId}/attendance.csv:
+    parameters:
+      - $ref: "#/components/parameters/EventId"
+    get:
+      operationId: getAttendanceCsv
+      summary: Download one row for each attendee, with their minutes (host)
+      responses:
+        "200":
+          description: UTF-8 with a byte order mark. Times are in the event's time zone.
+          content:
+            text/csv:
+              schema:
+                type: string
         default:
           $ref: "#/components/responses/Error"
   /events:
@@ -1921,6 +2160,96 @@ paths:
                 $ref: "#/components/schemas/RecordingChunk"
         default:
           $ref: "#/components/responses/Error"
+  /reports:
+    post:
+      operationId: createReport
+      summary: Report a user, message, content item or AI reply that the caller can see
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - kind
+                - targetId
+                - reason
+              additionalProperties: false
+              properties:
+                kind:
+                  $ref: "#/components/schemas/ReportKind"
+                targetId:
+                  $ref: "#/components/schemas/Id"
+                reason:
+                  $ref: "#/components/schemas/ReportReason"
+                note:
+                  type: string
+                  description: At most 500 characters.
+      responses:
+        "204":
+          description: The report is queued. A repeated report updates the open one.
+        default:
+          $ref: "#/components/responses/Error"
+    get:
+      operationId: listReports
+      summary: List the open reports that the caller handles (admins and operators)
+      parameters:
+        - $ref: "#/components/parameters/ManagerRole"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of reports, oldest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Report"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /reports/{reportId}/resolve:
+    parameters:
+      - name: reportId
+        in: path
+        required: true
+        schema:
+          $ref: "#/components/schemas/Id"
+    post:
+      operationId: resolveReport
+      summary: Close a report (admins and operators)
+      description: "`remove` deletes the message or content item. `suspend` does that too, and suspends
+        the reported user. Both close the target's other reports."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - action
+              additionalProperties: false
+              properties:
+                action:
+                  type: string
+                  enum:
+                    - dismiss
+                    - remove
+                    - suspend
+      responses:
+        "204":
+          description: The report and its evidence are deleted.
+        default:
+          $ref: "#/components/responses/Error"
   /events/{eventId}/rsvp:
     parameters:
       - $ref: "#/components/parameters/EventId"
@@ -2300,6 +2629,58 @@ paths:
                 $ref: "#/components/schemas/SignInResult"
         default:
           $ref: "#/components/responses/Error"
+  /suspensions:
+    get:
+      operationId: listSuspensions
+      summary: List the suspensions that the caller can lift (admins and operators)
+      parameters:
+        - $ref: "#/components/parameters/ManagerRole"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of suspensions, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                additionalProperties: false
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Suspension"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /suspensions/{userId}:
+    parameters:
+      - name: userId
+        in: path
+        required: true
+        schema:
+          $ref: "#/components/schemas/Id"
+    put:
+      operationId: suspendMember
+      summary: Suspend a member of the caller's organisation (admins)
+      responses:
+        "204":
+          description: The member is suspended and disconnected.
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: liftSuspension
+      summary: Lift a suspension (admins and operators)
+      description: An admin cannot lift an operator's suspension.
+      responses:
+        "204":
+          description: The account is active again.
+        default:
+          $ref: "#/components/responses/Error"
   /upgrade-requests:
     post:
       operationId: requestUpgrade
@@ -2584,6 +2965,34 @@ components:
         application/json:
           schema:
             $ref: "#/components/schemas/Error"
+    CardFields:
+      description: The stored fields. An unset field is an empty string.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/CardFields"
+    Card:
+      description: The card as the caller may see it.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/Card"
+    CardPage:
+      description: A page of cards, newest first.
+      content:
+        application/json:
+          schema:
+            type: object
+            required:
+              - items
+              - nextCursor
+            properties:
+              items:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Card"
+              nextCursor:
+                $ref: "#/components/schemas/NextCursor"
     ContentItem:
       description: The item.
       content:
@@ -2722,6 +3131,90 @@ components:
           type: string
         user:
           $ref: "#/components/schemas/User"
+    BlockedUser:
+      type: object
+      required:
+        - userId
+        - displayName
+        - avatar
+        - createdAt
+      additionalProperties: false
+      properties:
+        userId:
+          $ref: "#/components/schemas/Id"
+        displayName:
+          type: string
+        avatar:
+          $ref: "#/components/schemas/Avatar"
+        createdAt:
+          $ref: "#/components/schemas/Timestamp"
+    CardFields:
+      type: object
+      additionalProperties: false
+      properties:
+        jobTitle:
+          type: string
+          maxLength: 500
+          description: At most 60 characters.
+        company:
+          type: string
+          maxLength: 500
+          description: At most 60 characters. Shown while the user has no organisation.
+        phone:
+          type: string
+          maxLength: 500
+        website:
+          type: string
+          maxLength: 500
+    Card:
+      type: object
+      required:
+        - userId
+        - displayName
+        - avatar
+        - jobTitle
+        - organisationName
+        - isOrganisationVerified
+        - contactState
+        - details
+      additionalProperties: false
+      properties:
+        userId:
+          $ref: "#/components/schemas/Id"
+        displayName:
+          type: string
+        avatar:
+          $ref: "#/components/schemas/Avatar"
+        jobTitle:
+          type: string
+        organisationName:
+          type: string
+        isOrganisationVerified:
+          type: boolean
+          description: False for a name that the user typed.
+        contactState:
+          type: string
+          enum:
+            - none
+            - sent
+            - received
+            - connected
+        details:
+          type: object
+          nullable: true
+          description: Null unless `contactState` is `connected`.
+          required:
+            - email
+            - phone
+            - website
+          additionalProperties: false
+          properties:
+            email:
+              type: string
+            phone:
+              type: string
+            website:
+              type: string
     ContentType:
       type: string
       enum:
@@ -2897,6 +3390,163 @@ components:
           nullable: true
         avatar:
           $ref: "#/components/schemas/Avatar"
+    EventRecording:
+      type: object
+      required:
+        - id
+        - recording
+        - sharing
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        recording:
+          $ref: "#/components/schemas/Recording"
+        sharing:
+          type: object
+          nullable: true
+          description: Counts of attendees. Null unless the caller hosts the event and owns the recording.
+          required:
+            - sharedCount
+            - unsharedCount
+          properties:
+            sharedCount:
+              type: integer
+            unsharedCount:
+              type: integer
+    EventReport:
+      type: object
+      required:
+        - title
+        - peakAttendeeCount
+        - timeline
+        - attendees
+        - polls
+        - questions
+      additionalProperties: false
+      properties:
+        title:
+          type: string
+        peakAttendeeCount:
+          type: integer
+        timeline:
+          type: array
+          description: At most 100 consecutive steps, each with the most people present at once.
+          items:
+            type: object
+            required:
+              - startsAt
+              - endsAt
+              - attendeeCount
+            properties:
+              startsAt:
+                $ref: "#/components/schemas/Timestamp"
+              endsAt:
+                $ref: "#/components/schemas/Timestamp"
+              attendeeCount:
+                type: integer
+        attendees:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReportAttendee"
+        polls:
+          type: array
+          items:
+            $ref: "#/components/schemas/Poll"
+        questions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Question"
+    ReportAttendee:
+      type: object
+      required:
+        - id
+        - displayName
+        - avatar
+        - email
+        - isHost
+        - minuteCount
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        displayName:
+          type: string
+        avatar:
+          $ref: "#/components/schemas/Avatar"
+        email:
+          type: string
+          nullable: true
+          description: Null for an erased person.
+        isHost:
+          type: boolean
+        minuteCount:
+          type: integer
+          description: Summed over all connections.
+    Poll:
+      type: object
+      required:
+        - id
+        - question
+        - options
+        - voteCounts
+        - ownOptionIndex
+        - isOpen
+        - createdAt
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        question:
+          type: string
+        options:
+          type: array
+          items:
+            type: string
+        voteCounts:
+          type: array
+          items:
+            type: integer
+        ownOptionIndex:
+          type: integer
+          nullable: true
+          description: Null in a report.
+        isOpen:
+          type: boolean
+        createdAt:
+          $ref: "#/components/schemas/Timestamp"
+    Question:
+      type: object
+      required:
+        - id
+        - authorId
+        - authorName
+        - authorAvatar
+        - text
+        - createdAt
+        - isAnswered
+        - upvoteCount
+        - isUpvoted
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        authorId:
+          $ref: "#/components/schemas/Id"
+        authorName:
+          type: string
+        authorAvatar:
+          $ref: "#/components/schemas/Avatar"
+        text:
+          type: string
+        createdAt:
+          $ref: "#/components/schemas/Timestamp"
+        isAnswered:
+          type: boolean
+        upvoteCount:
+          type: integer
+        isUpvoted:
+          type: boolean
     EventKind:
       type: string
       enum:
@@ -3658,6 +4308,7 @@ components:
         - invitationCount
         - upgradeRequestCount
         - deletionRequestCount
+        - reportCount
       additionalProperties: false
       properties:
         memberCount:
@@ -3667,6 +4318,8 @@ components:
         upgradeRequestCount:
           type: integer
         deletionRequestCount:
+          type: integer
+        reportCount:
           type: integer
     Prop:
       type: object
@@ -3897,6 +4550,66 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/RecordingInterval"
+    ReportKind:
+      type: string
+      description: The `targetId` of an `aiReply` is its `promptId`.
+      enum:
+        - user
+        - message
+        - content
+        - aiReply
+    ReportReason:
+      type: string
+      enum:
+        - harassment
+        - hate
+        - explicit
+        - spam
+        - other
+    Report:
+      type: object
+      description: It never names the reporter.
+      required:
+        - id
+        - kind
+        - targetId
+        - reason
+        - note
+        - reportedUser
+        - sessionTitle
+        - evidenceText
+        - evidenceQuestion
+        - thumbnailUrl
+        - createdAt
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        kind:
+          $ref: "#/components/schemas/ReportKind"
+        targetId:
+          $ref: "#/components/schemas/Id"
+        reason:
+          $ref: "#/components/schemas/ReportReason"
+        note:
+          type: string
+        reportedUser:
+          $ref: "#/components/schemas/AccountSummary"
+        sessionTitle:
+          type: string
+          nullable: true
+        evidenceText:
+          type: string
+          description: The display name, message, title or reply at the time of the report.
+        evidenceQuestion:
+          type: string
+          nullable: true
+          description: The prompt of an AI reply.
+        thumbnailUrl:
+          type: string
+          nullable: true
+        createdAt:
+          $ref: "#/components/schemas/Timestamp"
     Visibility:
       type: string
       enum:
@@ -3973,6 +4686,20 @@ components:
           type: string
           format: date-time
           nullable: true
+    Suspension:
+      type: object
+      required:
+        - userId
+        - createdAt
+        - user
+      additionalProperties: false
+      properties:
+        userId:
+          $ref: "#/components/schemas/Id"
+        createdAt:
+          $ref: "#/components/schemas/Timestamp"
+        user:
+          $ref: "#/components/schemas/AccountSummary"
     UpgradeRequest:
       type: object
       required:

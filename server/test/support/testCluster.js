@@ -64,6 +64,7 @@ export async function createTestCluster() {
     const defaultSettings = await createTestSettings({ databaseUrl, storageDirectory });
     const node = {
       ...(await startNodeProcess({ ...defaultSettings, ...settings })),
+      clock: systemClock,
       context: { database, clock: systemClock },
       createUser: (attributes) => createUser(node, attributes),
       createOrganisation: (attributes) => createOrganisation(node, attributes),

@@ -1,5 +1,10 @@
 import { LOOPBACK_ADDRESS, findFreePort } from './ports.js';
 
+/** With the `S3_` variables set, test servers use that store instead of their directory. */
+const S3_SETTINGS = Object.fromEntries(
+  Object.entries(process.env).filter(([name]) => name.startsWith('S3_')),
+);
+
 /** Returns the environment variables of a server on a free loopback port. */
 export async function createTestSettings({ databaseUrl, storageDirectory }) {
   const port = await findFreePort();
@@ -17,5 +22,6 @@ export async function createTestSettings({ databaseUrl, storageDirectory }) {
     CORS_ORIGINS: '*',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
     VALIDATE_RESPONSES: 'true',
+    ...S3_SETTINGS,
   };
 }
