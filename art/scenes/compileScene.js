@@ -13,6 +13,7 @@
  * @property {(builder: import('./builder/sceneBuilder.js').SceneBuilder) => void} addContent
  */
 
+import { addOccupancyGrid } from './addOccupancyGrid.js';
 import { bakeLighting } from './bake/bakeLighting.js';
 import { assembleLayout } from './builder/layoutBuilder.js';
 import { createSceneBuilder } from './builder/sceneBuilder.js';
@@ -28,5 +29,6 @@ export async function compileScene(definition, quality) {
   const builder = createSceneBuilder(definition);
   definition.addContent(builder);
   const content = bakeLighting(builder.getContent(), quality);
-  return { glb: await encodeSceneGlb(content), layout: assembleLayout(content, definition) };
+  const layout = assembleLayout(content, definition);
+  return { glb: await addOccupancyGrid(await encodeSceneGlb(content), layout), layout };
 }

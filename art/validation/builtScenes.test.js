@@ -5,11 +5,14 @@ import { LAYOUT_VERSION, containsPoint } from '@rotunda/protocol/layout.js';
 import { INTERACTION_DISTANCE, createWalkableArea } from '@rotunda/protocol/walkableArea.js';
 import sharp from 'sharp';
 import { findValidationIssues, measureModel } from './builtModel.js';
+import { sampleCameraViews } from './cameraOcclusion.js';
 import { GRID_SPACING, findReachablePoints, hasPointNear } from './reachablePoints.js';
 import { createSurfaceQueries } from './surfaceQueries.js';
 
 const SCENES_URL = new URL('../../server/assets/scenes/', import.meta.url);
 const SCENE_BUDGET = { triangleCount: 80_000, drawCallCount: 12, gzipByteCount: 1_500_000 };
+/** The camera ignores cables and thin poles, which hide nothing. */
+const MAX_BLOCKED_VIEW_FRACTION = 0.005;
 const DEFAULT_MINIMUMS = { spawnPointCount: 12, audienceSeatCount: 60 };
 const MINIMUMS_BY_SCENE_ID = {
   apartment: { spawnPointCount: 6, audienceSeatCount: 10 },
@@ -43,6 +46,7 @@ for (const { sceneId, bytes, model, layout, cover } of scenes) {
     ...DEFAULT_MINIMUMS,
     ...MINIMUMS_BY_SCENE_ID[sceneId],
   };
+  const { hasSeatSurface, canSeeScreen, isSegmentBlocked } = createSurfaceQueries(model.document);
 
   describe(`${sceneId} files`, () => {
     for (const [metric, limit] of Object.entries(SCENE_BUDGET)) {
@@ -70,8 +74,6 @@ for (const { sceneId, bytes, model, layout, cover } of scenes) {
   });
 
   describe(`${sceneId} layout`, () => {
-    const { hasSeatSurface, canSeeScreen } = createSurfaceQueries(model.document);
-
     test('has the current version', () => {
       assert.equal(layout.version, LAYOUT_VERSION);
     });
@@ -126,6 +128,20 @@ for (const { sceneId, bytes, model, layout, cover } of scenes) {
     test('reaches every other spawn point', () => {
       assertEvery(layout.spawnPoints, (spawnPoint) =>
         hasPointNear(points, spawnPoint, GRID_SPACING),
+      );
+    });
+
+    test('has no geometry between the camera and the avatar', () => {
+      const { occupancyGrid } = model.document.getRoot().getDefaultScene().getExtras();
+      const views = sampleCameraViews({ layout, occupancyGrid, standingPoints: points });
+
+      const blockedCount = views.filter(({ pivot, position }) =>
+        isSegmentBlocked(pivot, position),
+      ).length;
+
+      assert.ok(
+        blockedCount <= views.length * MAX_BLOCKED_VIEW_FRACTION,
+        `blockedCount is ${blockedCount}`,
       );
     });
 

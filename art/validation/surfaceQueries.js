@@ -1,9 +1,7 @@
-import { DoubleSide, Matrix4, Ray, Vector3 } from 'three';
-import { mergeGeometries } from 'three/addons/utils/BufferGeometryUtils.js';
+import { DoubleSide, Ray, Vector3 } from 'three';
 import { MeshBVH } from 'three-mesh-bvh';
-import { createGeometry } from '../scenes/kit/geometry.js';
 import { SEAT_HEIGHT } from '../scenes/kit/seating.js';
-import { createRange } from '../scenes/math/scalars.js';
+import { mergeOpaqueGeometry } from '../scenes/sceneGeometry.js';
 
 const SEATED_EYE_HEIGHT = 1.2;
 const SEAT_HEIGHT_TOLERANCE = 0.04;
@@ -11,26 +9,9 @@ const SEAT_HEIGHT_TOLERANCE = 0.04;
 /** Geometry this close to a screen's picture is its own housing. */
 const SCREEN_CLEARANCE = 0.05;
 
-function createWorldGeometry(node, primitive) {
-  const positions = primitive.getAttribute('POSITION');
-  const points = createRange(positions.getCount()).map((index) => positions.getElement(index, []));
-  const geometry = createGeometry(points, Array.from(primitive.getIndices().getArray()));
-  return geometry.applyMatrix4(new Matrix4().fromArray(node.getWorldMatrix()));
-}
-
 /** Creates ray queries that compare a layout with the opaque triangles of its glTF `document`. */
 export function createSurfaceQueries(document) {
-  const geometries = document
-    .getRoot()
-    .listNodes()
-    .flatMap((node) =>
-      node
-        .getMesh()
-        .listPrimitives()
-        .filter((primitive) => primitive.getMaterial().getAlphaMode() === 'OPAQUE')
-        .map((primitive) => createWorldGeometry(node, primitive)),
-    );
-  const hierarchy = new MeshBVH(mergeGeometries(geometries));
+  const hierarchy = new MeshBVH(mergeOpaqueGeometry(document));
 
   const getEyePosition = ({ x, y, z }) => new Vector3(x, y + SEATED_EYE_HEIGHT, z);
 
@@ -53,5 +34,9 @@ export function createSurfaceQueries(document) {
     return isInFront && hitDistance >= offset.length() - SCREEN_CLEARANCE;
   }
 
-  return { hasSeatSurface, canSeeScreen };
+  function isSegmentBlocked(start, end) {
+    return getHitDistance(start, end.clone().sub(start).normalize()) < start.distanceTo(end);
+  }
+
+  return { hasSeatSurface, canSeeScreen, isSegmentBlocked };
 }

@@ -3,6 +3,7 @@
  *
  *   canvas=none   draws nothing and mounts no scene component
  *   frameRate=N   draws at most N frames a second, because software GL is slow
+ *   pixelRatio=N  draws N pixels for each point, without antialiasing
  *
  * `window.canvasState` is the React Three Fiber state (`gl`, `scene`, `camera`) of the canvas that
  * drew last.
@@ -15,6 +16,7 @@ import { createRestrictedGlContext } from './restrictedGlContext.js';
 
 const queryParameters = new URLSearchParams(window.location.search);
 const maxFrameRate = Number(queryParameters.get('frameRate'));
+const pixelRatio = Number(queryParameters.get('pixelRatio')) || undefined;
 
 function StatePublisher() {
   useFrame((state) => {
@@ -32,13 +34,35 @@ function FrameRateLimiter() {
   return null;
 }
 
-function WebGlCanvas({ children, style, pointerEvents, gl, frameloop = 'always', ...canvasProps }) {
+/** Limits the frame rate of a canvas that the app draws by calling `advance`. */
+function throttleAdvance(advance) {
+  let drawTimeMs = performance.now();
+  return (timeMs) => {
+    if (timeMs - drawTimeMs < 1000 / maxFrameRate) return;
+    drawTimeMs = timeMs;
+    advance(timeMs);
+  };
+}
+
+function WebGlCanvas({
+  children,
+  style,
+  pointerEvents,
+  gl,
+  frameloop = 'always',
+  onCreated,
+  ...canvasProps
+}) {
   const isLimited = maxFrameRate > 0 && frameloop === 'always';
 
   function createRenderer({ canvas, ...defaultOptions }) {
-    const options = { ...defaultOptions, ...gl };
+    const options = { ...defaultOptions, antialias: pixelRatio === undefined, ...gl };
     const context = createRestrictedGlContext(canvas, options);
     return new WebGLRenderer({ ...options, canvas, context });
+  }
+
+  function handleCreated(state) {
+    onCreated?.(maxFrameRate > 0 ? { ...state, advance: throttleAdvance(state.advance) } : state);
   }
 
   return (
@@ -46,6 +70,8 @@ function WebGlCanvas({ children, style, pointerEvents, gl, frameloop = 'always',
       <Canvas
         {...canvasProps}
         gl={createRenderer}
+        dpr={pixelRatio}
+        onCreated={handleCreated}
         frameloop={isLimited ? 'demand' : frameloop}
         resize={{ offsetSize: true }}
         style={{ position: 'absolute', pointerEvents }}

@@ -6,6 +6,7 @@ import { useSessionExit } from '../components/world/connection/useSessionExit.js
 import { ExtensionPoint, WorldExtensionsContext } from '../components/world/ExtensionPoint.js';
 import { SessionView } from '../components/world/SessionView.js';
 import { selectHasSnapshot, selectIsReconnecting } from '../components/world/state/selectors.js';
+import { ViewModeProvider } from '../components/world/ViewModeProvider.js';
 import { useWorldSelector } from '../components/world/worldContext.js';
 import { WorldSheetProvider } from '../components/world/WorldSheetProvider.js';
 import { WORLD_EXTENSIONS } from './worldExtensions.js';
@@ -21,12 +22,14 @@ export function WorldScreen() {
   return (
     <WorldExtensionsContext value={WORLD_EXTENSIONS}>
       <View aria-hidden={isReconnecting} collapsable={false} style={StyleSheet.absoluteFill}>
-        <DrawerProvider>
-          <WorldSheetProvider>
-            <SessionView />
-            <ExtensionPoint name="controllers" />
-          </WorldSheetProvider>
-        </DrawerProvider>
+        <ViewModeProvider>
+          <DrawerProvider>
+            <WorldSheetProvider>
+              <SessionView />
+              <ExtensionPoint name="controllers" />
+            </WorldSheetProvider>
+          </DrawerProvider>
+        </ViewModeProvider>
       </View>
       {isReconnecting && <ReconnectOverlay />}
     </WorldExtensionsContext>

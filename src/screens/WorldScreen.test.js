@@ -2,6 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { liveWorld } from '../components/world/liveWorld.js';
 import { ApiError, createUnreachableError } from '../data/apiError.js';
+import { restorePreferences, updatePreferences } from '../data/preferences.js';
 import { emitEvent, requestEvent } from '../data/socketClient.js';
 import { joinMockSession } from '../testing/joinMockSession.js';
 import { renderWithProviders } from '../testing/renderWithProviders.js';
@@ -25,6 +26,8 @@ const MESSAGE = {
   text: 'Hello',
   sentAt: '2027-01-09T14:02:00Z',
 };
+
+beforeEach(() => updatePreferences({ hasSeenControlsGuide: true }));
 
 async function renderWorldScreen(snapshotOverrides) {
   const receiveEvent = await joinMockSession({ poses: POSES, ...snapshotOverrides });
@@ -65,6 +68,19 @@ test('commits nothing while avatars move', async () => {
 
   expect(liveWorld.poses.getPose(2).z).toBeCloseTo(8);
   expect(onCommit).not.toHaveBeenCalled();
+});
+
+test('explains the controls on the first visit only', async () => {
+  await updatePreferences({ hasSeenControlsGuide: false });
+  await renderWorldScreen();
+  expect(screen.getByText('Getting around')).toBeOnTheScreen();
+
+  await pressButton('Got it');
+  await screen.unmount();
+  await restorePreferences();
+  await renderWorldScreen();
+
+  expect(screen.queryByText('Getting around')).toBeNull();
 });
 
 test('leaves the session when the screen closes', async () => {

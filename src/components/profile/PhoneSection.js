@@ -1,3 +1,4 @@
+import { GraphicsRow } from '../graphics/GraphicsRow.js';
 import { ListGroup } from '../ui/ListGroup.js';
 import { Section } from '../ui/Section.js';
 import { MicrophonePermissionRow } from '../voice/MicrophonePermissionRow.js';
@@ -7,6 +8,7 @@ export function PhoneSection() {
     <Section title="This phone">
       <ListGroup>
         <MicrophonePermissionRow />
+        <GraphicsRow />
       </ListGroup>
     </Section>
   );

@@ -1,43 +1,34 @@
 import { StyleSheet, View } from 'react-native';
-import { selectOpenStream } from '../presenting/selectors.js';
+import { ActivityProvider } from './activity/ActivityProvider.js';
+import { ControlsGuide } from './controls/ControlsGuide.js';
 import { SessionControls } from './controls/SessionControls.js';
 import { useCameraGesture } from './controls/useCameraGesture.js';
-import { ExtensionPoint } from './ExtensionPoint.js';
-import { ParticipantSheet } from './people/ParticipantSheet.js';
-import { WorldRenderer } from './renderer/WorldRenderer.js';
-import { useSeatActions } from './seats/useSeatActions.js';
+import { ListBackdrop } from './listView/ListBackdrop.js';
+import { ListPanel } from './listView/ListPanel.js';
+import { useSimulationTimer } from './renderer/useFrameLoop.js';
+import { SessionScene } from './SessionScene.js';
 import { selectIsJoined } from './state/selectors.js';
-import { usePortals } from './usePortals.js';
-import { useWorld, useWorldSelector, useWorldTap } from './worldContext.js';
-import { useWorldSheet } from './WorldSheetProvider.js';
+import { useViewMode } from './ViewModeProvider.js';
+import { useWorld, useWorldSelector } from './worldContext.js';
+import { useIsWorldCovered, useIsWorldVisible } from './worldVisibility.js';
 
-/** The 3D view of the live session, with its controls. */
+/** The live session in 3D or as a list. The controls stay mounted, so switching keeps their state. */
 export function SessionView() {
-  const { movement } = useWorld();
+  const world = useWorld();
+  const { isListView } = useViewMode();
   const isJoined = useWorldSelector(selectIsJoined);
-  const isCovered = useWorldSelector(selectOpenStream) !== null;
+  const isCovered = useIsWorldCovered();
+  const isSceneDrawn = useIsWorldVisible() && !isListView;
   const cameraGesture = useCameraGesture();
-  const { openSheet } = useWorldSheet();
-  const { walkToSeat } = useSeatActions();
-
-  usePortals();
-  useWorldTap('floor', ({ point }) => movement.walkTowards(point));
-  useWorldTap('seat', ({ seat }) => walkToSeat(seat));
-  useWorldTap('participant', ({ participant }) =>
-    openSheet(ParticipantSheet, { userId: participant.userId }),
-  );
+  useSimulationTimer(world, isJoined && !isSceneDrawn);
 
   return (
-    <View aria-hidden={isCovered} collapsable={false} style={StyleSheet.absoluteFill}>
-      <WorldRenderer
-        gesture={cameraGesture}
-        isFrozen={!isJoined || isCovered}
-        underlay={<ExtensionPoint name="underlays" />}
-        overlay={<ExtensionPoint name="overlays" />}
-      >
-        <ExtensionPoint name="sceneLayers" />
-      </WorldRenderer>
-      <SessionControls cameraGesture={cameraGesture} />
-    </View>
+    <ActivityProvider>
+      <View aria-hidden={isCovered} collapsable={false} style={StyleSheet.absoluteFill}>
+        {isListView ? <ListBackdrop /> : <SessionScene cameraGesture={cameraGesture} />}
+        <SessionControls cameraGesture={cameraGesture} panel={isListView && <ListPanel />} />
+        {!isListView && <ControlsGuide />}
+      </View>
+    </ActivityProvider>
   );
 }

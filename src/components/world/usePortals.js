@@ -14,15 +14,12 @@ function isInsidePortal(portal, pose) {
   );
 }
 
-/** Asks once each time the user walks into a portal, and then takes only them to its target. */
-export function usePortals() {
-  const { pose } = useWorld().movement;
-  const { portals } = useWorldSelector(selectLayout);
+/** Returns `enterPortal(portal)`, which asks first and then takes only the user to its target. */
+export function useEnterPortal() {
   const title = useWorldSelector(selectTitle);
   const confirm = useConfirm();
   const { openSheet } = useWorldSheet();
   const { joinLocation } = useJoinLocation();
-  const currentPortalId = useRef(undefined);
 
   async function offerLocation({ label, targetLocationId }) {
     const isConfirmed = await confirm({
@@ -34,12 +31,23 @@ export function usePortals() {
     if (isConfirmed) await joinLocation({ id: targetLocationId });
   }
 
+  return function enterPortal(portal) {
+    if (portal.targetLocationId === null) openSheet(DirectorySheet);
+    else offerLocation(portal);
+  };
+}
+
+/** Calls `enterPortal` once each time the user walks into a portal. */
+export function usePortalTriggers() {
+  const { pose } = useWorld().movement;
+  const { portals } = useWorldSelector(selectLayout);
+  const enterPortal = useEnterPortal();
+  const currentPortalId = useRef(undefined);
+
   useWorldFrame(() => {
     const portal = portals.find((candidate) => isInsidePortal(candidate, pose));
     if (portal?.id === currentPortalId.current) return;
     currentPortalId.current = portal?.id;
-    if (!portal) return;
-    if (portal.targetLocationId === null) openSheet(DirectorySheet);
-    else offerLocation(portal);
+    if (portal) enterPortal(portal);
   });
 }

@@ -1,10 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../../global/theme.js';
 
-/** Lays controls out over a scene inside the safe area. Touches between them reach the scene. */
-export function ControlsFrame({ top, bottomStart, bottomEnd, footer }) {
+/**
+ * Lays controls out over a scene inside the safe area. Touches between them reach the scene.
+ * A `panel` fills the space between `top` and `bottomEnd`, or in landscape the half beside them.
+ */
+export function ControlsFrame({ top, panel, bottomStart, bottomEnd, footer }) {
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const panelStyles = width > height ? landscapePanelStyles : portraitPanelStyles;
   const padding = {
     paddingTop: Math.max(insets.top + spacing.tiny, spacing.medium),
     paddingBottom: insets.bottom + spacing.medium,
@@ -14,9 +19,10 @@ export function ControlsFrame({ top, bottomStart, bottomEnd, footer }) {
   return (
     <View style={[StyleSheet.absoluteFill, styles.frame, padding]}>
       <View style={styles.area}>
-        <View style={styles.top}>{top}</View>
+        <View style={[styles.top, panel && panelStyles.top]}>{top}</View>
+        {panel && <View style={panelStyles.panel}>{panel}</View>}
         <View style={styles.bottomStart}>{bottomStart}</View>
-        <View style={styles.bottomEnd}>{bottomEnd}</View>
+        <View style={panel ? panelStyles.bottomEnd : styles.bottomEnd}>{bottomEnd}</View>
       </View>
       {footer}
     </View>
@@ -35,4 +41,16 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   bottomEnd: { position: 'absolute', end: spacing.tiny, bottom: 0, pointerEvents: 'box-none' },
+});
+
+const portraitPanelStyles = StyleSheet.create({
+  top: { marginBottom: spacing.small },
+  panel: { flex: 1 },
+  bottomEnd: { marginTop: spacing.medium },
+});
+
+const landscapePanelStyles = StyleSheet.create({
+  top: { width: '50%', paddingEnd: spacing.medium },
+  panel: { position: 'absolute', top: 0, bottom: 0, end: 0, width: '50%' },
+  bottomEnd: { position: 'absolute', start: 0, bottom: 0, width: '50%' },
 });

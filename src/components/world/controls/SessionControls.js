@@ -10,14 +10,15 @@ import { MenuSheet } from '../menu/MenuSheet.js';
 import { PeopleSheet } from '../people/PeopleSheet.js';
 import { StandButton } from '../seats/StandButton.js';
 import { selectParticipantCount, selectTitle } from '../state/selectors.js';
+import { useViewMode } from '../ViewModeProvider.js';
 import { useWorldSelector } from '../worldContext.js';
 import { useWorldSheet } from '../WorldSheetProvider.js';
 import { ControlsFrame } from './ControlsFrame.js';
 import { Joystick } from './Joystick.js';
 import { TopBar } from './TopBar.js';
 
-/** The controls of a live session. */
-export function SessionControls({ cameraGesture }) {
+/** The controls of a live session. List view passes a `panel`, which replaces the joystick. */
+export function SessionControls({ cameraGesture, panel }) {
   return (
     <ControlsFrame
       top={
@@ -28,11 +29,14 @@ export function SessionControls({ cameraGesture }) {
           </View>
         </>
       }
+      panel={panel}
       bottomStart={
-        <>
-          <StandButton />
-          <Joystick cameraGesture={cameraGesture} />
-        </>
+        !panel && (
+          <>
+            <StandButton />
+            <Joystick cameraGesture={cameraGesture} />
+          </>
+        )
       }
       bottomEnd={<ActionButtons />}
     />
@@ -42,6 +46,7 @@ export function SessionControls({ cameraGesture }) {
 function SessionTopBar() {
   const navigation = useNavigation();
   const { openSheet } = useWorldSheet();
+  const { isListView, setIsListView } = useViewMode();
   const title = useWorldSelector(selectTitle);
   const participantCount = useWorldSelector(selectParticipantCount);
   const isRecording = useWorldSelector(selectIsRecording);
@@ -54,12 +59,21 @@ function SessionTopBar() {
       backLabel="Leave"
       onBack={() => navigation.goBack()}
     >
-      <IconButton
-        variant="world"
-        icon="account-group"
-        label="People"
-        onPress={() => openSheet(PeopleSheet)}
-      />
+      {isListView ? (
+        <IconButton
+          variant="world"
+          icon="video-3d"
+          label="3D view"
+          onPress={() => setIsListView(false)}
+        />
+      ) : (
+        <IconButton
+          variant="world"
+          icon="account-group"
+          label="People"
+          onPress={() => openSheet(PeopleSheet)}
+        />
+      )}
       <IconButton
         variant="world"
         icon="dots-horizontal"
@@ -72,10 +86,19 @@ function SessionTopBar() {
 
 function ActionButtons() {
   const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const { isListView } = useViewMode();
+  const isRow = isListView || width > height;
   return (
-    <View style={[styles.group, isLandscape ? styles.row : styles.column]}>
-      <View style={[styles.group, isLandscape ? styles.row : styles.secondaryColumn]}>
+    <View
+      style={[styles.group, isRow ? styles.row : styles.column, isListView && styles.wrappingRow]}
+    >
+      <View
+        style={[
+          styles.group,
+          isRow ? styles.row : styles.secondaryColumn,
+          isListView && styles.wrappingRow,
+        ]}
+      >
         <ExtensionPoint name="secondaryActions" />
       </View>
       <View style={[styles.group, styles.row]}>
@@ -96,6 +119,8 @@ const styles = StyleSheet.create({
   },
   group: { gap: spacing.medium, pointerEvents: 'box-none' },
   row: { flexDirection: 'row', alignItems: 'center' },
+  // An action that expands, such as the reaction picker, moves the others to a second line.
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'center', maxWidth: '100%' },
   column: { alignItems: 'flex-end' },
   // Centres the 48-point buttons above the 64-point primary action.
   secondaryColumn: { alignItems: 'flex-end', marginEnd: spacing.small },

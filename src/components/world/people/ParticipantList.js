@@ -11,8 +11,11 @@ import { ParticipantRow } from './ParticipantRow.js';
 
 export const PEOPLE_SHEET_HEIGHT = 520;
 
-/** Everyone in the world, for a Sheet with `scroll={false}`. `children` scroll above the rows. */
-export function ParticipantList({ children }) {
+/**
+ * Everyone in the world, for a Sheet with `scroll={false}`. `children` scroll above the rows, and
+ * `notesByIndex` adds a text to the description of each participant index.
+ */
+export function ParticipantList({ notesByIndex, children }) {
   const state = useWorldSelector(selectWorldState);
   const statusGetters = useWorldExtensions('participantStatuses');
   const paddingBottom = useContext(BottomInsetContext);
@@ -23,6 +26,7 @@ export function ParticipantList({ children }) {
       <ParticipantRow
         participant={participant}
         statuses={statusGetters.map((getStatus) => getStatus(participant, state)).filter(Boolean)}
+        note={notesByIndex?.[participant.participantIndex]}
         isOwn={participant.participantIndex === state.participantIndex}
         isSpeaking={state.speakingIndexes.includes(participant.participantIndex)}
         isReadOnly={state.participantIndex === null}

@@ -20,6 +20,7 @@ const SPEAKING_RING_WIDTH = 2;
 export function ParticipantRow({
   participant,
   statuses,
+  note,
   isOwn,
   isSpeaking,
   isReadOnly,
@@ -30,7 +31,7 @@ export function ParticipantRow({
   const allStatuses = isSpeaking ? [SPEAKING_STATUS, ...statuses] : statuses;
   const subtitleStatus = allStatuses.find(({ isSubtitle }) => isSubtitle);
   const title = isOwn ? `${participant.displayName} (you)` : participant.displayName;
-  const description = describeParticipant(participant);
+  const description = describeParticipant(participant, note);
   const hasActions = !isOwn && !isReadOnly;
 
   return (

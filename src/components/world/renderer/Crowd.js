@@ -1,12 +1,11 @@
 import { useFrame } from '@react-three/fiber';
 import { useLayoutEffect, useMemo } from 'react';
 import { useCrowdRenderer } from '../../avatars/useCrowdRenderer.js';
-import { AVATAR_INDEX_COUNT } from '../simulation/avatarPoses.js';
 import { createCrowdController } from '../simulation/crowdController.js';
 import { useWorld } from '../worldContext.js';
 
 /** Draws the participants and the AI characters. */
-export function Crowd({ avatarAssets, lighting, maxVisibleCount = AVATAR_INDEX_COUNT }) {
+export function Crowd({ avatarAssets, lighting, maxVisibleCount }) {
   const world = useWorld();
   const crowd = useCrowdRenderer(avatarAssets);
   const controller = useMemo(() => createCrowdController(world, crowd), [world, crowd]);

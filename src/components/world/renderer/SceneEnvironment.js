@@ -9,14 +9,22 @@ const LIGHT_INTENSITY = Math.PI;
 const SUN_SCALE = 0.6;
 
 /** Draws the baked scene with its fog, and lights the models that features add. */
-export function SceneEnvironment({ sceneModel, lighting, accentColor }) {
+export function SceneEnvironment({ sceneModel, lighting, accentColor, hasReflections }) {
   const { clock, cameraRig } = useWorld();
   const isMotionReduced = useReducedMotion();
 
   useLayoutEffect(() => sceneModel.setAccentColor(accentColor), [sceneModel, accentColor]);
+  useLayoutEffect(
+    () => sceneModel.setReflectionsVisible(hasReflections),
+    [sceneModel, hasReflections],
+  );
+  useLayoutEffect(() => {
+    cameraRig.setOccupancyGrid(sceneModel.occupancyGrid);
+    return () => cameraRig.setOccupancyGrid(null);
+  }, [cameraRig, sceneModel]);
   // Disposal must follow the removal from the scene, or the next frame would upload it again.
   useEffect(() => () => sceneModel.dispose(), [sceneModel]);
-  useFrame(() => sceneModel.update(isMotionReduced ? 0 : clock.timeSeconds, cameraRig.camera));
+  useFrame(() => sceneModel.update(isMotionReduced ? 0 : clock.timeSeconds));
 
   return (
     <>

@@ -1,21 +1,21 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useServices } from '../../../global/services.js';
 import { colors } from '../../../global/theme.js';
-import { useIsScreenFocused } from '../../../global/useIsScreenFocused.js';
 import { useAvatarAssets } from '../../avatars/useAvatarAssets.js';
+import { useGraphicsQuality } from '../../graphics/useGraphicsQuality.js';
 import { LocationObjects } from '../../locationObjects/LocationObjects.js';
 import { selectLayout, selectLocation, selectTitle } from '../state/selectors.js';
 import { useWorld, useWorldSelector } from '../worldContext.js';
 import { Crowd } from './Crowd.js';
 import { DestinationMarker } from './DestinationMarker.js';
+import { GraphicsErrorCard } from './GraphicsErrorCard.js';
 import { NameTags } from './NameTags.js';
 import { SceneCover } from './SceneCover.js';
 import { SceneEnvironment } from './SceneEnvironment.js';
 import { SceneSigns } from './SceneSigns.js';
-import { useFrameLoop } from './useFrameLoop.js';
 import { useSceneModel } from './useSceneModel.js';
+import { WorldCanvas } from './WorldCanvas.js';
 
 /** Labels are positioned from the left edge, also in a right-to-left locale. */
 const LEFT_TO_RIGHT = { direction: 'ltr' };
@@ -29,19 +29,18 @@ const LEFT_TO_RIGHT = { direction: 'ltr' };
  * @param {import('react').ReactNode} [props.children] React Three Fiber elements.
  * @param {import('react').ReactNode} [props.overlay] Native views above it, such as WorldAnchors.
  * @param {boolean} [props.isFrozen] Stops movement, animation and drawing.
- * @param {number} [props.maxAvatarCount] Draws only that many of the nearest avatars.
  * @param {(isLoaded: boolean) => void} [props.onLoadChange] False while the cover hides the scene.
+ * @param {(error: Error) => void} [props.onGraphicsError] Without it, a card offers to try again.
  */
 export function WorldRenderer({
   gesture,
   underlay,
   overlay,
   isFrozen = false,
-  maxAvatarCount,
   onLoadChange,
+  onGraphicsError,
   children,
 }) {
-  const { Canvas } = useServices();
   const world = useWorld();
   const location = useWorldSelector(selectLocation);
   const layout = useWorldSelector(selectLayout);
@@ -50,8 +49,8 @@ export function WorldRenderer({
   const avatars = useAvatarAssets();
   const isLoaded = scene.sceneModel !== null && avatars.avatarAssets !== null;
   const failedLoads = [scene, avatars].filter(({ error }) => error);
-  const isRunning = useIsScreenFocused() && !isFrozen;
-  useFrameLoop(world, isRunning);
+  const { maxAvatarCount, hasReflections } = useGraphicsQuality();
+  const [graphicsError, setGraphicsError] = useState(null);
   useEffect(() => {
     onLoadChange?.(isLoaded);
   }, [onLoadChange, isLoaded]);
@@ -67,31 +66,33 @@ export function WorldRenderer({
       style={[StyleSheet.absoluteFill, styles.container, LEFT_TO_RIGHT]}
     >
       {underlay}
-      <Canvas
-        flat
-        camera={world.cameraRig.camera}
-        frameloop={isRunning ? 'always' : 'demand'}
-        pointerEvents="none"
-      >
-        {isLoaded && (
-          <>
-            <SceneEnvironment
-              sceneModel={scene.sceneModel}
-              lighting={layout.lighting}
-              accentColor={location.brandColor}
-            />
-            <SceneSigns key={location.id} layout={layout} location={location} title={title} />
-            <LocationObjects layout={layout} brandColor={location.brandColor} />
-            <Crowd
-              avatarAssets={avatars.avatarAssets}
-              lighting={layout.lighting}
-              maxVisibleCount={maxAvatarCount}
-            />
-            <DestinationMarker />
-            {children}
-          </>
-        )}
-      </Canvas>
+      {!graphicsError && (
+        <WorldCanvas
+          isFrozen={isFrozen}
+          isLoaded={isLoaded}
+          onError={onGraphicsError ?? setGraphicsError}
+        >
+          {isLoaded && (
+            <>
+              <SceneEnvironment
+                sceneModel={scene.sceneModel}
+                lighting={layout.lighting}
+                accentColor={location.brandColor}
+                hasReflections={hasReflections}
+              />
+              <SceneSigns key={location.id} layout={layout} location={location} title={title} />
+              <LocationObjects layout={layout} brandColor={location.brandColor} />
+              <Crowd
+                avatarAssets={avatars.avatarAssets}
+                lighting={layout.lighting}
+                maxVisibleCount={maxAvatarCount}
+              />
+              <DestinationMarker />
+              {children}
+            </>
+          )}
+        </WorldCanvas>
+      )}
       <GestureDetector gesture={gesture}>
         <View
           accessible
@@ -104,7 +105,8 @@ export function WorldRenderer({
       </GestureDetector>
       <NameTags />
       {overlay}
-      {!isLoaded && (
+      {graphicsError && <GraphicsErrorCard onRetry={() => setGraphicsError(null)} />}
+      {!isLoaded && !graphicsError && (
         <SceneCover
           location={location}
           progress={scene.progress}

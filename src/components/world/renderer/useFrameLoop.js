@@ -1,23 +1,23 @@
-import { SECOND_MS } from '@rotunda/protocol/limits.js';
-import { useEffect } from 'react';
+import { POSITION_TICK_MS } from '@rotunda/protocol/limits.js';
+import { useEffect, useEffectEvent } from 'react';
+import { createWorldAdvancer, startFrameLoop } from './frameLoop.js';
 
-/** A longer pause, such as time in the background, advances the world by only this much. */
-const MAX_FRAME_SECONDS = 0.25;
+/** Runs `startFrameLoop` while `isRunning`. */
+export function useFrameLoop(world, isRunning, callbacks) {
+  const drawFrame = useEffectEvent(callbacks.drawFrame);
+  const onFrameTime = useEffectEvent(callbacks.onFrameTime);
+  useEffect(
+    () => (isRunning ? startFrameLoop(world, { drawFrame, onFrameTime }) : undefined),
+    [world, isRunning],
+  );
+}
 
-/** Calls `world.update` on each animation frame while `isRunning`. */
-export function useFrameLoop(world, isRunning) {
+/** Updates a world that nothing draws once a position tick, for walking and spatial voice. */
+export function useSimulationTimer(world, isRunning) {
   useEffect(() => {
     if (!isRunning) return undefined;
-    let previousTimeMs = null;
-    let requestId = requestAnimationFrame(runFrame);
-
-    function runFrame(timeMs) {
-      requestId = requestAnimationFrame(runFrame);
-      const deltaSeconds = (timeMs - (previousTimeMs ?? timeMs)) / SECOND_MS;
-      previousTimeMs = timeMs;
-      world.update(Math.min(deltaSeconds, MAX_FRAME_SECONDS));
-    }
-
-    return () => cancelAnimationFrame(requestId);
+    const advanceWorld = createWorldAdvancer(world);
+    const timer = setInterval(() => advanceWorld(performance.now()), POSITION_TICK_MS);
+    return () => clearInterval(timer);
   }, [world, isRunning]);
 }

@@ -11,12 +11,12 @@ const STEP_FORWARD_DISTANCE = 0.6;
 const SEAT_TOLERANCE = 0.02;
 
 /** Shows while the user sits, and releases the seat when their avatar leaves it by any means. */
-export function StandButton() {
+export function StandButton({ variant = 'world' }) {
   const seat = useWorldSelector(selectOwnSeat);
-  return seat && <SeatedStandButton key={seat.id} seat={seat} />;
+  return seat && <SeatedStandButton key={seat.id} seat={seat} variant={variant} />;
 }
 
-function SeatedStandButton({ seat }) {
+function SeatedStandButton({ seat, variant }) {
   const { movement } = useWorld();
   const { requestSeat } = useSeatActions();
   const wasOnSeat = useRef(true);
@@ -35,6 +35,6 @@ function SeatedStandButton({ seat }) {
   }
 
   return (
-    <Button pill variant="world" icon="human-handsdown" label="Stand up" onPress={stepForward} />
+    <Button pill variant={variant} icon="human-handsdown" label="Stand up" onPress={stepForward} />
   );
 }

@@ -2,6 +2,7 @@ import { CLIENT_EVENTS } from '@rotunda/protocol/socketEvents.js';
 import { INTERACTION_DISTANCE } from '@rotunda/protocol/walkableArea.js';
 import { requestEvent } from '../../../data/socketClient.js';
 import { useToast } from '../../ui/useToast.js';
+import { getPlanarDistance } from '../simulation/collisions.js';
 import { useWorld } from '../worldContext.js';
 
 export function useSeatActions() {
@@ -25,5 +26,14 @@ export function useSeatActions() {
     if (!isReachable) showToast("There's no clear way to that seat from here.");
   }
 
-  return { requestSeat, walkToSeat };
+  function walkToNearestSeat(seats) {
+    const getDistance = (seat) => getPlanarDistance(movement.pose, seat);
+    walkToSeat(
+      seats.reduce((nearestSeat, seat) =>
+        getDistance(seat) < getDistance(nearestSeat) ? seat : nearestSeat,
+      ),
+    );
+  }
+
+  return { requestSeat, walkToSeat, walkToNearestSeat };
 }

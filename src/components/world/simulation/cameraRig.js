@@ -20,10 +20,14 @@ const MIN_DISTANCE = 0.6;
 const MAX_FOLLOW_DISTANCE = 12;
 const MAX_FREE_DISTANCE = 30;
 
-const PIVOT_HEIGHT = 1.6;
+export const PIVOT_HEIGHT = 1.6;
 /** The camera rises by this fraction of its distance, which keeps the avatar low in the view. */
 const RISE_PER_METER = 0.13;
 const SURFACE_CLEARANCE = 0.3;
+/** Geometry above head height and this near below the camera would fill the foreground. */
+const FOREGROUND_CLEARANCE = 0.8;
+/** The occupancy grid is coarse, so a nearer cell can contain the avatar itself. */
+const MIN_OCCLUDER_DISTANCE = 1.5;
 const COLLISION_STEP_LENGTH = 0.2;
 const DAMPING = 8;
 /** In metres and radians. Damping approaches its target without reaching it. */
@@ -77,14 +81,22 @@ export function createCameraRig() {
     remainingTurn = normalizeAngle(yaw - orbit.yaw);
   }
 
-  function isBlocked({ x, y, z }) {
+  function isSolid(x, y, z) {
     const { walkableArea } = environment;
     const floorHeight = walkableArea.findFloorHeight(x, z) ?? 0;
-    return (
-      y < floorHeight + SURFACE_CLEARANCE ||
-      walkableArea.intersectsObstacle(x, z, y, y) ||
-      (occupancyGrid !== null && isPointOccupied(occupancyGrid, x, y, z))
-    );
+    return y < floorHeight + SURFACE_CLEARANCE || walkableArea.intersectsObstacle(x, z, y, y);
+  }
+
+  function isOccupied(x, y, z) {
+    return occupancyGrid !== null && isPointOccupied(occupancyGrid, x, y, z);
+  }
+
+  function isBlocked(point) {
+    const { x, y, z } = point;
+    if (isSolid(x, y, z)) return true;
+    if (point.distanceTo(pivot) < MIN_OCCLUDER_DISTANCE) return false;
+    const lowerY = MathUtils.clamp(pivot.y, y - FOREGROUND_CLEARANCE, y);
+    return isOccupied(x, y, z) || isOccupied(x, lowerY, z) || isSolid(x, lowerY, z);
   }
 
   /** Returns the unobstructed fraction of the segment from `pivot` to `orbitPosition`. */
