@@ -7,11 +7,13 @@ import { getBlockStatus } from '../components/blocks/blockStatus.js';
 import { CharacterBanner } from '../components/characters/CharacterBanner.js';
 import { CharacterBubble } from '../components/characters/CharacterBubble.js';
 import { CharacterController } from '../components/characters/CharacterController.js';
+import { CharactersSection } from '../components/characters/CharactersSection.js';
 import { CharacterTiles } from '../components/characters/CharacterTiles.js';
 import { ParticipantOccupation } from '../components/contacts/CardOccupation.js';
 import { ContactAction } from '../components/contacts/ContactAction.js';
 import { ContactRequestBanner } from '../components/contacts/ContactRequestBanner.js';
 import { AttendanceNotice } from '../components/eventReports/AttendanceNotice.js';
+import { FACILITATION_ACTIVITY_SOURCES } from '../components/facilitation/activitySources.js';
 import { FACILITATION_DRAWER_TABS } from '../components/facilitation/drawerTabs.js';
 import { HandButton } from '../components/hands/HandButton.js';
 import { HandNotice } from '../components/hands/HandNotice.js';
@@ -21,6 +23,8 @@ import { InviteTile } from '../components/invites/InviteTile.js';
 import { LocationContentTaps } from '../components/locationObjects/LocationContentTaps.js';
 import { PollBanner } from '../components/polls/PollBanner.js';
 import { PollTile } from '../components/polls/PollTile.js';
+import { CONTENT_LIST_TAB } from '../components/presenting/listView/ContentTab.js';
+import { StreamPreview } from '../components/presenting/listView/StreamPreview.js';
 import { ObjectPanel } from '../components/presenting/objects/ObjectPanel.js';
 import { ObjectTouchLayer } from '../components/presenting/objects/ObjectTouchLayer.js';
 import { SelectionMarker } from '../components/presenting/objects/SelectionMarker.js';
@@ -57,8 +61,11 @@ import { MuteButton } from '../components/voice/MuteButton.js';
 import { MuteParticipantAction } from '../components/voice/MuteParticipantAction.js';
 import { VoiceBanner } from '../components/voice/VoiceBanner.js';
 import { VoiceController } from '../components/voice/VoiceController.js';
+import { CORE_ACTIVITY_SOURCES } from '../components/world/activity/coreActivitySources.js';
 import { ChatBubble } from '../components/world/chat/ChatBubble.js';
 import { CopyMessageAction } from '../components/world/chat/CopyMessageAction.js';
+import { GraphicsFailureBanner } from '../components/world/listView/GraphicsFailureBanner.js';
+import { ViewModeTile } from '../components/world/listView/ViewModeTile.js';
 import { LeaveTile } from '../components/world/menu/LeaveTile.js';
 import { WalkOverAction } from '../components/world/people/WalkOverAction.js';
 import { SeatTile } from '../components/world/seats/SeatTile.js';
@@ -95,6 +102,7 @@ export const WORLD_EXTENSIONS = {
   banners: [
     RecordingBanner,
     AttendanceNotice,
+    GraphicsFailureBanner,
     VoiceBanner,
     StreamBanner,
     ObjectPanel,
@@ -124,12 +132,25 @@ export const WORLD_EXTENSIONS = {
     BanListTile,
     CharacterTiles,
     SeatTile,
+    ViewModeTile,
     LeaveTile,
     EndSessionTile,
   ],
 
   /** Objects `{ id, label, Component, isAvailable(worldState) }`, after the Chat tab. */
   drawerTabs: FACILITATION_DRAWER_TABS,
+
+  /** Above the people in list view. */
+  listHeaders: [StreamPreview],
+
+  /** Objects `{ id, label, Component }`, between list view's People and Places tabs. */
+  listTabs: [CONTENT_LIST_TAB],
+
+  /** Sections of list view's Places tab. */
+  placeSections: [CharactersSection],
+
+  /** ActivitySource objects. List view shows their activities, and screen readers speak them. */
+  activitySources: [...CORE_ACTIVITY_SOURCES, ...FACILITATION_ACTIVITY_SOURCES],
 
   /** Beside the heading of the participant list. */
   peopleActions: [HostMicrophoneActions],
