@@ -4,8 +4,9 @@ import * as fastCheck from 'fast-check';
 import { createPositionTable, writePose } from '#protocol/positions.js';
 import { createRegistry } from '../../src/recordings/capture/registry.js';
 import { createSegmentCapture } from '../../src/recordings/capture/segmentCapture.js';
-import { eraseFromChunk, eraseNames } from '../../src/recordings/erasure/filters.js';
+import { eraseFromChunk } from '../../src/recordings/erasure/filters.js';
 import { createChunkBuilder } from '../../src/recordings/processing/chunkBuilder.js';
+import { eraseNames } from '../../src/users/eraseNames.js';
 
 const USER_IDS = ['ana', 'ben', 'cat', 'dan'];
 const STEP_MS = 2000;

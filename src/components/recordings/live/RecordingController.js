@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useToast } from '../../ui/useToast.js';
-import { selectOwnRole } from '../../world/state/selectors.js';
+import { selectOwnRole, selectSession } from '../../world/state/selectors.js';
 import { useWorldSelector } from '../../world/worldContext.js';
 import { selectCanRecord, selectIsRecording, selectRecording } from './recordingSlice.js';
 
@@ -15,8 +15,12 @@ function selectChangeMessage(state) {
     : 'Recording stopped';
 }
 
-/** Shows a toast when recording starts or stops. */
+/** Shows a toast when recording starts or stops. Moving to another session is not a stop. */
 export function RecordingController() {
+  return <RecordingToasts key={useWorldSelector(selectSession)?.id} />;
+}
+
+function RecordingToasts() {
   const isRecording = useWorldSelector(selectIsRecording);
   const message = useWorldSelector(selectChangeMessage);
   const wasRecording = useRef(false);
