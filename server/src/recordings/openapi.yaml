@@ -179,6 +179,10 @@ components:
         durationMs: { type: integer }
         people: { type: array, items: { type: object, additionalProperties: true } }
         locations: { type: array, items: { type: object, additionalProperties: true } }
+        blockedPersonIndexes:
+          type: array
+          description: The people whom the viewer has blocked. Playback omits their chat.
+          items: { type: integer }
         chunkStartsMs: { type: array, items: { type: integer } }
         tracks:
           type: array

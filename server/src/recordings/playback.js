@@ -1,3 +1,4 @@
+import { findBlockLists } from '../blocks/queries.js';
 import { createFileUrl } from '../files/fileUrls.js';
 import { ApiError } from '../platform/errors.js';
 import { assertRecordingReady, getVisibleRecording } from './access.js';
@@ -23,6 +24,7 @@ async function getPlayableRecording(context, user, recordingId) {
 export async function getManifest(context, viewer, recordingId) {
   const recording = await getPlayableRecording(context, viewer.user, recordingId);
   const manifest = await readJsonFile(context, getStorageKeys(recording).manifest);
+  const [{ blockedUserIds }] = await findBlockLists(context.database, [viewer.user.id]);
 
   function createUrl(fileName) {
     const file = { kind: RECORDING_FILE_KIND, resourceId: recording.id, fileName };
@@ -37,6 +39,9 @@ export async function getManifest(context, viewer, recordingId) {
 
   return {
     ...manifest,
+    blockedPersonIndexes: manifest.people
+      .filter(({ userId }) => blockedUserIds.includes(userId))
+      .map(({ personIndex }) => personIndex),
     locations: manifest.locations.map(addLocationUrls),
     tracks: manifest.tracks.map((track) => ({
       ...track,

@@ -31,7 +31,9 @@ export function createRegistry() {
     return { personIndex, profileIndex };
   }
 
+  /** Also adds its owner, whose erasure must reach the copy of the location's name and signs. */
   function addLocation({ location, layout }) {
+    if (location.ownerId) addPerson(location.ownerId);
     return addEntry(
       locations,
       { location: toStoredLocation(location), layout },

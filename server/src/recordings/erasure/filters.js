@@ -3,25 +3,10 @@ import { FACILITATION_SERVER_EVENTS } from '#protocol/facilitation.js';
 import { createPositionTable, decodePositions } from '#protocol/positions.js';
 import { SERVER_EVENTS } from '#protocol/socketEvents.js';
 import { VOICE_SERVER_EVENTS } from '#protocol/voice.js';
+import { eraseNames } from '../../users/eraseNames.js';
 import { createPositionEncoder } from '../positionEncoder.js';
 
 /** @typedef {{ personIndex: number, profiles: { displayName: string }[] }} ErasedPerson */
-
-const NAME_REPLACEMENT = '[…]';
-
-/** Replaces each of the person's display names where it stands as whole words, in any case. */
-export function eraseNames(text, { profiles }) {
-  const names = profiles
-    .map(({ displayName }) => displayName)
-    .filter(Boolean)
-    .sort((first, second) => second.length - first.length);
-  if (names.length === 0) return text;
-  // Only cased letters continue a word, because scripts such as Chinese have no spaces.
-  const wordCharacter = String.raw`[\p{LC}\p{N}]`;
-  const namePattern = names.map((name) => RegExp.escape(name)).join('|');
-  const pattern = new RegExp(`(?<!${wordCharacter})(${namePattern})(?!${wordCharacter})`, 'giu');
-  return text.replace(pattern, NAME_REPLACEMENT);
-}
 
 function eraseFromText(entry, person) {
   return 'text' in entry ? { ...entry, text: eraseNames(entry.text, person) } : entry;

@@ -1,4 +1,5 @@
 import { updateNotificationTitles } from '../../notifications/queries.js';
+import { eraseNames } from '../../users/eraseNames.js';
 import { findUser } from '../../users/queries.js';
 import { notifyRecordingLists } from '../notifications.js';
 import {
@@ -8,7 +9,7 @@ import {
   updateDetails,
 } from '../queries.js';
 import { getStorageKeys, readJsonFile, replaceJsonFile } from '../storedFiles.js';
-import { eraseFromChunk, eraseFromManifest, eraseFromSegment, eraseNames } from './filters.js';
+import { eraseFromChunk, eraseFromManifest, eraseFromSegment } from './filters.js';
 import { findPerson, findRecordingIdsByPerson, markPersonErased } from './queries.js';
 
 async function rewriteFile(context, storageKey, transform) {

@@ -7,6 +7,7 @@ import {
 } from '@rotunda/protocol/recordingFormat.js';
 import { SERVER_EVENTS } from '@rotunda/protocol/socketEvents.js';
 import { createObservableValue } from '../../../data/observableValue.js';
+import { omitBlockedMessages } from '../../blocks/omitBlockedMessages.js';
 import { createWorld } from '../../world/simulation/world.js';
 import { createChunkCache } from './chunkCache.js';
 
@@ -38,7 +39,9 @@ export function createPlayback({ manifest: initialManifest, title, fetchChunk })
   const { durationMs, chunkStartsMs } = initialManifest;
   const startedAtMs = Date.parse(initialManifest.startedAt);
   const session = { title };
-  const cache = createChunkCache(fetchChunk);
+  const cache = createChunkCache(async (chunkIndex) =>
+    omitBlockedMessages(await fetchChunk(chunkIndex), initialManifest),
+  );
   let manifest = initialManifest;
   let positionMs = 0;
   /** `{ chunk, chunkIndex, recordIndex }`, or null while the chunk at `positionMs` is not loaded. */
