@@ -19,8 +19,13 @@ export function useCurrentUser() {
   return useContext(CurrentUserContext);
 }
 
-export function useCurrentUserQuery() {
-  return useApiQuery({ queryKey: CURRENT_USER_QUERY_KEY, path: '/me', persist: true });
+export function useCurrentUserQuery(queryOptions) {
+  return useApiQuery({
+    queryKey: CURRENT_USER_QUERY_KEY,
+    path: '/me',
+    persist: true,
+    ...queryOptions,
+  });
 }
 
 /** Replaces the cached user with the one that a request returned. */

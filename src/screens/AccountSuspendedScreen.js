@@ -1,9 +1,14 @@
+import { SECOND_MS } from '@rotunda/protocol/limits.js';
 import { AccountStatusFrame } from '../components/accountStatus/AccountStatusFrame.js';
 import { useDeletionRequest } from '../components/accountStatus/useDeletionRequest.js';
 import { Button } from '../components/ui/Button.js';
-import { useCurrentUser } from '../data/currentUser.js';
+import { useCurrentUser, useCurrentUserQuery } from '../data/currentUser.js';
+
+/** A suspended account has no socket that could announce the end of the suspension. */
+const POLL_INTERVAL_MS = 5 * SECOND_MS;
 
 export function AccountSuspendedScreen() {
+  useCurrentUserQuery({ refetchInterval: POLL_INTERVAL_MS });
   const { organisation } = useCurrentUser();
   const { confirmDeletionRequest, isRequesting } = useDeletionRequest();
   const contact = organisation ? `an admin of ${organisation.name}` : 'the Rotunda team';
