@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { upsertBlock } from '../../src/blocks/queries.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
+import { downloadRecording, recordSession } from '../support/testRecordings.js';
 import { blockUser, getChatTexts, sendChat } from '../support/testSafety.js';
 import {
   getSuccessBody,
@@ -129,6 +130,17 @@ describe('a block', () => {
     assert.deepEqual(blocked.getEvents('blocks:changed'), []);
     assert.deepEqual(snapshot.blockedUserIds, []);
     assert.deepEqual(getSuccessBody(await blocked.user.get('/me/blocks')).items, []);
+  });
+
+  test("marks the blocked user in a recording's manifest", async () => {
+    const { host, nonHost } = await startHostedSession(server);
+    const recording = await recordSession(host);
+    await blockUser(host.user, nonHost.user);
+
+    const { manifest } = await downloadRecording(host.user, recording);
+
+    const { personIndex } = manifest.people.find(({ userId }) => userId === nonHost.user.id);
+    assert.deepEqual(manifest.blockedPersonIndexes, [personIndex]);
   });
 
   test('ends when the blocker removes it', async () => {
