@@ -8,6 +8,7 @@ import {
   listGatheringPoses,
   listOverflowPoses,
 } from '../../src/audience/arrangements.js';
+import { MOVE_RATE_LIMIT } from '../../src/audience/register.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createTestClock } from '../support/testClock.js';
 import { raiseHand, sendEvent } from '../support/testFacilitation.js';
@@ -159,6 +160,16 @@ describe('audience:gather', () => {
     await sendEvent(host, 'audience:gather');
 
     assert.ok(getDistance(await nonHost.waitForEvent('teleport'), host.getPose()) < 6);
+  });
+
+  test('is refused after the rate limit', async () => {
+    const { host } = await startHostedSession(server);
+
+    const results = await Promise.all(
+      Array.from({ length: MOVE_RATE_LIMIT.limit + 1 }, () => host.request('audience:gather')),
+    );
+
+    assert.equal(results.at(-1).error, 'rate_limited');
   });
 
   test('releases the seat of a seated participant', async () => {

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../global/theme.js';
 import { WorldCard, WorldCardLabel } from '../presenting/WorldCard.js';
 import { Button } from '../ui/Button.js';
 import { useAnnouncement } from '../ui/useAnnouncement.js';
@@ -30,7 +32,7 @@ export function ContactRequestBanner() {
   }
 
   return (
-    <WorldCard>
+    <WorldCard style={styles.card}>
       <WorldCardLabel
         icon="card-account-mail-outline"
         title={card.displayName}
@@ -40,3 +42,7 @@ export function ContactRequestBanner() {
     </WorldCard>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.small },
+});

@@ -2,7 +2,7 @@ import { FACILITATION_CLIENT_EVENTS } from '@rotunda/protocol/facilitation.js';
 import { ROLE_CLIENT_EVENTS } from '@rotunda/protocol/roles.js';
 import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
-import { sizes } from '../../global/theme.js';
+import { sizes, spacing } from '../../global/theme.js';
 import { AvatarPortrait } from '../avatars/AvatarPortrait.js';
 import { selectHandQueue } from '../facilitation/selectors.js';
 import { useSessionRequest } from '../presenting/useSessionRequest.js';
@@ -30,13 +30,11 @@ const selectSpeakers = (state) => state.participants.filter(({ role }) => role =
 /** For hosts: the current speakers, and the raised hands in order. */
 export function HandQueueSheet(sheetProps) {
   return (
-    <Sheet
-      title="Raised hands"
-      subtitle="Invite someone to speak, and everyone hears them."
-      {...sheetProps}
-    >
-      <SpeakerSection />
-      <QueueSection />
+    <Sheet title="Raised hands" subtitle="Invite someone to speak to everyone." {...sheetProps}>
+      <View style={styles.sections}>
+        <SpeakerSection />
+        <QueueSection />
+      </View>
     </Sheet>
   );
 }
@@ -124,5 +122,6 @@ function QueueSection() {
 }
 
 const styles = StyleSheet.create({
+  sections: { gap: spacing.large, marginTop: spacing.small },
   actions: { flexDirection: 'row', alignItems: 'center' },
 });

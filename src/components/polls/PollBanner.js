@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../global/theme.js';
 import { selectOpenPoll } from '../facilitation/selectors.js';
 import { POLLS_TAB_ID } from '../facilitation/tabIds.js';
 import { WorldCard, WorldCardLabel } from '../presenting/WorldCard.js';
@@ -18,9 +20,13 @@ export function PollBanner() {
   if (!isOffered) return null;
 
   return (
-    <WorldCard>
+    <WorldCard style={styles.card}>
       <WorldCardLabel icon="poll" title={poll.question} subtitle="Live poll" />
       <Button pill label="Vote" onPress={() => openDrawer(POLLS_TAB_ID)} />
     </WorldCard>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.small },
+});
