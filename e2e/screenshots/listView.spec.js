@@ -32,8 +32,10 @@ test('list view of a plaza', async ({ openApp, server }) => {
   await expect(getListView(page).getByText(text)).toBeVisible();
   await page.evaluate(() => window.liveWorld.setSpeakingIndexes([2]));
   await captureScreen(page, 'list-view-people');
+  await getButton(page, 'Reactions').click();
   await openListTab(page, 'Content');
   await captureScreen(page, 'list-view-content-empty');
+  await getButton(page, 'Wave').click();
   await openListTab(page, 'Places');
   await captureScreen(page, 'list-view-places');
 
@@ -52,6 +54,11 @@ test('list view of a workshop', async ({ openApp, server }) => {
   );
   for (const { participant } of visitors.slice(2)) await moveToTable(participant, 'table-2');
 
+  await hostParticipant.request('poll:start', {
+    question: 'Which venue?',
+    options: ['Indoors', 'Outdoors'],
+  });
+
   const page = await openApp(host, SCREEN_READER);
   await joinInListView(page, title);
   await expect(getListRow(page, 'On screen')).toBeVisible();
@@ -62,6 +69,10 @@ test('list view of a workshop', async ({ openApp, server }) => {
   await closeSheet(page);
   await openListTab(page, 'Content');
   await captureScreen(page, 'list-view-content');
+  const [{ participant }] = visitors;
+  await participant.request('question:ask', { text: 'Will the slides be shared?' });
+  await participant.request('hand:set', { isRaised: true });
+  await expect(getListView(page).getByText('Elena raised a hand')).toBeVisible();
   await openListTab(page, 'Places');
   await getListRow(page, 'Table 2').click();
   await expect(getButton(page, 'Stand up')).toBeVisible();

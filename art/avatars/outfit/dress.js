@@ -26,6 +26,8 @@ export const DRESS_TORSO = {
   ]),
 };
 
+export const DRESS_HEM_Y = 0.49;
+
 const PLEAT_COUNT = 12;
 const SLEEVE = { shoulderRadius: 0.049, wristRadius: 0.035, length: 0.235 };
 const BELT = { centerY: 1.005, halfHeight: 0.015, thickness: 0.009 };
@@ -63,7 +65,7 @@ export function addDress(sample, lod, addLayer) {
   const thickness = 0.004 + (lod < 2 ? getPleatOffset(sample) : 0);
   const shellDistance = getShellDistance(sample, {
     thickness,
-    hemY: 0.49,
+    hemY: DRESS_HEM_Y,
     hemBevel: 0.01,
     sleeve: SLEEVE,
   });

@@ -3,6 +3,7 @@ import { LEG } from '../animation/skeleton.js';
 import { blendIntersection, blendUnion, createEllipsoid } from '../meshing/distanceFunctions.js';
 import { computeSmoothstep, createProfile, mixValues } from '../meshing/interpolation.js';
 import { OUTFIT_LAYER } from './body.js';
+import { DRESS_HEM_Y } from './dress.js';
 
 const SHOE_MAX_Y = 0.22;
 
@@ -87,6 +88,8 @@ export function addTrousersAndShoes(sample, lod, addLayer) {
 export function addBareLegsAndShoes(sample, lod, addLayer) {
   const { y, legAxisDistance } = sample;
   const distance = Math.max(legAxisDistance - getBareLegRadius(y), 0.06 - y, y - 0.6);
-  addLayer(OUTFIT_LAYER.legs, distance, PALETTE_INDEX.lowerLeg);
+  // At full stride the thigh passes through the skirt, so it has the skirt's colour.
+  const paletteIndex = y > DRESS_HEM_Y ? PALETTE_INDEX.outerGarment : PALETTE_INDEX.lowerLeg;
+  addLayer(OUTFIT_LAYER.legs, distance, paletteIndex);
   addOpenShoes(sample, lod, addLayer);
 }

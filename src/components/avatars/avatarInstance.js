@@ -115,11 +115,18 @@ export function writeRecord(instance, poses, timeSeconds) {
   record[RECORD_OFFSET.yaw] = poses[poseOffset + 3];
   record[RECORD_OFFSET.frameRow] = getFrameRow(clip, localSeconds);
   record[RECORD_OFFSET.previousClipWeight] = previousClipWeight;
+  record[RECORD_OFFSET.mouthOpenness] = clip.mouthOpenness;
   if (previousClipWeight > 0) {
     record[RECORD_OFFSET.previousFrameRow] = getFrameRow(previousClip, localSeconds);
+    record[RECORD_OFFSET.mouthOpenness] = MathUtils.lerp(
+      clip.mouthOpenness,
+      previousClip.mouthOpenness,
+      previousClipWeight,
+    );
   }
-  record[RECORD_OFFSET.mouthOpenness] = instance.isSpeaking
-    ? 0.55 + 0.45 * Math.sin(localSeconds * SPEECH_RADIANS_PER_SECOND)
-    : MathUtils.lerp(clip.mouthOpenness, previousClip.mouthOpenness, previousClipWeight);
+  if (instance.isSpeaking) {
+    record[RECORD_OFFSET.mouthOpenness] =
+      0.55 + 0.45 * Math.sin(localSeconds * SPEECH_RADIANS_PER_SECOND);
+  }
   record[RECORD_OFFSET.blinkWeight] = isBlinking ? 1 : 0;
 }

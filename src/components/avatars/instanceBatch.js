@@ -40,6 +40,7 @@ export function createBatch({ name, meshData, material, capacity, renderOrder })
   mesh.visible = false;
   mesh.frustumCulled = false;
   mesh.matrixAutoUpdate = false;
+  mesh.matrixWorldAutoUpdate = false;
   return { mesh, buffer, pendingCount: 0 };
 }
 

@@ -1,4 +1,3 @@
-import { useFrame } from '@react-three/fiber';
 import { Component, useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../global/services.js';
 
@@ -18,30 +17,29 @@ class CanvasErrorBoundary extends Component {
   }
 }
 
-/** A frame callback with a positive priority replaces React Three Fiber's own render call. */
-const RENDER_PRIORITY = 1;
-
-function GuardedRenderPass({ onError }) {
-  useFrame(({ gl, scene, camera }) => {
-    try {
-      gl.render(scene, camera);
-    } catch (error) {
-      console.error(error);
-      onError(error);
-    }
-  }, RENDER_PRIORITY);
-  return null;
-}
-
-/** three.js reports these two failures without throwing. Returns the unsubscribe function. */
-function subscribeToRendererErrors({ debug, domElement }, listener) {
+/** Calls `listener(error)` for failures outside React. Returns the unsubscribe function. */
+function subscribeToRendererErrors(renderer, listener) {
+  const { debug, domElement, render } = renderer;
   const handleContextLoss = () => listener(new Error('The GL context was lost'));
   domElement.addEventListener('webglcontextlost', handleContextLoss);
-  debug.onShaderError = (context, program) =>
-    listener(new Error(`A shader program failed to link: ${context.getProgramInfoLog(program)}`));
+  // By default three.js only logs this, and then draws nothing.
+  debug.onShaderError = (context, program) => {
+    throw new Error(`A shader program failed to link: ${context.getProgramInfoLog(program)}`);
+  };
+  // An uncaught error in an animation frame would close the app.
+  renderer.render = (scene, camera) => {
+    try {
+      render.call(renderer, scene, camera);
+    } catch (error) {
+      console.error(error);
+      listener(error);
+    }
+  };
+
   return () => {
     domElement.removeEventListener('webglcontextlost', handleContextLoss);
     debug.onShaderError = null;
+    renderer.render = render;
   };
 }
 
@@ -49,7 +47,7 @@ function subscribeToRendererErrors({ debug, domElement }, listener) {
  * The GL canvas. It calls `onError(error)` when the context cannot be created or is lost, when a
  * shader does not link, and when a GL call or a scene component throws.
  */
-export function SafeCanvas({ onError, onCreated, children, ...canvasProps }) {
+export function SafeCanvas({ onError, onCreated, ...canvasProps }) {
   const { Canvas } = useServices();
   const [renderer, setRenderer] = useState(null);
   const reportError = useEffectEvent(onError);
@@ -65,10 +63,7 @@ export function SafeCanvas({ onError, onCreated, children, ...canvasProps }) {
 
   return (
     <CanvasErrorBoundary onError={onError}>
-      <Canvas onCreated={handleCreated} {...canvasProps}>
-        <GuardedRenderPass onError={onError} />
-        {children}
-      </Canvas>
+      <Canvas onCreated={handleCreated} {...canvasProps} />
     </CanvasErrorBoundary>
   );
 }

@@ -4,6 +4,7 @@ import { Icon } from '../../ui/Icon.js';
 import { Text } from '../../ui/Text.js';
 import { useDebouncedValue } from '../../ui/useDebouncedValue.js';
 import { useLatestActivity } from './ActivityProvider.js';
+import { LEFT_TO_RIGHT_MARK } from './summarizeActivities.js';
 
 const MAX_LINE_COUNT = 2;
 const DISPLAY_DURATION_MS = 10_000;
@@ -25,7 +26,7 @@ export function ActivityBar() {
             maxFontSizeMultiplier={maxFontScales.control}
             style={styles.text}
           >
-            {text}
+            {LEFT_TO_RIGHT_MARK + text}
           </Text>
         </View>
       ))}

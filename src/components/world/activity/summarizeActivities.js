@@ -10,6 +10,9 @@ import { formatCount } from '../../../global/formatters.js';
  * @property {boolean} [isImportant] Is reported before the others.
  */
 
+/** Keeps a sentence left-to-right when it starts with a name in a right-to-left script. */
+export const LEFT_TO_RIGHT_MARK = '\u200E';
+
 const MAX_LISTED_NAME_COUNT = 2;
 const MAX_ANNOUNCED_SUMMARY_COUNT = 3;
 

@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     width: CARD_WIDTH,
     padding: spacing.extraLarge,
     borderRadius: radii.panel,
-    backgroundColor: colors.worldControl,
+    backgroundColor: colors.heading,
   },
   texts: { alignItems: 'center', gap: spacing.tiny },
 });

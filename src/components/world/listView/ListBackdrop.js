@@ -6,6 +6,8 @@ import { selectLocation } from '../state/selectors.js';
 import { useWorldSelector } from '../worldContext.js';
 
 const COVER_ASPECT_RATIO = 1.7;
+/** Keeps the cover's lettering from showing through the top bar. */
+const COVER_BLUR_RADIUS = 3;
 
 /** The location's cover, fading into the brand colour. */
 export function ListBackdrop() {
@@ -13,7 +15,7 @@ export function ListBackdrop() {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
       <View style={styles.cover}>
-        <Image source={coverUrl} style={StyleSheet.absoluteFill} />
+        <Image source={coverUrl} blurRadius={COVER_BLUR_RADIUS} style={StyleSheet.absoluteFill} />
         <LinearGradient colors={gradients.brandFade} style={StyleSheet.absoluteFill} />
       </View>
     </View>

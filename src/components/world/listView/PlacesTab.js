@@ -2,6 +2,7 @@ import { formatCount } from '../../../global/formatters.js';
 import { ListGroup } from '../../ui/ListGroup.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { Section } from '../../ui/Section.js';
+import { LEFT_TO_RIGHT_MARK, formatNames } from '../activity/summarizeActivities.js';
 import { ExtensionPoint } from '../ExtensionPoint.js';
 import { useSeatActions } from '../seats/useSeatActions.js';
 import {
@@ -13,7 +14,6 @@ import {
 import { useEnterPortal } from '../usePortals.js';
 import { useWalkActions } from '../useWalkActions.js';
 import { useWorldSelector } from '../worldContext.js';
-import { formatNames } from '../activity/summarizeActivities.js';
 
 /** Everywhere that the user could walk or travel to in 3D. */
 export function PlacesTab() {
@@ -37,7 +37,7 @@ function TablesSection({ tables }) {
     const names = participants
       .filter(({ tableRegionId }) => tableRegionId === table.id)
       .map(({ displayName }) => displayName);
-    return names.length === 0 ? 'Nobody here yet' : formatNames(names);
+    return names.length === 0 ? 'Nobody here yet' : LEFT_TO_RIGHT_MARK + formatNames(names);
   }
 
   return (

@@ -3,6 +3,9 @@ import { SECOND_MS } from '@rotunda/protocol/limits.js';
 /** A longer pause, such as time in the background, advances the world by only this much. */
 const MAX_FRAME_SECONDS = 0.25;
 
+/** Halves the rate of a 120 Hz display, and leaves 60 and 90 Hz unchanged. */
+const MIN_FRAME_INTERVAL_MS = 10;
+
 /** Every third frame of a 60 Hz display, which keeps breathing and talking fluid. */
 const IDLE_FRAME_INTERVAL_MS = 45;
 
@@ -35,7 +38,7 @@ export function startFrameLoop(world, { drawFrame, onFrameTime }) {
     requestId = requestAnimationFrame(runFrame);
     const elapsedMs = timeMs - drawTimeMs;
     if (isFrameDrawn) onFrameTime(elapsedMs);
-    isFrameDrawn = !world.isIdle() || elapsedMs >= IDLE_FRAME_INTERVAL_MS;
+    isFrameDrawn = elapsedMs >= (world.isIdle() ? IDLE_FRAME_INTERVAL_MS : MIN_FRAME_INTERVAL_MS);
     if (!isFrameDrawn) return;
 
     drawTimeMs = timeMs;

@@ -48,17 +48,20 @@ export function createCameraRig() {
   const previousPosition = new Vector3();
   const previousRotation = new Quaternion();
   let occupancyGrid = null;
+  let lastSweep = null;
   let clearFraction = 1;
   let remainingTurn = 0;
   let environment = null;
 
   function setEnvironment(nextEnvironment) {
     environment = nextEnvironment;
+    lastSweep = null;
   }
 
   /** @param {import('../../scene/occupancyGrid.js').OccupancyGrid | null} grid */
   function setOccupancyGrid(grid) {
     occupancyGrid = grid;
+    lastSweep = null;
   }
 
   function setViewport({ width, height }) {
@@ -109,6 +112,17 @@ export function createCameraRig() {
     return 1;
   }
 
+  function getCachedClearFraction() {
+    if (!lastSweep?.start.equals(pivot) || !lastSweep.end.equals(orbitPosition)) {
+      lastSweep = {
+        start: pivot.clone(),
+        end: orbitPosition.clone(),
+        fraction: findClearFraction(),
+      };
+    }
+    return lastSweep.fraction;
+  }
+
   /** Follows `target`, and returns whether the camera moved. */
   function update(target, deltaSeconds) {
     previousPosition.copy(camera.position);
@@ -128,7 +142,7 @@ export function createCameraRig() {
     );
 
     // The camera moves in front of an obstacle at once, and returns gradually.
-    const maxFraction = findClearFraction();
+    const maxFraction = getCachedClearFraction();
     const dampedFraction = MathUtils.damp(clearFraction, maxFraction, DAMPING, deltaSeconds);
     clearFraction = Math.min(dampedFraction, maxFraction);
 

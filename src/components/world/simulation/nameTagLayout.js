@@ -10,19 +10,22 @@ export const SEATED_LABEL_HEIGHT = 1.56;
 const TAG_GAP = 2;
 const MAX_RAISE_IN_TAG_HEIGHTS = 1.5;
 const MAX_CANDIDATE_COUNT = 2 * MAX_VISIBLE_TAG_COUNT;
+/** Between two selections, only the candidates are projected. */
+const SELECTION_INTERVAL_SECONDS = 0.2;
 
 /** Ranks a speaking avatar before every silent one. */
 const SPEAKING_RANK_OFFSET = 1000;
 /** Hysteresis in metres: without it, two tags at a similar depth would alternate. */
 const VISIBLE_RANK_OFFSET = 1;
 
-function findOverlappingTag(placedTags, tag) {
-  return placedTags.find(
-    (placedTag) =>
-      Math.abs(placedTag.x - tag.x) < (placedTag.width + tag.width) / 2 + TAG_GAP &&
-      tag.y > placedTag.y - placedTag.height &&
-      tag.y - tag.height < placedTag.y,
-  );
+function findOverlappingTag(placedTags, { x, y, width, height }) {
+  for (let index = 0; index < placedTags.length; index += 1) {
+    const placedTag = placedTags[index];
+    if (y <= placedTag.y - placedTag.height || y - height >= placedTag.y) continue;
+    const minDistance = (placedTag.width + width) / 2 + TAG_GAP;
+    if (x > placedTag.x - minDistance && x < placedTag.x + minDistance) return placedTag;
+  }
+  return null;
 }
 
 /** Moves `tag` above the tags that it overlaps. Returns false when that is too far from its avatar. */
@@ -48,7 +51,9 @@ function insertCandidate(candidates, tag) {
 /** Chooses the name tags to show (speaking, then nearest) and positions them without overlaps. */
 export function createNameTagLayout({ poses, cameraRig }) {
   const tags = [];
+  const candidates = [];
   let visibleTags = [];
+  let selectionAgeSeconds = Infinity;
 
   /**
    * @param {object} options
@@ -66,42 +71,50 @@ export function createNameTagLayout({ poses, cameraRig }) {
     const tag = { ...options, x: 0, y: 0, rank: 0, isVisible: true };
     tags.push(tag);
     visibleTags.push(tag);
+    selectionAgeSeconds = Infinity;
     return () => {
+      selectionAgeSeconds = Infinity;
       tags.splice(tags.indexOf(tag), 1);
       visibleTags = visibleTags.filter((visibleTag) => visibleTag !== tag);
     };
   }
 
-  function listCandidates() {
+  /** Moves `tag` above its avatar and ranks it. Returns false when it is too far or out of view. */
+  function projectTag(tag) {
     const { values } = poses;
     const { width, height } = cameraRig.viewport;
     const { x: cameraX, z: cameraZ } = cameraRig.camera.position;
-    const candidates = [];
-    for (const tag of tags) {
-      const offset = tag.avatarIndex * POSITION_STRIDE;
-      const x = values[offset];
-      const z = values[offset + 2];
-      if (!tag.isSpeaking && Math.hypot(x - cameraX, z - cameraZ) > MAX_TAG_DISTANCE) continue;
+    const offset = tag.avatarIndex * POSITION_STRIDE;
+    const x = values[offset];
+    const z = values[offset + 2];
+    if (!tag.isSpeaking && Math.hypot(x - cameraX, z - cameraZ) > MAX_TAG_DISTANCE) return false;
 
-      const labelHeight = tag.isSeated ? SEATED_LABEL_HEIGHT : STANDING_LABEL_HEIGHT;
-      const point = cameraRig.projectPoint(x, values[offset + 1] + labelHeight, z);
-      if (!point || point.x < 0 || point.x > width || point.y < 0 || point.y > height) continue;
+    const labelHeight = tag.isSeated ? SEATED_LABEL_HEIGHT : STANDING_LABEL_HEIGHT;
+    const point = cameraRig.projectPoint(x, values[offset + 1] + labelHeight, z);
+    if (!point || point.x < 0 || point.x > width || point.y < 0 || point.y > height) return false;
 
-      tag.x = Math.min(Math.max(point.x, tag.width / 2), width - tag.width / 2);
-      tag.y = point.y;
-      tag.rank = point.depth;
-      if (tag.isSpeaking) tag.rank -= SPEAKING_RANK_OFFSET;
-      if (tag.isVisible) tag.rank -= VISIBLE_RANK_OFFSET;
-      insertCandidate(candidates, tag);
-    }
-    return candidates;
+    tag.x = Math.min(Math.max(point.x, tag.width / 2), width - tag.width / 2);
+    tag.y = point.y;
+    tag.rank = point.depth;
+    if (tag.isSpeaking) tag.rank -= SPEAKING_RANK_OFFSET;
+    if (tag.isVisible) tag.rank -= VISIBLE_RANK_OFFSET;
+    return true;
   }
 
-  function update() {
+  function selectCandidates() {
+    selectionAgeSeconds = 0;
+    candidates.length = 0;
+    for (const tag of tags) if (projectTag(tag)) insertCandidate(candidates, tag);
+  }
+
+  function update(deltaSeconds = Infinity) {
+    selectionAgeSeconds += deltaSeconds;
+    if (selectionAgeSeconds >= SELECTION_INTERVAL_SECONDS) selectCandidates();
+
     const placedTags = [];
-    for (const tag of listCandidates()) {
+    for (const tag of candidates) {
       if (placedTags.length === MAX_VISIBLE_TAG_COUNT) break;
-      if (raiseUntilClear(placedTags, tag)) placedTags.push(tag);
+      if (projectTag(tag) && raiseUntilClear(placedTags, tag)) placedTags.push(tag);
     }
 
     for (const tag of visibleTags) tag.isVisible = false;
