@@ -4,7 +4,7 @@ import { ApiError } from '../platform/errors.js';
 import { checkConnection, deleteDeadNodes } from './queries.js';
 import { sendHeartbeat } from './service.js';
 
-const HEARTBEAT_INTERVAL_MS = SECOND_MS;
+const HEARTBEAT_INTERVAL_MS = 2 * SECOND_MS;
 
 export function registerCluster(context) {
   const { database, node, router, sweeps } = context;
@@ -19,5 +19,5 @@ export function registerCluster(context) {
     await sendHeartbeat(context);
     await deleteDeadNodes(database, node.id);
   });
-  sweeps.add('leases', HEARTBEAT_INTERVAL_MS, () => releaseLostSessions(context));
+  sweeps.add('leases', 2 * HEARTBEAT_INTERVAL_MS, () => releaseLostSessions(context));
 }

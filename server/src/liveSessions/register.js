@@ -54,8 +54,8 @@ export function registerLiveSessions(context) {
   hooks.add('userJoinedSession', (payload) => leaveOtherSessions(context, payload));
   hooks.add('socketUserChanged', ({ socket }) => applyUserChange(context, socket));
 
-  sweeps.add('staleConnections', 3 * SECOND_MS, () => releaseStaleConnections(context));
-  sweeps.add('reservations', SECOND_MS, () => expireReservations(context));
+  sweeps.add('staleConnections', 4 * SECOND_MS, () => releaseStaleConnections(context));
+  sweeps.add('reservations', 2 * SECOND_MS, () => expireReservations(context));
   // Covers lost `sessionChanged` messages.
   sweeps.add('sessionSettings', 15 * SECOND_MS, () => withEachLiveSession(context, refreshSession));
 }

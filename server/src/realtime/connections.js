@@ -11,17 +11,17 @@ const FLOOD_LIMIT = { eventCount: 1000, windowMs: 10_000 };
 /** Bounds the work that one socket can queue on a session's mutex. */
 const MAX_PENDING_EVENTS = 20;
 
+/** Reads the time only once for each `eventCount` events, because it runs for every position. */
 function createFloodDetector() {
-  let windowEnd = 0;
+  let batchStartTime = performance.now();
   let eventCount = 0;
   return function countEvent() {
-    const now = performance.now();
-    if (now > windowEnd) {
-      windowEnd = now + FLOOD_LIMIT.windowMs;
-      eventCount = 0;
-    }
     eventCount += 1;
-    return eventCount > FLOOD_LIMIT.eventCount;
+    if (eventCount <= FLOOD_LIMIT.eventCount) return false;
+    if (performance.now() - batchStartTime < FLOOD_LIMIT.windowMs) return true;
+    batchStartTime = performance.now();
+    eventCount = 0;
+    return false;
   };
 }
 
