@@ -1,29 +1,41 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useServices } from '../../global/services.js';
 import { colors, sizes, spacing } from '../../global/theme.js';
 import { AvatarPortrait } from '../avatars/AvatarPortrait.js';
 import { useAvatarAssets } from '../avatars/useAvatarAssets.js';
+import { SafeCanvas } from '../graphics/SafeCanvas.js';
 import { Banner } from '../ui/Banner.js';
 import { AvatarPreviewScene, PREVIEW_CAMERA } from './AvatarPreviewScene.js';
 
 const INITIAL_YAW = 0.2;
 const YAW_RADIANS_PER_POINT = 0.014;
 
-/** The live 3D view of `avatar`. Its portrait is shown until the meshes have loaded. */
+/** The live 3D view of `avatar`. Its portrait shows while the meshes load, and when GL fails. */
 export function AvatarPreview({ avatar, framing }) {
   const { avatarAssets, error, retry } = useAvatarAssets();
-  if (avatarAssets) {
-    return <RotatablePreview avatarAssets={avatarAssets} avatar={avatar} framing={framing} />;
+  const [graphicsError, setGraphicsError] = useState(null);
+  if (avatarAssets && !graphicsError) {
+    return (
+      <RotatablePreview
+        avatarAssets={avatarAssets}
+        avatar={avatar}
+        framing={framing}
+        onError={setGraphicsError}
+      />
+    );
   }
 
   return (
     <View style={styles.placeholder}>
       <AvatarPortrait avatar={avatar} size={sizes.portraitLarge} />
-      {error ? (
-        <Banner message="The 3D preview didn't load." actionLabel="Try again" onAction={retry} />
+      {error || graphicsError ? (
+        <Banner
+          message="The 3D preview didn't load."
+          actionLabel="Try again"
+          onAction={error ? retry : () => setGraphicsError(null)}
+        />
       ) : (
         <ActivityIndicator aria-label="Loading the 3D preview" color={colors.onBrand} />
       )}
@@ -31,8 +43,7 @@ export function AvatarPreview({ avatar, framing }) {
   );
 }
 
-function RotatablePreview(sceneProps) {
-  const { Canvas } = useServices();
+function RotatablePreview({ onError, ...sceneProps }) {
   const isMotionReduced = useReducedMotion();
   const yawRef = useRef(INITIAL_YAW);
   const dragGesture = usePanGesture({
@@ -45,9 +56,9 @@ function RotatablePreview(sceneProps) {
   return (
     <GestureDetector gesture={dragGesture}>
       <View accessible role="img" aria-label="3D preview of your avatar" style={styles.fill}>
-        <Canvas flat camera={PREVIEW_CAMERA} pointerEvents="none">
+        <SafeCanvas onError={onError} flat camera={PREVIEW_CAMERA} pointerEvents="none">
           <AvatarPreviewScene {...sceneProps} yawRef={yawRef} isMotionReduced={isMotionReduced} />
-        </Canvas>
+        </SafeCanvas>
       </View>
     </GestureDetector>
   );

@@ -1,8 +1,9 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { useServices } from '../../../global/services.js';
 import { colors, spacing } from '../../../global/theme.js';
+import { SafeCanvas } from '../../graphics/SafeCanvas.js';
+import { EmptyState } from '../../ui/EmptyState.js';
 import { ErrorState } from '../../ui/ErrorState.js';
 import { Text } from '../../ui/Text.js';
 import { useContentModel } from '../useContentModel.js';
@@ -14,7 +15,7 @@ const YAW_RADIANS_PER_POINT = 0.012;
 const HORIZONTAL_ACTIVATION_RANGE = [-8, 8];
 
 export function ModelViewer({ item }) {
-  const { Canvas } = useServices();
+  const [graphicsError, setGraphicsError] = useState(null);
   const { model, error, retry } = useContentModel(item);
   const rotation = useRef({ yaw: INITIAL_YAW, isAutomatic: true });
   const dragGesture = usePanGesture({
@@ -28,6 +29,17 @@ export function ModelViewer({ item }) {
     },
   });
 
+  if (graphicsError) {
+    return (
+      <EmptyState
+        icon="video-3d-off"
+        title="This phone couldn't draw the model"
+        actionLabel="Try again"
+        onAction={() => setGraphicsError(null)}
+        style={styles.viewer}
+      />
+    );
+  }
   if (!model) {
     return (
       <View style={styles.viewer}>
@@ -48,9 +60,9 @@ export function ModelViewer({ item }) {
         collapsable={false}
         style={styles.viewer}
       >
-        <Canvas flat pointerEvents="none">
+        <SafeCanvas onError={setGraphicsError} flat pointerEvents="none">
           <Turntable model={model} dimensions={item.dimensions} rotation={rotation} />
-        </Canvas>
+        </SafeCanvas>
         <Text variant="metadata" style={styles.hint}>
           Drag to turn
         </Text>
