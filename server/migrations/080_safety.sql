@@ -39,6 +39,7 @@ CREATE TABLE ai_replies (
 );
 CREATE INDEX ON ai_replies (user_id);
 CREATE INDEX ON ai_replies (session_id);
+CREATE INDEX ON ai_replies (location_id);
 CREATE INDEX ON ai_replies (expires_at);
 
 -- Open reports only. Resolving one deletes it and writes an audit entry.
