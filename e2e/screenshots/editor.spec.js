@@ -1,0 +1,132 @@
+import { DEMO_LOCATIONS, createLogo } from '../../dev/demoData/locations.js';
+import { createTurbineGlb } from '../../dev/demoData/turbineModel.js';
+import { uploadContent } from '../../server/test/support/testContent.js';
+import {
+  addItems,
+  buildItem,
+  createLocationDraft,
+  createPublishedLocation,
+} from '../../server/test/support/testLocations.js';
+import { createStaffedOrganisation } from '../../server/test/support/testOrganisations.js';
+import { getButton } from '../support/appActions.js';
+import {
+  addItem,
+  openCharacterForm,
+  openEditor,
+  openPanelTab,
+  openWorlds,
+  submitPublishForm,
+} from '../support/editorActions.js';
+import { test } from '../support/fixtures.js';
+import { failRequests, goOffline, goOnline } from '../support/network.js';
+import { closeSheet } from '../support/worldActions.js';
+import { STILL_CANVAS } from '../support/worldCanvas.js';
+import { captureScreen } from './captureScreen.js';
+import { LANDSCAPE_VIEWPORTS } from './captureWorld.js';
+
+const [{ email, logoPath, ...EXPO }] = DEMO_LOCATIONS;
+
+/** Waits until the scene has `count` objects named `objectName`, and draws it. */
+async function drawObjects(page, objectName, count) {
+  await page.waitForFunction(
+    ([name, minCount]) =>
+      window.canvasState?.scene.getObjectsByProperty('name', name).length >= minCount,
+    [objectName, count],
+  );
+  await page.evaluate(() => window.canvasState.invalidate());
+}
+
+test('the list of worlds and the new world form', async ({ openApp, server }) => {
+  const { admin, member } = await createStaffedOrganisation(server, { name: 'Kestrel Labs' });
+  const page = await openApp(admin);
+  await openWorlds(page);
+  await getButton(page, 'Choose a template').waitFor();
+  await captureScreen(page, 'worlds-empty');
+
+  const draft = await createLocationDraft(member, {
+    name: 'Leadership offsite and quarterly planning workshop 2027',
+    templateId: 'workshop',
+  });
+  await createPublishedLocation(admin, EXPO);
+  await page.getByText('Published').waitFor();
+  await captureScreen(page, 'worlds-full');
+
+  await failRequests(page, `/locations/${draft.id}/draft`);
+  await getButton(page, `Edit ${draft.name}`).click();
+  await page.getByText("This world didn't load").waitFor();
+  await captureScreen(page, 'editor-error');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'New world').click();
+  await page.getByRole('textbox', { name: 'World name' }).fill('Kestrel HQ');
+  await page.getByRole('radio', { name: 'Brand colour: Teal' }).click();
+  await captureScreen(page, 'worlds-new');
+});
+
+test('the editor', async ({ openApp, server }) => {
+  const { admin } = await createStaffedOrganisation(server, { name: 'Kestrel Labs' });
+  const logo = await uploadContent(admin, await createLogo(DEMO_LOCATIONS[0]), { title: 'Logo' });
+  await uploadContent(admin, await createTurbineGlb(), { title: 'Wind turbine', type: 'model' });
+  const draft = await createLocationDraft(admin, { ...EXPO, logoContentId: logo.id });
+  const page = await openEditor(openApp, admin, draft, STILL_CANVAS);
+  await drawObjects(page, 'sign', 2);
+  await drawObjects(page, 'prop', 4);
+  await captureScreen(page, 'editor-objects');
+
+  await addItem(page, 'Objects', 'Armchair');
+  await drawObjects(page, 'prop', 5);
+  await captureScreen(page, 'editor-prop');
+  await captureScreen(page, 'editor-landscape', LANDSCAPE_VIEWPORTS);
+  await getButton(page, 'Undo').click();
+
+  await addItem(page, 'Zones', 'Outfit zone');
+  await captureScreen(page, 'editor-zone');
+  await addItem(page, 'Zones', 'Portal');
+  await getButton(page, 'Done').click();
+  await drawObjects(page, 'portal', 1);
+  await captureScreen(page, 'editor-zones');
+  await openPanelTab(page, 'My content');
+  await getButton(page, 'Add Wind turbine').waitFor();
+  await captureScreen(page, 'editor-content');
+
+  await getButton(page, 'Walk through').click();
+  await captureScreen(page, 'editor-walk-through');
+  await getButton(page, 'Back to editing').click();
+  await getButton(page, 'Publish').click();
+  await getButton(page, 'Publish world').waitFor();
+  await captureScreen(page, 'editor-publish');
+  await getButton(page, 'Publish world').click();
+  await getButton(page, 'Share and publish').waitFor();
+  await captureScreen(page, 'editor-publish-scope');
+});
+
+test("the editor's sheets and refusals", async ({ openApp, server }) => {
+  const owner = await server.createUser({ tier: 'plus' });
+  const sofas = Array.from({ length: 48 }, () => buildItem('prop', { propId: 'sofa', z: 19.5 }));
+  const draft = await createLocationDraft(owner, { items: [...EXPO.items, ...sofas] });
+  const page = await openEditor(openApp, owner, draft);
+
+  await getButton(page, 'Over budget').click();
+  await captureScreen(page, 'editor-budget');
+  await closeSheet(page);
+  await submitPublishForm(page, 'Public');
+  await page.getByText('Sofa × 49').waitFor();
+  await captureScreen(page, 'editor-publish-refused');
+  await closeSheet(page);
+
+  await goOffline(page);
+  await openCharacterForm(page, { name: 'Ada', notes: 'Lunch is at noon.' });
+  await captureScreen(page, 'editor-character');
+  await getButton(page, 'Add character').click();
+  await page.getByText('Changes are saved on this phone.').waitFor();
+  await captureScreen(page, 'editor-offline');
+  await addItem(page, 'Zones', 'Outfit zone');
+  await page.getByRole('button', { name: 'Outfit in this zone' }).click();
+  await captureScreen(page, 'editor-outfit');
+  await closeSheet(page);
+
+  await addItems(owner, draft, [buildItem('prop')]);
+  await goOnline(page);
+  await page.getByText('Keep my version').waitFor();
+  await captureScreen(page, 'editor-conflict');
+});
