@@ -25,8 +25,13 @@ export function normalizeLine(text) {
   return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
+/** An address book adds invisible direction marks to a copied address. */
 export function normalizeEmail(email) {
-  return email.trim().toLowerCase();
+  return email
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .toLowerCase();
 }
 
 /** Returns a message for the user when `email` is not an address, otherwise null. */

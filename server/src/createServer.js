@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import http from 'node:http';
 import express from 'express';
-import { HOUR_MS } from '#protocol/limits.js';
+import { HOUR_MS, MINUTE_MS } from '#protocol/limits.js';
 import { joinCluster, leaveCluster } from './cluster/service.js';
 import { FEATURES } from './features.js';
 import { configureApp } from './http/configureApp.js';
@@ -21,6 +21,8 @@ import { loadSceneCatalog } from './scenes/catalog.js';
 
 /** Node's default of five minutes would end a 200 MB upload on a mobile connection. */
 const REQUEST_TIMEOUT_MS = HOUR_MS;
+/** Longer than a proxy's idle timeout, so that it never reuses a connection that is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 3 * MINUTE_MS;
 
 /**
  * The first argument of every service function.
@@ -49,7 +51,10 @@ const REQUEST_TIMEOUT_MS = HOUR_MS;
 export function createServer({ config, mailer, replyProvider, clock = systemClock }) {
   const logger = createLogger(config);
   const app = express();
-  const httpServer = http.createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, app);
+  const httpServer = http.createServer(
+    { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    app,
+  );
   const { io, closeSocketServer } = createSocketServer(httpServer, config, logger);
 
   /** @type {Context} */

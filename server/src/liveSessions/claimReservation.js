@@ -50,15 +50,25 @@ function saveConnection(context, sessionId, userId) {
       now,
     });
     if (session.kind !== 'hostless') await upsertMember(transaction, { sessionId, userId });
-    return { ...ownRow, participantIndex };
+    return {
+      ...ownRow,
+      participantIndex,
+      joinedAt: ownRow.joinedAt ?? now,
+      isResumed: ownRow.joinedAt !== null,
+    };
   });
 }
 
-function addParticipant(liveSession, socket, { participantIndex, role, position, seatId }) {
+function addParticipant(
+  liveSession,
+  socket,
+  { participantIndex, role, joinedAt, position, seatId },
+) {
   const { user } = socket.data;
   const participant = {
     liveSession,
     socket,
+    joinedAt,
     pose: null,
     pendingPose: null,
     state: {
@@ -100,10 +110,11 @@ async function connectParticipant(context, liveSession, socket, acknowledge) {
   const participant = addParticipant(liveSession, socket, {
     participantIndex: row.participantIndex,
     role,
+    joinedAt: row.joinedAt,
     position: previous ? previous.pose : row.position,
     seatId: previous ? previous.state.seatId : row.seatId,
   });
-  const isResumed = row.joinedAt !== null;
+  const { isResumed } = row;
   await context.hooks.notify('participantJoined', { liveSession, participant, isResumed });
 
   if (socket.connected) await sendSnapshot(context, participant, acknowledge);

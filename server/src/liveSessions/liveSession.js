@@ -21,6 +21,7 @@ import { SERVER_EVENTS } from '#protocol/socketEvents.js';
  * @typedef {object} Participant
  * @property {ParticipantState} state
  * @property {LiveSession} liveSession
+ * @property {Date} joinedAt
  * @property {import('socket.io').Socket} socket `socket.data.user` is the current user.
  * @property {import('#protocol/layout.js').Pose} pose
  * @property {import('#protocol/layout.js').Pose | null} pendingPose Applied by the next tick.

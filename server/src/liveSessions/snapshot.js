@@ -1,4 +1,4 @@
-import { createPositionTable, encodePositions } from '#protocol/positions.js';
+import { createPositionTable, encodePositions, readPose } from '#protocol/positions.js';
 import { formatLocation } from '../locations/service.js';
 import { formatSession } from '../sessions/formatSession.js';
 
@@ -12,13 +12,19 @@ export function formatLiveSession(context, liveSession) {
   });
 }
 
+/** Adds the fields that the `participants` event omits. */
+function formatParticipant({ liveSession, state, joinedAt }) {
+  const position = readPose(liveSession.broadcastPositions, state.participantIndex);
+  return { ...state, sessionId: liveSession.id, joinedAt, position };
+}
+
 /** The part of the snapshot that is the same for everyone. */
-export function createSharedSnapshot(context, liveSession) {
+function createSharedSnapshot(context, liveSession) {
   return {
     session: formatLiveSession(context, liveSession),
     location: formatLocation(context, liveSession.location),
     layout: liveSession.layout,
-    participants: [...liveSession.participants.values()].map(({ state }) => state),
+    participants: [...liveSession.participants.values()].map(formatParticipant),
     positions: encodePositions(EMPTY_POSITION_TABLE, liveSession.broadcastPositions),
   };
 }

@@ -7,19 +7,9 @@ import {
 import { changeConnections } from '../participants/service.js';
 import { getTimeAfter } from '../platform/clock.js';
 import { releaseEmptySessions } from './lifecycle.js';
-import { withLiveSession } from './liveSession.js';
 
 export async function expireReservations(context) {
-  const reservations = await deleteExpiredReservations(
-    context.database,
-    context.node.id,
-    context.clock.now(),
-  );
-  for (const { sessionId, userId } of reservations.filter(({ joinedAt }) => joinedAt !== null)) {
-    await withLiveSession(context, sessionId, (liveSession) =>
-      context.hooks.notify('reservationExpired', { liveSession, userId }),
-    );
-  }
+  await deleteExpiredReservations(context.database, context.clock.now());
   await releaseEmptySessions(context);
 }
 

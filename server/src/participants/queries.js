@@ -19,7 +19,7 @@ export function upsertReservation(database, { sessionId, userId, expiresAt }) {
   );
 }
 
-/** The reservation sweep then deletes them and runs the `reservationExpired` hook. */
+/** The reservation sweep then deletes them. */
 export function expireOtherReservations(database, { sessionId, userId, now }) {
   return database.query(
     `UPDATE participants SET reservation_expires_at = $3
@@ -95,23 +95,23 @@ export function clearSavedPositions(database, sessionId) {
   );
 }
 
-/** Skips the sessions that another node owns, so that the owner sees each expiry. */
-export function deleteExpiredReservations(database, nodeId, now) {
-  return database.query(
-    `DELETE FROM participants
-     WHERE reservation_expires_at <= $2 AND NOT EXISTS (
-       SELECT FROM session_leases lease
-       WHERE lease.session_id = participants.session_id AND lease.node_id <> $1)
-     RETURNING session_id, user_id, joined_at`,
-    [nodeId, now],
-  );
+export function deleteExpiredReservations(database, now) {
+  return database.query('DELETE FROM participants WHERE reservation_expires_at <= $1', [now]);
 }
 
-/** Returns the connections that `nodeId` should hold, and those of nodes that no longer exist. */
+/**
+ * Returns the connections that `nodeId` should hold, and those of nodes that no longer exist. The
+ * recursion reads one index entry for each node, so other nodes' connections cost nothing.
+ */
 export function findOwnAndOrphanedConnections(database, nodeId) {
   return database.query(
-    `SELECT session_id, user_id, node_id, position, seat_id FROM participants
-     WHERE node_id = $1 OR node_id NOT IN (SELECT id FROM nodes UNION ALL SELECT $1)`,
+    `WITH RECURSIVE used_nodes (id) AS (
+       (SELECT node_id FROM participants ORDER BY node_id LIMIT 1)
+       UNION ALL
+       SELECT (SELECT node_id FROM participants WHERE node_id > id ORDER BY node_id LIMIT 1)
+       FROM used_nodes WHERE id IS NOT NULL)
+     SELECT session_id, user_id, node_id, position, seat_id FROM participants
+     WHERE node_id = ANY (ARRAY(SELECT id FROM used_nodes EXCEPT SELECT id FROM nodes WHERE id <> $1))`,
     [nodeId],
   );
 }

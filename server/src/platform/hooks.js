@@ -31,8 +31,6 @@ const HOOK_NAMES = new Set([
   'participantJoined',
   // { liveSession, participant, reason }. The reasons are in liveSessions/leaveSession.js.
   'participantLeft',
-  // { liveSession, userId }. A dropped connection did not resume in time.
-  'reservationExpired',
   // { liveSession, participant, text }. Return { text?, excludedUserIds? }, or throw to refuse.
   'chatMessageSending',
   // { liveSession, participant }. After `participant.blockRelatedUserIds` changed.

@@ -33,7 +33,6 @@ export function createSocketServer(httpServer, config, logger) {
   const pool = createAdapterPool(config, logError);
   const io = new Server(httpServer, {
     adapter: createAdapter(pool, { payloadThreshold: MAX_NOTIFY_BYTES, errorHandler: logError }),
-    transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     pingInterval: PING_INTERVAL_MS,

@@ -113,12 +113,13 @@ export function markSessionClosed(database, sessionId) {
   return database.query("UPDATE sessions SET state = 'closed' WHERE id = $1", [sessionId]);
 }
 
-export function findAbandonedSessions(database, emptyCutoff) {
+/** A `sessionId` limits the result to that session. */
+export function findAbandonedSessions(database, emptyCutoff, sessionId = null) {
   return database.query(
     `SELECT id FROM sessions
-     WHERE state = 'empty' AND NOT persistent AND last_empty_at <= $1
+     WHERE state = 'empty' AND NOT persistent AND last_empty_at <= $1 AND ($2::uuid IS NULL OR id = $2)
        AND NOT EXISTS (SELECT FROM participants WHERE session_id = sessions.id)`,
-    [emptyCutoff],
+    [emptyCutoff, sessionId],
   );
 }
 

@@ -67,7 +67,7 @@ async function completeJoin(context, user, sessionId) {
 async function isInviteValid({ clock, database }, sessionId, inviteToken) {
   if (!inviteToken) return false;
   const invite = await findValidInvite(database, hashToken(inviteToken), clock.now());
-  return invite?.sessionId === sessionId;
+  return invite?.sessionId === sessionId.toLowerCase();
 }
 
 /** Checks access and reserves capacity. The `session:join` event then claims the reservation. */

@@ -87,14 +87,18 @@ export async function saveSessionChanges(context, sessionId, changes) {
   notifyListingsChanged(context);
 }
 
+async function notifySessionClosed(context, sessionId) {
+  await context.hooks.notifyAllNodes('sessionChanged', { sessionId });
+  await context.hooks.notify('sessionClosed', { sessionId });
+  notifyListingsChanged(context);
+}
+
 export async function closeSession(context, sessionId) {
   await context.database.runTransaction(async (transaction) => {
     await markSessionClosed(transaction, sessionId);
     await deleteSessionParticipants(transaction, sessionId);
   });
-  await context.hooks.notifyAllNodes('sessionChanged', { sessionId });
-  await context.hooks.notify('sessionClosed', { sessionId });
-  notifyListingsChanged(context);
+  await notifySessionClosed(context, sessionId);
 }
 
 export async function endSession(context, user, sessionId) {
@@ -104,9 +108,20 @@ export async function endSession(context, user, sessionId) {
   await closeSession(context, session.id);
 }
 
+/** Checks the session again under its lock, because a join can follow the sweep's query. */
+async function markClosedIfAbandoned(transaction, sessionId, emptyCutoff) {
+  await lockSession(transaction, sessionId);
+  const [session] = await findAbandonedSessions(transaction, emptyCutoff, sessionId);
+  if (session) await markSessionClosed(transaction, sessionId);
+  return Boolean(session);
+}
+
 export async function closeAbandonedSessions(context) {
   const emptyCutoff = getTimeAfter(context.clock, -EMPTY_SESSION_TIMEOUT_MS);
   for (const { id } of await findAbandonedSessions(context.database, emptyCutoff)) {
-    await closeSession(context, id);
+    const isClosed = await context.database.runTransaction((transaction) =>
+      markClosedIfAbandoned(transaction, id, emptyCutoff),
+    );
+    if (isClosed) await notifySessionClosed(context, id);
   }
 }

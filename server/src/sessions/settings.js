@@ -33,7 +33,7 @@ export async function resolveSettingsChanges(context, user, session, body) {
   }
 
   const audience = { visibility, orgId: isVisibilityChanging ? user.orgId : session.orgId };
-  if (locationId !== undefined && locationId !== session.locationId) {
+  if (locationId !== undefined && locationId.toLowerCase() !== session.locationId) {
     const location = await getVisibleLocation(context, user, locationId);
     assertCanHoldAtLocation(user, location, audience);
     changes.locationId = location.id;
