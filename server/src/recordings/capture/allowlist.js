@@ -22,6 +22,7 @@ const STREAM_FIELDS = [
   'active',
   'type',
   'contentId',
+  'isTrusted',
   'pageIndex',
   'isPlaying',
   'positionSec',
