@@ -1,4 +1,4 @@
-import { PDFDocument, StandardFonts } from 'pdf-lib';
+import { PDFDocument, PDFHexString, StandardFonts } from 'pdf-lib';
 import sharp from 'sharp';
 
 /** Returns a PDF whose pages show their own number. */
@@ -28,4 +28,16 @@ export async function createSlideDeck(slides) {
     });
   }
   return Buffer.from(await pdf.save());
+}
+
+/** Returns a PDF with an encryption dictionary that the empty password does not match. */
+export async function createPasswordProtectedPdf() {
+  const pdf = await PDFDocument.create();
+  pdf.addPage();
+  const hash = PDFHexString.of('ab'.repeat(32));
+  Object.assign(pdf.context.trailerInfo, {
+    ID: pdf.context.obj([hash, hash]),
+    Encrypt: pdf.context.obj({ Filter: 'Standard', V: 1, R: 2, P: -4, O: hash, U: hash }),
+  });
+  return Buffer.from(await pdf.save({ useObjectStreams: false }));
 }
