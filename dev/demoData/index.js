@@ -1,4 +1,5 @@
 import { seedAccounts } from './accounts.js';
+import { seedContacts } from './contacts.js';
 import { seedContent } from './content.js';
 import { refreshEvents } from './events.js';
 import { seedLocations } from './locations.js';
@@ -8,6 +9,7 @@ import { seedOrganisations } from './organisations.js';
 const SEED_FUNCTIONS = [
   // Later seeds sign in as these accounts.
   seedAccounts,
+  seedContacts,
   seedContent,
   seedOrganisations,
   seedLocations,

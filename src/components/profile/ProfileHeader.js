@@ -14,7 +14,8 @@ const MAX_LARGE_NAME_LENGTH = 16;
 export function ProfileHeader() {
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const jobTitle = useOwnCardQuery().data?.jobTitle;
+  const { jobTitle, company } = useOwnCardQuery().data ?? {};
+  const organisationName = user.organisation?.name ?? company;
   return (
     <View style={styles.header}>
       <View style={styles.identity}>
@@ -25,7 +26,7 @@ export function ProfileHeader() {
           <HeaderTitle
             variant={user.displayName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
             title={user.displayName}
-            subtitle={describeOccupation({ jobTitle, organisationName: user.organisation?.name })}
+            subtitle={describeOccupation({ jobTitle, organisationName })}
           />
           <Badge label={user.tier.toUpperCase()} />
         </View>
