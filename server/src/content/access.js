@@ -11,7 +11,7 @@ export function createContentNotFoundError() {
 }
 
 /** Hooks are asked only about private items, so none can open an org item to an outsider. */
-export async function canReadContent({ hooks }, user, item) {
+async function canReadContent({ hooks }, user, item) {
   if (item.scope === 'org' && !isOrganisationMember(user, item.orgId)) return false;
   if (item.ownerId === user.id) return true;
   if (item.state !== 'ready') return false;

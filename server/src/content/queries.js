@@ -114,11 +114,6 @@ export function deleteContentItem(database, contentId) {
   return database.query('DELETE FROM content_items WHERE id = $1', [contentId]);
 }
 
-/** Serialises one user's quota checks until the transaction ends. */
-export function lockOwner(transaction, ownerId) {
-  return transaction.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [ownerId]);
-}
-
 export async function sumOwnedBytes(database, ownerId) {
   const { usedBytes } = await database.queryOne(
     'SELECT coalesce(sum(size_bytes), 0)::bigint AS used_bytes FROM stored_items WHERE owner_id = $1',

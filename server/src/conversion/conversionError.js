@@ -1,3 +1,5 @@
+import { FFMPEG_ENOSPC_EXIT_CODE } from './ffmpeg.js';
+
 /** A problem with the uploaded file. The uploader reads `message`, and a retry cannot succeed. */
 export class ConversionError extends Error {}
 
@@ -14,7 +16,7 @@ export async function runDecoder(noun, decode) {
   try {
     return await decode();
   } catch (error) {
-    const isSystemError = Boolean(error.syscall);
+    const isSystemError = Boolean(error.syscall) || error.code === FFMPEG_ENOSPC_EXIT_CODE;
     throw error instanceof ConversionError || isSystemError
       ? error
       : createDamagedFileError(noun, error);

@@ -3,6 +3,8 @@ import { promisify } from 'node:util';
 import { StartupError } from '../platform/startup.js';
 
 const MAX_OUTPUT_BYTES = 16 * 1024 * 1024;
+/** ffmpeg 6.1 and later exit with the negated errno, modulo 256. */
+export const FFMPEG_ENOSPC_EXIT_CODE = 228;
 
 function runProgram(program, programArguments, { signal } = {}) {
   return promisify(execFile)(program, ['-v', 'error', ...programArguments], {

@@ -23,17 +23,14 @@ import { getTimeAfter } from '../platform/clock.js';
 const VIDEO_QUEUE = { name: 'convertVideo', timeoutMs: HOUR_MS };
 const DEFAULT_QUEUE = { name: 'convertContent', timeoutMs: 5 * MINUTE_MS };
 const STORAGE_TRANSFER_TIMEOUT_MS = 5 * MINUTE_MS;
-const RETRY_LIMIT = 2;
+/** Without a heartbeat, a killed node's job would be retried only after its full timeout. */
+const QUEUE_OPTIONS = { retryLimit: 2, retryDelay: 5, heartbeatSeconds: 30 };
 const PROCESSING_TIMEOUT_MS = 12 * HOUR_MS;
 const SERVER_FAILURE_REASON =
   'Something went wrong on our side while preparing this file. Upload it again.';
 
 function getQueue(item) {
   return item.type === 'video' ? VIDEO_QUEUE : DEFAULT_QUEUE;
-}
-
-export function enqueueConversion({ jobs }, item, format) {
-  return jobs.enqueue(getQueue(item).name, { contentId: item.id, uploadId: item.uploadId, format });
 }
 
 /** Converts the original, stores the output files and returns the item's measurements. */
@@ -70,6 +67,25 @@ async function finishConversion(context, item) {
     await storage.deleteAll(getUploadPrefix(item));
   }
   notifyContentLists(context, currentItem);
+}
+
+async function failConversion(context, item) {
+  await markItemFailed(context.database, item, SERVER_FAILURE_REASON, context.clock.now());
+  await finishConversion(context, item);
+}
+
+/** Fails the item when its job cannot be queued, because a processing item refuses a new upload. */
+export async function enqueueConversion(context, item, format) {
+  try {
+    await context.jobs.enqueue(getQueue(item).name, {
+      contentId: item.id,
+      uploadId: item.uploadId,
+      format,
+    });
+  } catch (error) {
+    await failConversion(context, item);
+    throw error;
+  }
 }
 
 async function runConversionJob(
@@ -109,12 +125,11 @@ export function defineConversionJobs(context) {
       name,
       (data, job) =>
         runConversionJob(context, data, {
-          isLastAttempt: job.retryCount >= RETRY_LIMIT,
+          isLastAttempt: job.retryCount >= QUEUE_OPTIONS.retryLimit,
           signal: shutdown.signal,
         }),
       {
-        retryLimit: RETRY_LIMIT,
-        retryDelay: 5,
+        ...QUEUE_OPTIONS,
         expireInSeconds: (timeoutMs + STORAGE_TRANSFER_TIMEOUT_MS) / SECOND_MS,
       },
     );
@@ -126,7 +141,6 @@ export async function failStalledConversions(context) {
   const { clock, database } = context;
   const cutoff = getTimeAfter(clock, -PROCESSING_TIMEOUT_MS);
   for (const item of await findUnfinishedItemsChangedBefore(database, ['processing'], cutoff)) {
-    await markItemFailed(database, item, SERVER_FAILURE_REASON, clock.now());
-    await finishConversion(context, item);
+    await failConversion(context, item);
   }
 }

@@ -1,15 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { stat } from 'node:fs/promises';
 import { FILE_TOO_LARGE_MESSAGE, GIGABYTE, MAX_UPLOAD_BYTES } from '#protocol/content.js';
+import { HOUR_MS } from '#protocol/limits.js';
 import { createContentNotFoundError } from '../content/access.js';
-import { findOwnedItemByStorageKey, lockOwner, markItemProcessing } from '../content/queries.js';
+import { findOwnedItemByStorageKey, markItemProcessing } from '../content/queries.js';
 import { getStorageUsage, notifyContentLists } from '../content/service.js';
 import { getOriginalKey, getUploadPrefix } from '../content/storageKeys.js';
 import { copyToStorage, withTemporaryDirectory } from '../files/localFiles.js';
+import { lockUser } from '../organisations/queries.js';
 import { ApiError } from '../platform/errors.js';
 import { assertPaidTier } from '../platform/validation.js';
+import { consumeRateLimit } from '../rateLimits/service.js';
 import { enqueueConversion } from './conversionJobs.js';
 import { detectFormat } from './detectFormat.js';
+
+/** A refused or failed upload uses no quota, so the quota does not bound the attempts. */
+export const UPLOAD_RATE_LIMIT = {
+  limit: 200,
+  windowMs: HOUR_MS,
+  message: "You've sent a lot of files. Try again in a little while.",
+};
 
 function createAlreadyUploadedError() {
   return new ApiError('conflict', 'This item already has its file.');
@@ -32,7 +42,7 @@ async function storeOriginal(context, user, draft, { filePath, type, sizeBytes }
   try {
     await copyToStorage(context, filePath, getOriginalKey({ ...draft, uploadId }));
     return await context.database.runTransaction(async (transaction) => {
-      await lockOwner(transaction, user.id);
+      await lockUser(transaction, user.id);
       await assertSizeAllowed(transaction, user, sizeBytes);
       const now = context.clock.now();
       const item = await markItemProcessing(transaction, draft.id, {
@@ -63,6 +73,7 @@ export async function acceptUpload(context, user, storageKey, { minimumSizeBytes
   if (!draft) throw createContentNotFoundError();
   if (draft.state === 'processing' || draft.state === 'ready') throw createAlreadyUploadedError();
   await assertSizeAllowed(context.database, user, minimumSizeBytes);
+  await consumeRateLimit(context, { ...UPLOAD_RATE_LIMIT, key: `upload:${user.id}` });
 
   return withTemporaryDirectory(async (directory) => {
     const filePath = await writeFile(directory);

@@ -7,6 +7,8 @@ import { MAX_UPLOAD_BYTES, MEGABYTE, STORAGE_QUOTA_BYTES } from '#protocol/conte
 import { DAY_MS } from '#protocol/limits.js';
 import { findContentItem } from '../../src/content/queries.js';
 import { getItemPrefix, getOriginalKey } from '../../src/content/storageKeys.js';
+import { ApiError } from '../../src/platform/errors.js';
+import { UPLOAD_RATE_LIMIT } from '../../src/uploads/service.js';
 import { createPng, createSolidImage, truncateFile } from '../support/sampleFiles.js';
 import { createPdf } from '../support/samplePdfs.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
@@ -238,6 +240,44 @@ test('fails an item whose conversion job was lost', async (testContext) => {
   await server.advanceTime(DAY_MS);
 
   assert.equal((await waitForConversion(member, draft)).state, 'failed');
+});
+
+test('accepts the file again after its conversion could not be queued', async (testContext) => {
+  const rejectJob = () => Promise.reject(new ApiError('unavailable', 'The job queue has stopped.'));
+  testContext.mock.method(server.context.jobs, 'enqueue', rejectJob, { times: 1 });
+  const draft = await createDraft(member);
+  await sendFile(member, draft, png).expect(503);
+
+  await sendFile(member, draft, png).expect(200);
+
+  assert.equal((await waitForConversion(member, draft)).state, 'ready');
+});
+
+test('finishes a conversion that a server restart interrupted', async () => {
+  const draft = await createDraft(member);
+  await sendFile(member, draft, png).expect(200);
+  await waitUntil(() =>
+    server.context.database.queryOne(
+      "SELECT id FROM pgboss.job WHERE data ->> 'contentId' = $1 AND state <> 'created'",
+      [draft.id],
+    ),
+  );
+
+  await server.restart();
+  // Skips the retry delay, and makes the worker fetch jobs before its next poll.
+  await server.context.database.query('UPDATE pgboss.job SET start_after = now()');
+  await uploadContent(member, png);
+
+  assert.equal((await waitForConversion(member, draft)).state, 'ready');
+});
+
+test('counts a refused upload towards the rate limit', async (testContext) => {
+  testContext.mock.property(UPLOAD_RATE_LIMIT, 'limit', 1);
+  const user = await server.createUser({ tier: 'plus' });
+  const draft = await createDraft(user);
+  await sendFile(user, draft, Buffer.from('plain text')).expect(400);
+
+  await sendFile(user, draft, png).expect(429);
 });
 
 test('deletes a draft after 30 days', async () => {

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import sharp from 'sharp';
 import { convertSlides } from '../../src/conversion/convertSlides.js';
 import { truncateFile } from '../support/sampleFiles.js';
-import { createPdf } from '../support/samplePdfs.js';
+import { createPasswordProtectedPdf, createPdf } from '../support/samplePdfs.js';
 import { convertBytes } from './convertBytes.js';
 
 function convertPdf(bytes) {
@@ -38,4 +38,8 @@ test('refuses a PDF over the page limit', async () => {
 
 test('refuses a truncated PDF', async () => {
   await assert.rejects(convertPdf(truncateFile(await createPdf())), /PDF is damaged or incomplete/);
+});
+
+test('refuses a password-protected PDF', async () => {
+  await assert.rejects(convertPdf(await createPasswordProtectedPdf()), /protected by a password/);
 });
