@@ -49,7 +49,7 @@ async function storeVersion(context, { id, revision, document, scope, ownerOrgId
     ),
   };
 
-  await context.database.runTransaction(async (transaction) => {
+  const updatedSessions = await context.database.runTransaction(async (transaction) => {
     const lockedDraft = await lockDraft(transaction, id);
     if (!lockedDraft) throw createDraftNotFoundError();
     if (lockedDraft.revision !== revision) throw createStaleVersionError();
@@ -58,8 +58,12 @@ async function storeVersion(context, { id, revision, document, scope, ownerOrgId
     await insertCharacters(transaction, id, version, filterItems(document, 'character'));
     const name = normalizeLine(document.name);
     await markPublished(transaction, id, { version, name, scope, ownerOrgId });
-    await updateIdleSessions(transaction, id, version);
+    return updateIdleSessions(transaction, id, version);
   });
+  // An empty session can still be in its owner node's memory, with the previous layout.
+  for (const { id: sessionId } of updatedSessions) {
+    await context.hooks.notifyAllNodes('sessionChanged', { sessionId });
+  }
 }
 
 /** Stores the draft as the location's next version, and returns the published location. */

@@ -120,7 +120,8 @@ export function updateIdleSessions(transaction, locationId, version) {
     `UPDATE sessions SET location_version = $2
      WHERE location_id = $1 AND state = 'empty'
        AND NOT EXISTS (SELECT FROM participants WHERE session_id = sessions.id)
-       AND NOT EXISTS (SELECT FROM session_content_uses WHERE session_id = sessions.id)`,
+       AND NOT EXISTS (SELECT FROM session_content_uses WHERE session_id = sessions.id)
+     RETURNING id`,
     [locationId, version],
   );
 }
