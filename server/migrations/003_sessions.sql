@@ -32,6 +32,7 @@ CREATE INDEX ON sessions (created_at, id) WHERE state = 'open';
 CREATE INDEX ON sessions (location_id, state, kind);
 CREATE INDEX ON sessions (host_id);
 CREATE INDEX ON sessions (last_empty_at) WHERE state = 'empty' AND NOT persistent;
+CREATE INDEX ON sessions (last_empty_at) WHERE state = 'closed' AND kind = 'hostless';
 
 CREATE TABLE session_leases (
   session_id uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
@@ -78,12 +79,16 @@ CREATE TABLE session_password_attempts (
   PRIMARY KEY (session_id, user_id)
 );
 
+CREATE INDEX ON session_password_attempts (user_id);
+
 CREATE TABLE session_bans (
   session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   created_at timestamptz NOT NULL,
   PRIMARY KEY (session_id, user_id)
 );
+
+CREATE INDEX ON session_bans (user_id);
 
 CREATE TABLE session_invites (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

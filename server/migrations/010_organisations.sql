@@ -80,6 +80,8 @@ CREATE TABLE sso_domains (
   org_id uuid NOT NULL REFERENCES identity_providers ON DELETE CASCADE
 );
 
+CREATE INDEX ON sso_domains (org_id);
+
 -- A sign-in that is waiting for the identity provider.
 CREATE TABLE sso_attempts (
   state_hash text PRIMARY KEY,
@@ -91,6 +93,8 @@ CREATE TABLE sso_attempts (
   expires_at timestamptz NOT NULL
 );
 
+CREATE INDEX ON sso_attempts (org_id);
+
 -- A verified identity that is waiting for the app.
 CREATE TABLE sso_codes (
   code_hash text PRIMARY KEY,
@@ -100,3 +104,5 @@ CREATE TABLE sso_codes (
   app_code_challenge text NOT NULL,
   expires_at timestamptz NOT NULL
 );
+
+CREATE INDEX ON sso_codes (org_id);

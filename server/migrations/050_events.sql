@@ -17,6 +17,8 @@ CREATE TABLE events (
   -- Part of the invite link's signature. Incrementing it revokes the link.
   link_version integer NOT NULL DEFAULT 1,
   is_reminder_sent boolean NOT NULL DEFAULT false,
+  -- The sweep has cleared the session's persistent flag, at ends_at.
+  is_session_released boolean NOT NULL DEFAULT false,
   -- The host closed the session between starts_at and ends_at.
   is_ended_early boolean NOT NULL DEFAULT false,
   cancelled_at timestamptz,
@@ -28,10 +30,9 @@ CREATE INDEX ON events (org_id, starts_at, id) WHERE visibility = 'org';
 CREATE INDEX ON events (host_id, starts_at, id);
 CREATE INDEX ON events (location_id);
 CREATE INDEX ON events (starts_at) WHERE NOT is_reminder_sent AND cancelled_at IS NULL;
+CREATE INDEX ON events (ends_at) WHERE NOT is_session_released;
 CREATE TRIGGER delete_notifications AFTER DELETE ON events
   FOR EACH ROW EXECUTE FUNCTION delete_subject_notifications();
-
-CREATE INDEX ON sessions (id) WHERE kind = 'event' AND persistent;
 
 CREATE TABLE rsvps (
   event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,

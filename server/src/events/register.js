@@ -1,11 +1,11 @@
 import { SECOND_MS } from '#protocol/limits.js';
 import { registerEventInvitations } from '../eventInvitations/register.js';
+import { registerEventOwnership } from '../eventOwnership/register.js';
 import { registerRsvps } from '../rsvps/register.js';
 import { admitToEventSession, assertEventSessionChangesAllowed } from './eventSession.js';
 import { getEventFacts } from './facts.js';
 import { registerEventLocationHooks } from './locationHooks.js';
 import { notifyEventsChanged } from './notifications.js';
-import { registerEventOwnership } from './ownership.js';
 import { findSessionEvent, markEventEndedEarly } from './queries.js';
 import { registerEventRoutes } from './routes.js';
 import { announceLiveEvents, releaseEndedSessions } from './sweeps.js';

@@ -24,7 +24,7 @@ function announceChange({ changes }, users) {
  * @param {string} notification.subjectId A row whose table has the `delete_subject_notifications` trigger.
  * @param {string} notification.title The subject's title.
  * @param {string} notification.message
- * @param {string} notification.path The app path that it opens, for example 'events/ID'.
+ * @param {string} notification.path The app path that it opens, for example 'event/ID'.
  */
 export async function addNotifications(context, notification) {
   announceChange(

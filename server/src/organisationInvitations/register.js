@@ -1,18 +1,13 @@
 import { HOUR_MS } from '#protocol/limits.js';
+import { defineEmailJob } from '../platform/emailJobs.js';
 import { deleteExpiredInvitations, deleteReceivedInvitations } from './queries.js';
 import { registerInvitationRoutes } from './routes.js';
-import { INVITATION_EMAIL_QUEUE, sendInvitationEmail } from './service.js';
-
-const EMAIL_RETRY_OPTIONS = { retryLimit: 6, retryDelay: 60, retryBackoff: true };
+import { INVITATION_EMAIL_QUEUE, composeInvitationEmail } from './service.js';
 
 export function registerOrganisationInvitations(context) {
-  const { clock, database, hooks, jobs, sweeps } = context;
+  const { clock, database, hooks, sweeps } = context;
   registerInvitationRoutes(context);
-  jobs.define(
-    INVITATION_EMAIL_QUEUE,
-    ({ invitationId }) => sendInvitationEmail(context, invitationId),
-    EMAIL_RETRY_OPTIONS,
-  );
+  defineEmailJob(context, INVITATION_EMAIL_QUEUE, (data) => composeInvitationEmail(context, data));
   hooks.add('userErasing', ({ user }) => deleteReceivedInvitations(database, user.email));
   sweeps.add('organisationInvitations', HOUR_MS, () =>
     deleteExpiredInvitations(database, clock.now()),

@@ -68,9 +68,9 @@ export async function inviteMembers(context, admin, { emails: emailText, tier })
   };
 }
 
-export async function sendInvitationEmail({ clock, config, database, mailer }, invitationId) {
+export async function composeInvitationEmail({ clock, config, database }, { invitationId }) {
   const invitation = await findInvitation(database, invitationId, clock.now());
-  if (!invitation) return;
+  if (!invitation) return null;
   const heading = `Join ${invitation.organisation.name} on Rotunda`;
   const body = renderEmail({
     heading,
@@ -80,12 +80,7 @@ export async function sendInvitationEmail({ clock, config, database, mailer }, i
     ],
     link: { label: 'Open the invitation', url: `${config.publicUrl}/organisation-invitation` },
   });
-  try {
-    await mailer.sendMail({ to: invitation.email, subject: heading, ...body });
-  } catch ({ code, responseCode }) {
-    // The queue stores a job's error, and an SMTP error names the recipient.
-    throw new Error(`SMTP delivery failed with code ${code} and responseCode ${responseCode}`);
-  }
+  return { to: invitation.email, subject: heading, ...body };
 }
 
 export function listSentInvitations({ clock, database }, admin, query) {

@@ -9,7 +9,7 @@ import { muteParticipants } from '../voice/muting.js';
 /** Returns the participant that a host's action names. Throws unless `actor` has host rights. */
 export function getManagedParticipant(actor, userId) {
   assertHostRights(actor.state.role);
-  const participant = actor.liveSession.participants.get(userId);
+  const participant = actor.liveSession.participants.get(userId.toLowerCase());
   if (!participant) throw new ApiError('not_found', 'That person has left the session.');
   return participant;
 }

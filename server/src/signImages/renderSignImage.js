@@ -76,8 +76,11 @@ const SIGN_STYLES = {
   }),
 };
 
-/** Pango cannot render text that has no visible character. */
-const VISIBLE_CHARACTER_PATTERN = /[[\p{L}\p{N}\p{P}\p{S}]--\p{Default_Ignorable_Code_Point}]/v;
+/** sharp rejects text that draws no pixel, such as spaces or a blank Braille cell. */
+function omitBlankLayer(error) {
+  if (error.message.includes('no text to render')) return null;
+  throw error;
+}
 
 /**
  * Renders text as a PNG texture, because expo-gl has no canvas to draw text on.
@@ -88,10 +91,8 @@ export async function renderSignImage(sign) {
   const size = getImageSize(sign.aspectRatio);
   const { background, textLayers } = SIGN_STYLES[sign.style](sign, size);
   const layers = await Promise.all(
-    textLayers
-      .filter(({ text }) => VISIBLE_CHARACTER_PATTERN.test(text))
-      .map((textLayer) => renderTextLayer(size, textLayer)),
+    textLayers.map((textLayer) => renderTextLayer(size, textLayer).catch(omitBlankLayer)),
   );
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size.width}" height="${size.height}">${background}</svg>`;
-  return sharp(Buffer.from(svg)).composite(layers).png().toBuffer();
+  return sharp(Buffer.from(svg)).composite(layers.filter(Boolean)).png().toBuffer();
 }

@@ -5,13 +5,10 @@ import { StartupError } from '../platform/startup.js';
 
 export const TURN_CREDENTIAL_LIFETIME_MS = HOUR_MS;
 
-export function assertTurnSettings({ turnUrls, turnSecret }) {
+export function assertTurnSettings({ turnUrls }) {
   const invalidUrl = turnUrls.find((url) => !/^turns?:[^/]/.test(url));
   if (invalidUrl) {
     throw new StartupError(`TURN_URLS must hold turn:HOST or turns:HOST, received ${invalidUrl}.`);
-  }
-  if (turnUrls.length > 0 && !turnSecret) {
-    throw new StartupError('TURN_SECRET is not set, and TURN_URLS requires it.');
   }
 }
 

@@ -46,6 +46,14 @@ describe('sign-in codes', () => {
     assert.equal(body.user.id, user.id);
   });
 
+  test('ignores the direction marks of an address copied from an address book', async () => {
+    const email = createEmail();
+
+    const { body } = await verifyCode(email, await receiveCode(`\u202a${email}\u202c`));
+
+    assert.equal(body.user.email, email);
+  });
+
   test('ignores spaces in a pasted code', async () => {
     const email = createEmail();
     const code = await receiveCode(email);

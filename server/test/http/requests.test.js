@@ -87,7 +87,7 @@ describe('GET /locations', () => {
 });
 
 describe('GET /sign-image', () => {
-  for (const text of ['Q&A <b>live</b>', 'مرحبا 会議', ' \u200b']) {
+  for (const text of ['Q&A <b>live</b>', 'مرحبا 会議', ' \u200b', '\u2800']) {
     test(`renders ${JSON.stringify(text)} at the requested aspect ratio`, async () => {
       const { body } = await user
         .get('/sign-image')

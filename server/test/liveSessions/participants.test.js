@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { describe, test } from 'node:test';
+import { io } from 'socket.io-client';
 import { PLAZA_LOCATION_IDS } from '#protocol/plazas.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import {
@@ -39,6 +40,23 @@ describe('positions', () => {
     const latecomer = await joinSession(await server.createUser(), session);
 
     assert.deepEqual(latecomer.getPose(host.user.id), POSE);
+  });
+
+  test("gives a snapshot's participant the session id, join time and position", async () => {
+    const { session, host } = await startHostedSession(server);
+    await host.moveTo(POSE);
+    const [{ joinedAt }] = await server.context.database.query(
+      'SELECT joined_at FROM participants WHERE user_id = $1',
+      [host.user.id],
+    );
+
+    const { snapshot } = await joinSession(await server.createUser(), session);
+
+    assert.partialDeepStrictEqual(snapshot.participants[0], {
+      sessionId: session.id,
+      joinedAt: joinedAt.toISOString(),
+      position: POSE,
+    });
   });
 
   test('broadcasts at most one frame a tick', async () => {
@@ -180,4 +198,16 @@ describe('connections', () => {
 
     assert.equal((await host.request('chat:send', { text: 'Still here' })).text, 'Still here');
   });
+});
+
+test("accepts a client with Socket.IO's default transports", async (testContext) => {
+  const user = await server.createUser();
+  const { body } = await user.post(`/locations/${PLAZA_LOCATION_IDS.central}/join`);
+  const socket = io(body.realtimeUrl, { auth: { token: user.token } });
+  testContext.after(() => socket.disconnect());
+  await waitUntil(() => socket.connected);
+
+  const snapshot = await socket.emitWithAck('session:join', { sessionId: body.session.id });
+
+  assert.equal(snapshot.session.id, body.session.id);
 });

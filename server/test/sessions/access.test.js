@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { DAY_MS, PASSWORD_LOCKOUT_MS } from '#protocol/limits.js';
+import { INVITE_RATE_LIMIT } from '../../src/invites/service.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import {
   createSession,
@@ -117,11 +118,28 @@ describe('private sessions', () => {
     assert.equal((await requestJoin(user, session)).status, 200);
   });
 
+  test('accepts an invite with an upper-case session id', async () => {
+    const { session, user } = await setUpSession(SETTINGS);
+    const invite = await createInvite(session);
+
+    await requestJoin(user, { id: session.id.toUpperCase() }, { inviteToken: invite.token }).expect(
+      200,
+    );
+  });
+
   test("refuses another session's invite", async () => {
     const { session, user } = await setUpSession(SETTINGS);
     const invite = await createInvite(await createSession(host));
 
     assert.equal((await requestJoin(user, session, { inviteToken: invite.token })).status, 404);
+  });
+
+  test('returns 429 for an invite past the rate limit', async (testContext) => {
+    const session = await createSession(host, SETTINGS);
+    await createInvite(session);
+    testContext.mock.property(INVITE_RATE_LIMIT, 'limit', 1);
+
+    await host.post(`/sessions/${session.id}/invites`).send({}).expect(429);
   });
 
   test('refuses a revoked invite', async () => {

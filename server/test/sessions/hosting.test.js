@@ -2,6 +2,9 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { EMPTY_SESSION_TIMEOUT_MS, MINUTE_MS } from '#protocol/limits.js';
 import { PLAZA_LOCATION_IDS } from '#protocol/plazas.js';
+import { upsertReservation } from '../../src/participants/queries.js';
+import { getTimeAfter } from '../../src/platform/clock.js';
+import { lockSession } from '../../src/sessions/queries.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import {
   disconnectParticipant,
@@ -11,6 +14,7 @@ import {
   requestJoin,
   startHostedSession,
 } from '../support/testSessions.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const server = await setUpTestServer();
 
@@ -162,6 +166,27 @@ describe('session lifecycle', () => {
     await server.advanceTime(MINUTE_MS);
 
     assert.equal((await requestJoin(user, session)).status, 404);
+  });
+
+  test('keeps a session whose join commits while the sweep waits for its lock', async () => {
+    const { session, user } = await setUpEmptySession();
+    const { clock, database } = server.context;
+    const expiresAt = getTimeAfter(clock, EMPTY_SESSION_TIMEOUT_MS + MINUTE_MS);
+
+    const { sweep } = await database.runTransaction(async (transaction) => {
+      await lockSession(transaction, session.id);
+      await upsertReservation(transaction, { sessionId: session.id, userId: user.id, expiresAt });
+      const pendingSweep = server.advanceTime(EMPTY_SESSION_TIMEOUT_MS);
+      await waitUntil(() =>
+        transaction.queryOne(
+          'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))',
+        ),
+      );
+      return { sweep: pendingSweep };
+    });
+    await sweep;
+
+    await user.get(`/sessions/${session.id}`).expect(200);
   });
 
   test('keeps an empty persistent session in the list of those who joined it', async () => {

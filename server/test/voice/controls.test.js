@@ -301,3 +301,11 @@ describe('roles', () => {
     );
   });
 });
+
+test('accepts an upper-case userId', async () => {
+  const { host, first } = await startSession();
+
+  await host.request('role:set', { userId: first.user.id.toUpperCase(), role: 'speaker' });
+
+  assert.equal(getState(first).role, 'speaker');
+});

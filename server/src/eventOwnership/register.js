@@ -1,11 +1,12 @@
 import { DAY_MS, HOUR_MS } from '#protocol/limits.js';
 import { deleteReceivedInvitations } from '../eventInvitations/queries.js';
+import { notifyRemindersChanged } from '../events/notifications.js';
+import { cancelEvent } from '../events/service.js';
 import { updateNotificationTitles } from '../notifications/queries.js';
 import { getTimeAfter } from '../platform/clock.js';
 import { deleteHostRsvps } from '../rsvps/queries.js';
 import { removeGuestsWithoutAccess } from '../rsvps/service.js';
 import { eraseNames } from '../users/eraseNames.js';
-import { notifyRemindersChanged } from './notifications.js';
 import {
   deleteHostlessEvents,
   eraseHostedEvents,
@@ -15,7 +16,6 @@ import {
   transferOrganisationEvents,
   updateEventTitle,
 } from './queries.js';
-import { cancelEvent } from './service.js';
 
 /** How long guests can still read that an erased host's event was cancelled. */
 const CANCELLATION_RETENTION_MS = 7 * DAY_MS;
