@@ -8,18 +8,28 @@ export const MAX_CACHE_SIZE_BYTES = 200 * 1024 * 1024;
 const CACHED_EXTENSION = '.cached';
 const PARTIAL_EXTENSION = '.partial';
 
+const EXTRACTED_TEXTURE_PATTERN = /^[\da-f-]{36}\.(jpeg|png)$/;
+
 export function getCacheDirectory() {
   return new Directory(Paths.cache, 'downloads');
 }
 
-/** Deletes the oldest downloads until the others fit in `MAX_CACHE_SIZE_BYTES`. */
+/** React Three Fiber writes each image of a GLB to a new file on every load, and deletes none. */
+function listExtractedTextures() {
+  return Paths.cache.list().filter(({ name }) => EXTRACTED_TEXTURE_PATTERN.test(name));
+}
+
+/** Deletes the oldest cached files until the others fit in `MAX_CACHE_SIZE_BYTES`. */
 function evictOldestFiles() {
-  const newestFirst = getCacheDirectory()
+  const downloads = getCacheDirectory()
     .list()
-    .filter((file) => file.extension === CACHED_EXTENSION)
+    .filter((file) => file.extension === CACHED_EXTENSION);
+  const newestFirst = [...downloads, ...listExtractedTextures()]
+    // Each read of `lastModified` is a synchronous native call.
+    .map((file) => ({ file, lastModified: file.lastModified }))
     .sort((first, second) => second.lastModified - first.lastModified);
   let totalSizeBytes = 0;
-  for (const [index, file] of newestFirst.entries()) {
+  for (const [index, { file }] of newestFirst.entries()) {
     totalSizeBytes += file.size;
     if (index > 0 && totalSizeBytes > MAX_CACHE_SIZE_BYTES) file.delete();
   }
@@ -72,6 +82,7 @@ async function readBundledFile(importedAsset) {
 async function clearCache() {
   const directory = getCacheDirectory();
   if (directory.exists) directory.delete();
+  listExtractedTextures().forEach((file) => file.delete());
 }
 
 export const files = { downloadFile, readFile, readBundledFile, clearCache };

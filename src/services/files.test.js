@@ -11,8 +11,15 @@ jest.mock('expo-crypto', () => {
 });
 
 const SCENE_URL = 'http://127.0.0.1/scene.glb';
+const EXTRACTED_TEXTURE_NAME = '0b9f6c1e-3d52-4a7b-8c41-5e2f7a9d6b30.jpeg';
 
 let downloadSpy;
+
+function createCacheFile(name) {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  return file;
+}
 
 beforeEach(async () => {
   await files.clearCache();
@@ -62,4 +69,29 @@ test('clearCache deletes a downloaded file', async () => {
   await files.clearCache();
 
   expect(new File(localUri).exists).toBe(false);
+});
+
+test('counts a texture extracted from a GLB towards MAX_CACHE_SIZE_BYTES', async () => {
+  jest.spyOn(File.prototype, 'size', 'get').mockReturnValue(MAX_CACHE_SIZE_BYTES);
+  const texture = createCacheFile(EXTRACTED_TEXTURE_NAME);
+
+  await files.downloadFile(SCENE_URL);
+
+  expect(texture.exists).toBe(false);
+});
+
+test('clearCache deletes a texture extracted from a GLB', async () => {
+  const texture = createCacheFile(EXTRACTED_TEXTURE_NAME);
+
+  await files.clearCache();
+
+  expect(texture.exists).toBe(false);
+});
+
+test('clearCache keeps the copy of a bundled asset', async () => {
+  const asset = createCacheFile('ExponentAsset-5d41402abc4b2a76b9719d911017c592.png');
+
+  await files.clearCache();
+
+  expect(asset.exists).toBe(true);
 });

@@ -76,7 +76,8 @@ function subscribeToPresses(listener) {
     listener(notification.request.content.data.path);
   }
   const launchResponse = Notifications.getLastNotificationResponse();
-  if (launchResponse) handleResponse(launchResponse);
+  // A screen's effects run before its navigator's, which rejects navigation until its own have run.
+  if (launchResponse) queueMicrotask(() => handleResponse(launchResponse));
   const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
   return () => subscription.remove();
 }

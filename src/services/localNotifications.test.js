@@ -1,4 +1,9 @@
+import { NavigationContainer, useLinkTo } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { render, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
+import { useEffect } from 'react';
+import { Text } from 'react-native';
 import { localNotifications } from './localNotifications.js';
 
 jest.mock('expo-notifications', () => {
@@ -13,6 +18,9 @@ jest.mock('expo-notifications', () => {
       scheduledRequests = [];
     },
     dismissAllNotificationsAsync: jest.fn(),
+    getLastNotificationResponse: jest.fn(),
+    clearLastNotificationResponse: jest.fn(),
+    addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
   };
 });
 
@@ -45,4 +53,28 @@ test('schedules nothing without the permission', async () => {
   await localNotifications.replaceScheduled([buildReminder('first')]);
 
   expect(await getScheduledIds()).toEqual([]);
+});
+
+test('a screen can navigate to the path of the notification that launched the app', async () => {
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({
+    notification: { request: { content: { data: { path: 'event' } } } },
+  });
+  const Stack = createStackNavigator();
+  const linking = { enabled: false, prefixes: [], config: { screens: { Event: 'event' } } };
+  function HomeScreen() {
+    const linkTo = useLinkTo();
+    useEffect(() => localNotifications.subscribeToPresses((path) => linkTo(`/${path}`)), [linkTo]);
+    return null;
+  }
+
+  await render(
+    <NavigationContainer linking={linking}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Event">{() => <Text>Event page</Text>}</Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
+
+  expect(screen.getByText('Event page')).toBeOnTheScreen();
 });
