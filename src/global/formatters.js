@@ -1,3 +1,6 @@
+import { DAY_MS } from '@rotunda/protocol/limits.js';
+import { format } from 'date-fns/format';
+
 const SECONDS_PER_MINUTE = 60;
 const SECONDS_PER_HOUR = 3600;
 
@@ -12,4 +15,26 @@ export function formatDuration(totalSeconds) {
   const minutes = String(Math.floor((totalSeconds % SECONDS_PER_HOUR) / SECONDS_PER_MINUTE));
   const seconds = String(Math.floor(totalSeconds % SECONDS_PER_MINUTE)).padStart(2, '0');
   return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
+}
+
+/** A user has no display name until they have saved an avatar. */
+export function getAccountName({ displayName, email }) {
+  return displayName || email;
+}
+
+export function formatDay(timestamp) {
+  return format(timestamp, 'd MMM yyyy');
+}
+
+export function formatDayAndTime(timestamp) {
+  return format(timestamp, 'd MMM yyyy, HH:mm');
+}
+
+export function countDaysLeft(deadline) {
+  return Math.max(0, Math.round((new Date(deadline) - Date.now()) / DAY_MS));
+}
+
+export function formatDaysLeft(deadline) {
+  const dayCount = countDaysLeft(deadline);
+  return dayCount === 0 ? 'Last day' : `${formatCount(dayCount, 'day')} left`;
 }

@@ -4,10 +4,10 @@ import {
   cancelDeletionRequest,
   useOwnDeletionRequestQuery,
 } from '../components/accountStatus/api.js';
-import { formatDay } from '../components/administration/formatters.js';
-import { useAction } from '../components/administration/useAction.js';
 import { Button } from '../components/ui/Button.js';
+import { useAction } from '../components/ui/useAction.js';
 import { retryConnection } from '../data/liveUpdates.js';
+import { formatDay } from '../global/formatters.js';
 
 /** The server refuses the socket of an account that is pending deletion, so it is opened again. */
 async function restoreAccount() {

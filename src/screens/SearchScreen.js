@@ -1,9 +1,9 @@
 import { LiveSessionsSection } from '../components/explore/LiveSessionsSection.js';
 import { LocationResultsSection } from '../components/explore/LocationResultsSection.js';
-import { useSearchText } from '../components/locations/useSearchText.js';
 import { EmptyState } from '../components/ui/EmptyState.js';
 import { SearchField } from '../components/ui/SearchField.js';
 import { StackScreen } from '../components/ui/StackScreen.js';
+import { useSearchText } from '../components/ui/useSearchText.js';
 
 export function SearchScreen() {
   const { search, fieldProps } = useSearchText();

@@ -2,7 +2,7 @@ import { DELETION_DEADLINE_DAYS } from '@rotunda/protocol/organisations.js';
 import { useEffect, useSyncExternalStore } from 'react';
 import { signOut, useCurrentUser } from '../../data/currentUser.js';
 import { createObservableValue } from '../../data/observableValue.js';
-import { useAction } from '../administration/useAction.js';
+import { useAction } from '../ui/useAction.js';
 import { useToast } from '../ui/useToast.js';
 import { requestDeletion } from './api.js';
 

@@ -1,9 +1,9 @@
+import { getAccountName } from '../../global/formatters.js';
 import { sizes } from '../../global/theme.js';
 import { AvatarPortrait } from '../avatars/AvatarPortrait.js';
 import { IconTile } from '../ui/IconTile.js';
 import { ListRow } from '../ui/ListRow.js';
 import { Text } from '../ui/Text.js';
-import { getAccountName } from './formatters.js';
 
 /** A ListRow with a user's portrait, name and address. */
 export function AccountRow({ account, children, ...rowProps }) {

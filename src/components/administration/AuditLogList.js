@@ -1,9 +1,9 @@
+import { formatDayAndTime } from '../../global/formatters.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { ListRow } from '../ui/ListRow.js';
 import { PagedList } from '../ui/PagedList.js';
 import { useAdministrationList } from './api.js';
 import { describeAuditEntry } from './describeAuditEntry.js';
-import { formatDayAndTime } from './formatters.js';
 
 function renderEntry({ item: entry }) {
   const { icon, tone, text } = describeAuditEntry(entry);

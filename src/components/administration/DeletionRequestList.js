@@ -1,11 +1,11 @@
 import { DELETION_DEADLINE_DAYS } from '@rotunda/protocol/organisations.js';
+import { countDaysLeft, formatDaysLeft, getAccountName } from '../../global/formatters.js';
 import { Badge } from '../ui/Badge.js';
 import { Button } from '../ui/Button.js';
-import { completeDeletionRequest, useAdministrationList } from './api.js';
-import { countDaysLeft, formatDaysLeft, getAccountName } from './formatters.js';
+import { useAction } from '../ui/useAction.js';
+import { ADMINISTRATION_RESOURCE, completeDeletionRequest, useAdministrationList } from './api.js';
 import { RequestCard } from './RequestCard.js';
 import { RequestList } from './RequestList.js';
-import { useAction } from './useAction.js';
 
 const URGENT_DAY_COUNT = 7;
 
@@ -25,7 +25,7 @@ function createQuestion({ user, orgId }) {
 
 export function DeletionRequestList({ role }) {
   const query = useAdministrationList('/deletion-requests', { role, state: 'pending' });
-  const { runAction, pendingKey } = useAction();
+  const { runAction, pendingKey } = useAction([ADMINISTRATION_RESOURCE]);
 
   function completeRequest(request) {
     runAction({

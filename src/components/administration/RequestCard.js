@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { formatDay } from '../../global/formatters.js';
 import { spacing } from '../../global/theme.js';
 import { ListGroup } from '../ui/ListGroup.js';
 import { Text } from '../ui/Text.js';
 import { AccountRow } from './AccountRow.js';
-import { formatDay } from './formatters.js';
 
 /** Who made a request and when, above the buttons in `children`. */
 export function RequestCard({ request, badge, children }) {

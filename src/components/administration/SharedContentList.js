@@ -4,8 +4,8 @@ import { IconButton } from '../ui/IconButton.js';
 import { ListRow } from '../ui/ListRow.js';
 import { PagedList } from '../ui/PagedList.js';
 import { Thumbnail } from '../ui/Thumbnail.js';
+import { useAction } from '../ui/useAction.js';
 import { deleteSharedContent, useSharedContentQuery } from './api.js';
-import { useAction } from './useAction.js';
 
 export function SharedContentList() {
   const query = useSharedContentQuery();

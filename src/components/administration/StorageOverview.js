@@ -1,5 +1,6 @@
 import { STORAGE_QUOTA_BYTES } from '@rotunda/protocol/content.js';
 import { StyleSheet } from 'react-native';
+import { getAccountName } from '../../global/formatters.js';
 import { spacing } from '../../global/theme.js';
 import { formatSize } from '../content/contentLabels.js';
 import { Card } from '../ui/Card.js';
@@ -10,7 +11,6 @@ import { Section } from '../ui/Section.js';
 import { Text } from '../ui/Text.js';
 import { AccountRow } from './AccountRow.js';
 import { useOrganisationStorageQuery } from './api.js';
-import { getAccountName } from './formatters.js';
 
 /** A downgraded member can hold files with a quota of zero. */
 function getUsedFraction(usedBytes, quotaBytes) {

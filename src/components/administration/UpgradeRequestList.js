@@ -1,20 +1,25 @@
 import { TIER_LABELS, getUpgradeTiers } from '@rotunda/protocol/organisations.js';
 import { useState } from 'react';
 import { useCurrentUser } from '../../data/currentUser.js';
+import { getAccountName } from '../../global/formatters.js';
 import { Button } from '../ui/Button.js';
 import { Sheet } from '../ui/Sheet.js';
-import { approveUpgradeRequest, declineUpgradeRequest, useAdministrationList } from './api.js';
-import { getAccountName } from './formatters.js';
+import { useAction } from '../ui/useAction.js';
+import {
+  ADMINISTRATION_RESOURCE,
+  approveUpgradeRequest,
+  declineUpgradeRequest,
+  useAdministrationList,
+} from './api.js';
 import { RequestCard } from './RequestCard.js';
 import { RequestList } from './RequestList.js';
 import { TierBadge } from './TierBadge.js';
 import { TierPicker } from './TierPicker.js';
-import { useAction } from './useAction.js';
 
 export function UpgradeRequestList({ role }) {
   const query = useAdministrationList('/upgrade-requests', { role });
   const { organisation } = useCurrentUser();
-  const { runAction, pendingKey } = useAction();
+  const { runAction, pendingKey } = useAction([ADMINISTRATION_RESOURCE]);
   const [approval, setApproval] = useState(null);
 
   function startApproval(request) {

@@ -1,7 +1,6 @@
 import { TIER_LABELS } from '@rotunda/protocol/organisations.js';
-import { formatCount } from '../../global/formatters.js';
+import { formatCount, getAccountName } from '../../global/formatters.js';
 import { REPORT_KINDS } from '../reports/reportLabels.js';
-import { getAccountName } from './formatters.js';
 
 /** The name of an actor that has no account. */
 const NAMES_BY_ACTOR_KIND = {

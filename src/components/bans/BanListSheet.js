@@ -1,6 +1,5 @@
+import { formatDayAndTime } from '../../global/formatters.js';
 import { sizes } from '../../global/theme.js';
-import { formatDayAndTime } from '../administration/formatters.js';
-import { useAction } from '../administration/useAction.js';
 import { AvatarPortrait } from '../avatars/AvatarPortrait.js';
 import { Button } from '../ui/Button.js';
 import { EmptyState } from '../ui/EmptyState.js';
@@ -8,6 +7,7 @@ import { ListRow } from '../ui/ListRow.js';
 import { ListSkeleton } from '../ui/ListSkeleton.js';
 import { PagedList } from '../ui/PagedList.js';
 import { Sheet } from '../ui/Sheet.js';
+import { useAction } from '../ui/useAction.js';
 import { BANS_RESOURCE, unbanUser, useBansQuery } from './api.js';
 
 export function BanListSheet({ sessionId, ...sheetProps }) {

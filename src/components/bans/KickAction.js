@@ -1,6 +1,6 @@
 import { canChangeRole } from '@rotunda/protocol/roles.js';
-import { useAction } from '../administration/useAction.js';
 import { ListRow } from '../ui/ListRow.js';
+import { useAction } from '../ui/useAction.js';
 import { selectOwnRole, selectSession } from '../world/state/selectors.js';
 import { useWorldSelector } from '../world/worldContext.js';
 import { BANS_RESOURCE, banUser } from './api.js';

@@ -1,5 +1,5 @@
+import { formatDay } from '../../global/formatters.js';
 import { sizes } from '../../global/theme.js';
-import { formatDay } from '../administration/formatters.js';
 import { AvatarPortrait } from '../avatars/AvatarPortrait.js';
 import { Button } from '../ui/Button.js';
 import { EmptyState } from '../ui/EmptyState.js';

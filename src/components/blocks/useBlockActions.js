@@ -1,4 +1,4 @@
-import { useAction } from '../administration/useAction.js';
+import { useAction } from '../ui/useAction.js';
 import { BLOCKS_RESOURCE, blockUser, unblockUser } from './api.js';
 
 /** `onBlocked` runs after the server has stored the block. */

@@ -1,4 +1,4 @@
-import { useAction } from '../administration/useAction.js';
+import { useAction } from '../ui/useAction.js';
 import { EVENTS_RESOURCE, cancelRsvp, createRsvp } from './api.js';
 import { GUEST_PRIVACY_NOTICE } from './eventText.js';
 import { useEnableReminders } from './useEventReminders.js';

@@ -1,5 +1,5 @@
+import { formatDay, formatDayAndTime } from '../../global/formatters.js';
 import { sizes } from '../../global/theme.js';
-import { formatDay, formatDayAndTime } from '../administration/formatters.js';
 import { Button } from '../ui/Button.js';
 import { Grid } from '../ui/Grid.js';
 import { ListRow } from '../ui/ListRow.js';

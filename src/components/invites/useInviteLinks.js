@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useRef } from 'react';
 import { useServices } from '../../global/services.js';
-import { useAction } from '../administration/useAction.js';
+import { useAction } from '../ui/useAction.js';
 import { INVITES_RESOURCE, createInvite, revokeInvite } from './api.js';
 import { formatInviteMessage } from './inviteText.js';
 

@@ -7,9 +7,9 @@ import { RadioRow } from '../ui/RadioRow.js';
 import { SearchField } from '../ui/SearchField.js';
 import { Sheet } from '../ui/Sheet.js';
 import { Thumbnail } from '../ui/Thumbnail.js';
+import { useSearchText } from '../ui/useSearchText.js';
 import { describeLocation } from './locationText.js';
 import { useLocationsQuery } from './useLocationsQuery.js';
-import { useSearchText } from './useSearchText.js';
 
 /**
  * A searchable list of the locations that the user may see. `onSelect(location)` receives the API's

@@ -1,8 +1,8 @@
 import { getAvailableTiers } from '@rotunda/protocol/organisations.js';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../data/currentUser.js';
+import { getAccountName } from '../../global/formatters.js';
 import { sizes, spacing } from '../../global/theme.js';
-import { getAccountName } from '../administration/formatters.js';
 import { TierPicker } from '../administration/TierPicker.js';
 import { AvatarPortrait } from '../avatars/AvatarPortrait.js';
 import { MemberSuspensionButton } from '../suspensions/MemberSuspensionButton.js';

@@ -1,17 +1,17 @@
 import { useState } from 'react';
-import { useAdministrationList } from '../administration/api.js';
-import { formatDaysLeft } from '../administration/formatters.js';
+import { formatDaysLeft } from '../../global/formatters.js';
+import { ADMINISTRATION_RESOURCE, useAdministrationList } from '../administration/api.js';
 import { TierBadge } from '../administration/TierBadge.js';
-import { useAction } from '../administration/useAction.js';
 import { ActionSheet } from '../ui/ActionSheet.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { ListRow } from '../ui/ListRow.js';
 import { PagedList } from '../ui/PagedList.js';
+import { useAction } from '../ui/useAction.js';
 import { inviteMembers, withdrawInvitation } from './api.js';
 
 export function SentInvitationList({ onInvite }) {
   const query = useAdministrationList('/organisation/invitations');
-  const { runAction } = useAction();
+  const { runAction } = useAction([ADMINISTRATION_RESOURCE]);
   const [selectedInvitation, setSelectedInvitation] = useState(null);
 
   function resendInvitation({ email, tier }) {

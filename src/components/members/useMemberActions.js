@@ -1,7 +1,8 @@
 import { TIER_LABELS } from '@rotunda/protocol/organisations.js';
 import { useCurrentUser } from '../../data/currentUser.js';
-import { getAccountName } from '../administration/formatters.js';
-import { useAction } from '../administration/useAction.js';
+import { getAccountName } from '../../global/formatters.js';
+import { ADMINISTRATION_RESOURCE } from '../administration/api.js';
+import { useAction } from '../ui/useAction.js';
 import { removeMember, updateMember } from './api.js';
 
 const SELF_DEMOTION_QUESTION = {
@@ -13,7 +14,7 @@ const SELF_DEMOTION_QUESTION = {
 
 export function useMemberActions(member) {
   const isCurrentUser = member.id === useCurrentUser().id;
-  const { runAction, isPending, pendingKey } = useAction();
+  const { runAction, isPending, pendingKey } = useAction([ADMINISTRATION_RESOURCE]);
   const name = getAccountName(member);
 
   function setTier(tier) {

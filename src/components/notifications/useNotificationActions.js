@@ -1,5 +1,5 @@
 import { useLinkTo } from '@react-navigation/native';
-import { useAction } from '../administration/useAction.js';
+import { useAction } from '../ui/useAction.js';
 import { NOTIFICATIONS_RESOURCE, markNotificationsRead } from './api.js';
 
 export function useNotificationActions() {

@@ -1,9 +1,9 @@
 import { useCurrentUser } from '../../data/currentUser.js';
 import { ManageRow } from '../administration/ManageRow.js';
-import { useAction } from '../administration/useAction.js';
 import { ListGroup } from '../ui/ListGroup.js';
 import { ListRow } from '../ui/ListRow.js';
 import { Section } from '../ui/Section.js';
+import { useAction } from '../ui/useAction.js';
 import { MEMBERSHIP_RESOURCES, leaveOrganisation } from './api.js';
 
 export function OrganisationSection() {

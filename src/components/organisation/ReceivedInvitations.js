@@ -1,12 +1,12 @@
 import { TIER_LABELS } from '@rotunda/protocol/organisations.js';
 import { StyleSheet, View } from 'react-native';
+import { formatDaysLeft } from '../../global/formatters.js';
 import { colors, spacing } from '../../global/theme.js';
-import { formatDaysLeft } from '../administration/formatters.js';
-import { useAction } from '../administration/useAction.js';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
 import { IconTile } from '../ui/IconTile.js';
 import { Text } from '../ui/Text.js';
+import { useAction } from '../ui/useAction.js';
 import {
   MEMBERSHIP_RESOURCES,
   acceptInvitation,

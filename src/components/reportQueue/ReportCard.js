@@ -1,8 +1,8 @@
 import { isRemovableKind } from '@rotunda/protocol/safety.js';
 import { StyleSheet, View } from 'react-native';
+import { formatDayAndTime } from '../../global/formatters.js';
 import { colors, spacing } from '../../global/theme.js';
 import { AccountRow } from '../administration/AccountRow.js';
-import { formatDayAndTime } from '../administration/formatters.js';
 import { REPORT_KINDS, REPORT_REASON_LABELS } from '../reports/reportLabels.js';
 import { Badge } from '../ui/Badge.js';
 import { Button } from '../ui/Button.js';

@@ -1,12 +1,13 @@
 import { isRemovableKind } from '@rotunda/protocol/safety.js';
-import { getAccountName } from '../administration/formatters.js';
-import { useAction } from '../administration/useAction.js';
+import { getAccountName } from '../../global/formatters.js';
+import { ADMINISTRATION_RESOURCE } from '../administration/api.js';
 import { resolveReport } from '../reports/api.js';
 import { REPORT_KINDS } from '../reports/reportLabels.js';
 import { createSuspensionQuestion } from '../suspensions/useSuspensionActions.js';
+import { useAction } from '../ui/useAction.js';
 
 export function useReportResolution(report) {
-  const { runAction, pendingKey } = useAction();
+  const { runAction, pendingKey } = useAction([ADMINISTRATION_RESOURCE]);
   const { noun } = REPORT_KINDS[report.kind];
 
   function confirmResolution(action, question, successMessage) {

@@ -1,5 +1,5 @@
-import { useAction } from '../administration/useAction.js';
 import { LocationPickerSheet } from '../locations/LocationPickerSheet.js';
+import { useAction } from '../ui/useAction.js';
 import { selectSession } from '../world/state/selectors.js';
 import { useWorldSelector } from '../world/worldContext.js';
 import { SESSIONS_RESOURCE, updateSession } from './api.js';

@@ -1,4 +1,4 @@
-import { useAction } from '../administration/useAction.js';
+import { useAction } from '../ui/useAction.js';
 import { SESSIONS_RESOURCE, endSession } from './api.js';
 
 /** Returns a function that ends a session after the host confirms. */

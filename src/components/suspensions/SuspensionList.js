@@ -1,7 +1,7 @@
+import { formatDay, getAccountName } from '../../global/formatters.js';
 import { sizes } from '../../global/theme.js';
 import { AccountRow } from '../administration/AccountRow.js';
 import { useAdministrationList } from '../administration/api.js';
-import { formatDay, getAccountName } from '../administration/formatters.js';
 import { Button } from '../ui/Button.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { ListSkeleton } from '../ui/ListSkeleton.js';

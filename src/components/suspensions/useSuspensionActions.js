@@ -1,5 +1,6 @@
-import { getAccountName } from '../administration/formatters.js';
-import { useAction } from '../administration/useAction.js';
+import { getAccountName } from '../../global/formatters.js';
+import { ADMINISTRATION_RESOURCE } from '../administration/api.js';
+import { useAction } from '../ui/useAction.js';
 import { liftSuspension, suspendMember } from './api.js';
 
 export function createSuspensionQuestion(name) {
@@ -12,7 +13,7 @@ export function createSuspensionQuestion(name) {
 }
 
 export function useSuspensionActions(account) {
-  const { runAction, pendingKey } = useAction();
+  const { runAction, pendingKey } = useAction([ADMINISTRATION_RESOURCE]);
   const name = getAccountName(account);
 
   function confirmSuspension() {

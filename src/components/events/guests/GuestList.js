@@ -1,6 +1,5 @@
+import { getAccountName } from '../../../global/formatters.js';
 import { colors, sizes } from '../../../global/theme.js';
-import { getAccountName } from '../../administration/formatters.js';
-import { useAction } from '../../administration/useAction.js';
 import { AvatarPortrait } from '../../avatars/AvatarPortrait.js';
 import { EmptyState } from '../../ui/EmptyState.js';
 import { IconButton } from '../../ui/IconButton.js';
@@ -8,6 +7,7 @@ import { IconTile } from '../../ui/IconTile.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { PagedList } from '../../ui/PagedList.js';
 import { Text } from '../../ui/Text.js';
+import { useAction } from '../../ui/useAction.js';
 import { EVENTS_RESOURCE, removeGuest, useGuestsQuery } from '../api.js';
 import { isEventCurrent } from '../eventText.js';
 

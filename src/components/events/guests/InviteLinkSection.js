@@ -1,13 +1,13 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useServices } from '../../../global/services.js';
 import { sizes } from '../../../global/theme.js';
-import { useAction } from '../../administration/useAction.js';
 import { Button } from '../../ui/Button.js';
 import { CardSkeleton } from '../../ui/CardSkeleton.js';
 import { Grid } from '../../ui/Grid.js';
 import { QueryState } from '../../ui/QueryState.js';
 import { Section } from '../../ui/Section.js';
 import { Text } from '../../ui/Text.js';
+import { useAction } from '../../ui/useAction.js';
 import { EVENTS_RESOURCE, resetInviteLink, useInviteLinkQuery } from '../api.js';
 import { formatEventInviteMessage } from '../eventText.js';
 

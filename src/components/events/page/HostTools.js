@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { isEventHost } from '@rotunda/protocol/events.js';
 import { useCurrentUser } from '../../../data/currentUser.js';
-import { useAction } from '../../administration/useAction.js';
 import { ListGroup } from '../../ui/ListGroup.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { Section } from '../../ui/Section.js';
+import { useAction } from '../../ui/useAction.js';
 import { useTierGate } from '../../upgrade/useTierGate.js';
 import { EVENTS_RESOURCE, cancelEvent } from '../api.js';
 import { isEventCurrent } from '../eventText.js';

@@ -1,5 +1,5 @@
-import { useAction } from '../../administration/useAction.js';
 import { Button } from '../../ui/Button.js';
+import { useAction } from '../../ui/useAction.js';
 import { RECORDINGS_RESOURCE, retryRecording } from '../api.js';
 
 export function RetryButton({ recording, ...buttonProps }) {

@@ -1,9 +1,9 @@
-import { useAction } from '../../administration/useAction.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { PagedGroup } from '../../ui/PagedGroup.js';
 import { Section } from '../../ui/Section.js';
 import { Text } from '../../ui/Text.js';
+import { useAction } from '../../ui/useAction.js';
 import { RECORDINGS_RESOURCE, revokeShare, useShareList } from '../api.js';
 
 export function ShareList({ recordingId }) {

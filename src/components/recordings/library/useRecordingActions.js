@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useAction } from '../../administration/useAction.js';
 import { useContentForm } from '../../content/useContentForm.js';
+import { useAction } from '../../ui/useAction.js';
 import { RECORDINGS_RESOURCE, deleteRecording, updateRecording } from '../api.js';
 import { usePrivateItemConfirmation } from './usePrivateItemConfirmation.js';
 
