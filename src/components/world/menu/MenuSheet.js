@@ -6,6 +6,9 @@ import { ExtensionPoint } from '../ExtensionPoint.js';
 import { PEOPLE_SHEET_HEIGHT, ParticipantList } from '../people/ParticipantList.js';
 import { selectOwnRole, selectTitle } from '../state/selectors.js';
 import { useWorldSelector } from '../worldContext.js';
+import { CompactMenuContext } from './MenuTile.js';
+
+const HOST_SHEET_HEIGHT = 620;
 
 export function MenuSheet(sheetProps) {
   const title = useWorldSelector(selectTitle);
@@ -15,15 +18,27 @@ export function MenuSheet(sheetProps) {
       title={isHost ? 'Host controls' : title}
       accessibilityLabel="Menu"
       scroll={false}
-      height={PEOPLE_SHEET_HEIGHT}
+      height={isHost ? HOST_SHEET_HEIGHT : PEOPLE_SHEET_HEIGHT}
       {...sheetProps}
     >
       <ParticipantList>
         <View style={styles.tiles}>
           <ExtensionPoint name="menuTiles" />
+          {isHost ? <CompactShortcuts /> : <ExtensionPoint name="menuShortcuts" />}
         </View>
       </ParticipantList>
     </Sheet>
+  );
+}
+
+/** As tiles, a host's shortcuts would move the people below the sheet's visible area. */
+function CompactShortcuts() {
+  return (
+    <View style={styles.shortcuts}>
+      <CompactMenuContext value>
+        <ExtensionPoint name="menuShortcuts" />
+      </CompactMenuContext>
+    </View>
   );
 }
 
@@ -35,4 +50,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.tiny,
     marginTop: spacing.tiny,
   },
+  shortcuts: { width: '100%', flexDirection: 'row', flexWrap: 'wrap' },
 });
