@@ -37,7 +37,13 @@ export const STACK_SCREENS = [
   { name: 'CommunityRules', component: CommunityRulesScreen, isPublic: true },
   { name: 'Contacts', component: ContactsScreen },
   { name: 'ContentItem', component: ContentItemScreen, path: 'content/:contentId' },
-  { name: 'ContentViewer', component: ContentViewerScreen, isScene: true },
+  {
+    name: 'ContentViewer',
+    component: ContentViewerScreen,
+    isScene: true,
+    // It opens over World view, whose GL context Android destroys when the screen is detached.
+    options: { detachPreviousScreen: false },
+  },
   { name: 'EditAvatar', component: AvatarSetupScreen },
   { name: 'NewWorld', component: NewWorldScreen },
   { name: 'EventReport', component: EventReportScreen, path: 'event/:eventId/report' },

@@ -42,8 +42,12 @@ export function AvatarSetupHeader({ isEditing, children }) {
           />
         </View>
       )}
-      {/* Clipping keeps the size of the GL view, so its surface is not recreated. */}
-      <View aria-hidden={isKeyboardVisible} style={isKeyboardVisible && styles.collapsed}>
+      {/* The GL view keeps its size and its native parent, so its surface is not recreated. */}
+      <View
+        aria-hidden={isKeyboardVisible}
+        collapsable={false}
+        style={isKeyboardVisible && styles.collapsed}
+      >
         <View style={{ height: previewHeight }}>
           <PreviewGlow />
           {children}

@@ -11,10 +11,15 @@ const SheetStackContext = createContext(null);
 export function SheetHost({ children }) {
   const [openSheetIds, setOpenSheetIds] = useState([]);
   const sheetStack = useMemo(() => ({ openSheetIds, setOpenSheetIds }), [openSheetIds]);
+  const hasOpenSheet = openSheetIds.length > 0;
   return (
     <SheetStackContext value={sheetStack}>
       <Portal.Host>
-        <View aria-hidden={openSheetIds.length > 0} collapsable={false} style={styles.content}>
+        <View
+          aria-hidden={hasOpenSheet}
+          collapsable={false}
+          style={[styles.content, hasOpenSheet && styles.covered]}
+        >
           {children}
         </View>
       </Portal.Host>
@@ -38,4 +43,6 @@ export function useIsSheetCovered(isOpen) {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  // On Android, gesture handlers receive touches through a backdrop that has no background.
+  covered: { pointerEvents: 'none' },
 });
