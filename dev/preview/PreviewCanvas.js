@@ -1,9 +1,10 @@
 /**
  * The stand-in for the GL canvas. Query parameters of the page configure it:
  *
- *   canvas=none   draws nothing and mounts no scene component
- *   frameRate=N   draws at most N frames a second, because software GL is slow
- *   pixelRatio=N  draws N pixels for each point, without antialiasing
+ *   canvas=none     draws nothing and mounts no scene component
+ *   frameRate=N     draws at most N frames a second, because software GL is slow
+ *   drawCalls=none  skips GL's draw calls; three.js still compiles, uploads and counts
+ *   pixelRatio=N    draws N pixels for each point, without antialiasing
  *
  * `window.canvasState` is the React Three Fiber state (`gl`, `scene`, `camera`) of the canvas that
  * drew last.
@@ -17,6 +18,17 @@ import { createRestrictedGlContext } from './restrictedGlContext.js';
 const queryParameters = new URLSearchParams(window.location.search);
 const maxFrameRate = Number(queryParameters.get('frameRate'));
 const pixelRatio = Number(queryParameters.get('pixelRatio')) || undefined;
+
+const DRAW_METHOD_NAMES = [
+  'drawArrays',
+  'drawArraysInstanced',
+  'drawElements',
+  'drawElementsInstanced',
+];
+
+function disableDrawCalls(context) {
+  for (const methodName of DRAW_METHOD_NAMES) context[methodName] = () => {};
+}
 
 function StatePublisher() {
   useFrame((state) => {
@@ -58,6 +70,7 @@ function WebGlCanvas({
   function createRenderer({ canvas, ...defaultOptions }) {
     const options = { ...defaultOptions, antialias: pixelRatio === undefined, ...gl };
     const context = createRestrictedGlContext(canvas, options);
+    if (queryParameters.get('drawCalls') === 'none') disableDrawCalls(context);
     return new WebGLRenderer({ ...options, canvas, context });
   }
 

@@ -1,8 +1,11 @@
 /** Options of `openApp`. Software GL is slow, so it draws only on a change and for `drawFrame`. */
 export const STILL_CANVAS = { canvas: true, query: { frameRate: 0.01 } };
 
-/** Like `STILL_CANVAS`, with a hundredth of the pixels. For tests that read no pixel. */
-export const TINY_CANVAS = { canvas: true, query: { ...STILL_CANVAS.query, pixelRatio: 0.1 } };
+/** Like `STILL_CANVAS`, with a tiny buffer and no GL draw calls. For tests that read no pixel. */
+export const TINY_CANVAS = {
+  canvas: true,
+  query: { ...STILL_CANVAS.query, pixelRatio: 0.1, drawCalls: 'none' },
+};
 
 /** Runs in the page: true when every sign and screen of the layout has its picture. */
 function hasAllPictures() {

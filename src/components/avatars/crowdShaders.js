@@ -27,6 +27,7 @@ attribute vec4 instanceShape; // curve weight, girth weight, width scale, height
 varying vec3 worldNormal;
 varying vec3 viewVector;
 varying vec4 surfaceColor; // linear RGB, gloss
+varying float rimWeight;
 varying vec4 surfaceFactors; // ambient occlusion, is skin, is eye white or teeth, fog
 
 // One step of a 16-bit depth buffer, in normalised device coordinates.
@@ -85,6 +86,10 @@ void main() {
     gl_Position.z -= DEPTH_STEP * gl_Position.w;
   }
 
+  // A stride shears the middle of a skirt, whose normals then wrongly indicate a silhouette.
+  float unshearedWeight = max(smoothstep(0.09, 0.14, abs(restPosition.x)), smoothstep(0.8, 0.9, restPosition.y));
+  rimWeight = paletteIndex == ${PALETTE_INDEX.outerGarment} ? unshearedWeight : 1.0;
+
   bool isLimb = paletteIndex >= ${PALETTE_INDEX.forearm};
   surfaceColor = getPaletteColor(paletteIndex);
   vec3 blushColor = getPaletteColor(${PALETTE_INDEX.blush}).rgb;
@@ -106,6 +111,7 @@ uniform vec3 fogTint;
 varying vec3 worldNormal;
 varying vec3 viewVector;
 varying vec4 surfaceColor;
+varying float rimWeight;
 varying vec4 surfaceFactors;
 
 void main() {
@@ -129,7 +135,7 @@ void main() {
   vec3 color = surfaceColor.rgb * (ambientLight + keyLight) * occlusionTint * lightTint;
 
   // Rim light: strongest on the unlit side, and absent on downward normals.
-  float rimFactor = pow(1.0 - clamp(dot(unitNormal, viewDirection), 0.0, 1.0), 3.0)
+  float rimFactor = rimWeight * pow(1.0 - clamp(dot(unitNormal, viewDirection), 0.0, 1.0), 3.0)
     * (1.0 - 0.65 * smoothstep(-0.4, 0.5, normalDotLight))
     * smoothstep(-0.7, 0.3, unitNormal.y);
   color += (surfaceColor.rgb * 0.55 + 0.1) * rimColor * rimFactor * visibility * visibility;
