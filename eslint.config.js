@@ -27,6 +27,45 @@ const IMPORT_RESTRICTIONS = [
   },
 ];
 
+/** Chromium and Jest have these, so no test would show that a phone lacks them. */
+const UNAVAILABLE_GLOBALS = [
+  'BroadcastChannel',
+  'Buffer',
+  'CompressionStream',
+  'DecompressionStream',
+  'MessageChannel',
+  'WebAssembly',
+  'crypto',
+  'localStorage',
+  'navigator',
+  'sessionStorage',
+].map((name) => ({ name, message: 'React Native does not implement it.' }));
+
+const UNAVAILABLE_PROPERTIES = [
+  ...['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property, message: 'Hermes does not implement it.' }),
+  ),
+  { object: 'Array', property: 'fromAsync', message: 'Hermes does not implement it.' },
+  { property: 'toSorted', message: 'Hermes does not implement it. Sort a copy.' },
+  { object: 'StyleSheet', property: 'absoluteFillObject', message: 'Use absoluteFill.' },
+  { property: 'addUpdateRange', message: 'expo-gl ignores the source offset and length.' },
+];
+
+const ITERATOR_HELPER_RESTRICTION = {
+  selector:
+    'MemberExpression[object.callee.property.name=/^(entries|keys|matchAll|values)$/]' +
+    '[object.callee.object.name!="Object"][property.name!="next"]',
+  message: 'Hermes has no iterator helpers. Spread the iterator into an array.',
+};
+
+const GESTURE_THREAD_RESTRICTION = {
+  selector:
+    'CallExpression[callee.name=/^use[A-Za-z]+Gesture$/]' +
+    ' > ObjectExpression:not(:has(> Property[key.name="runOnJS"]))' +
+    ' > Property > :function:not([body.body.0.directive="worklet"])',
+  message: "On a phone this callback runs on the UI thread. Add 'worklet' or set runOnJS: true.",
+};
+
 export default [
   { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'test-results/'] },
   js.configs.recommended,
@@ -63,6 +102,15 @@ export default [
       'react/jsx-uses-vars': 'error',
       'react-hooks/exhaustive-deps': 'error',
       'react-hooks/rules-of-hooks': 'error',
+    },
+  },
+  {
+    files: ['index.js', 'src/**', 'server/protocol/**'],
+    ignores: ['**/*.test.js', 'src/testing/**'],
+    rules: {
+      'no-restricted-globals': ['error', ...UNAVAILABLE_GLOBALS],
+      'no-restricted-properties': ['error', ...UNAVAILABLE_PROPERTIES],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER_RESTRICTION, GESTURE_THREAD_RESTRICTION],
     },
   },
   {
