@@ -6,7 +6,7 @@ import { TabScreen } from '../components/ui/TabScreen.js';
 import { UpgradeCard } from '../components/upgrade/UpgradeCard.js';
 import { useCurrentUser } from '../data/currentUser.js';
 
-const HEADER_PROPS = { title: 'Create', subtitle: 'Your content, worlds and recordings' };
+const HEADER_PROPS = { title: 'Create', subtitle: 'Content, worlds, recordings' };
 
 /** The route's `segment` parameter selects an entry of `CREATE_SEGMENTS`. */
 export function CreateScreen() {

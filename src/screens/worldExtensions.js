@@ -120,13 +120,11 @@ export const WORLD_EXTENSIONS = {
   /** 48-point buttons above the primary action, or beside it in landscape. */
   secondaryActions: [QuestionsButton, HandButton, ReactionButton],
 
-  /** Each renders a MenuTile. */
-  menuTiles: [
-    RecordTile,
-    PresentingTiles,
-    LocationTile,
-    InviteTile,
-    SettingsTile,
+  /** The main tools of the menu. Each renders a MenuTile. */
+  menuTiles: [RecordTile, PresentingTiles, LocationTile, InviteTile, SettingsTile],
+
+  /** MenuTiles after `menuTiles`, which a host sees as pills. */
+  menuShortcuts: [
     PollTile,
     AudienceTile,
     BanListTile,

@@ -22,7 +22,7 @@ export function SharedContentList() {
         destructive: true,
       },
       sendRequest: () => deleteSharedContent(item.id),
-      successMessage: 'Item deleted.',
+      successMessage: 'Item deleted',
     });
   }
 

@@ -46,7 +46,7 @@ export function UpgradeRequestList({ role }) {
         destructive: true,
       },
       sendRequest: () => declineUpgradeRequest(request.id),
-      successMessage: 'Request declined.',
+      successMessage: 'Request declined',
     });
   }
 

@@ -17,7 +17,7 @@ export function SentInvitationList({ onInvite }) {
   function resendInvitation({ email, tier }) {
     runAction({
       sendRequest: () => inviteMembers({ emails: email, tier }),
-      successMessage: 'Invitation sent again.',
+      successMessage: 'Invitation sent again',
     });
   }
 
@@ -30,7 +30,7 @@ export function SentInvitationList({ onInvite }) {
         destructive: true,
       },
       sendRequest: () => withdrawInvitation(id),
-      successMessage: 'Invitation withdrawn.',
+      successMessage: 'Invitation withdrawn',
     });
   }
 

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, opacities, radii, sizes, spacing } from '../../global/theme.js';
+import { colors, maxFontScales, opacities, radii, sizes, spacing } from '../../global/theme.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -67,7 +67,12 @@ export function Button({
           {icon && (
             <Icon name={icon} color={foreground} size={pill ? sizes.iconSmall : sizes.icon} />
           )}
-          <Text variant={pill ? 'label' : 'bodyStrong'} color={foreground} style={styles.label}>
+          <Text
+            variant={pill ? 'label' : 'bodyStrong'}
+            color={foreground}
+            maxFontSizeMultiplier={pill ? maxFontScales.control : maxFontScales.text}
+            style={styles.label}
+          >
             {label}
           </Text>
         </View>

@@ -1,16 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../global/theme.js';
+import { colors, maxFontScales } from '../../global/theme.js';
 import { Text } from './Text.js';
+
+const TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: maxFontScales.control };
 
 /** A screen's title and subtitle on the violet header. */
 export function HeaderTitle({ title, subtitle, variant = 'title' }) {
   return (
     <View style={styles.texts}>
-      <Text role="heading" variant={variant} color={colors.onBrand} numberOfLines={2}>
+      <Text role="heading" variant={variant} color={colors.onBrand} {...TEXT_PROPS}>
         {title}
       </Text>
       {Boolean(subtitle) && (
-        <Text variant="caption" color={colors.onBrandSecondary} numberOfLines={2}>
+        <Text variant="caption" color={colors.onBrandSecondary} {...TEXT_PROPS}>
           {subtitle}
         </Text>
       )}
