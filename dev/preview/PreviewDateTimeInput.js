@@ -3,7 +3,7 @@ import { isValid } from 'date-fns/isValid';
 import { colors, radii, sizes, spacing, typography } from '../../src/global/theme.js';
 
 const INPUT_STYLE = {
-  height: sizes.pill,
+  height: sizes.touchTarget,
   padding: `0 ${spacing.small}px`,
   border: 0,
   borderRadius: radii.pill,

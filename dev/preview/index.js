@@ -4,6 +4,7 @@ import { liveWorld } from '../../src/components/world/liveWorld.js';
 import { resolveApiUrl } from '../../src/services/apiUrl.js';
 import { ignoreInterruptedPlayback } from './ignoreInterruptedPlayback.js';
 import { capturePreviewCanvas } from './capturePreviewCanvas.js';
+import { preventEmulatedClicks } from './preventEmulatedClicks.js';
 import { previewAuthBrowser } from './previewAuthBrowser.js';
 import { PreviewCanvas } from './PreviewCanvas.js';
 import { PreviewDateTimeInput } from './PreviewDateTimeInput.js';
@@ -39,4 +40,5 @@ const previewServices = {
 window.liveWorld = liveWorld;
 
 ignoreInterruptedPlayback();
+preventEmulatedClicks();
 registerRootComponent(() => <App services={previewServices} />);

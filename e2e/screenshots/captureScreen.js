@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { expectAccessibleControls } from './accessibility.js';
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
 const PHONE_VIEWPORTS = [
@@ -17,16 +18,18 @@ async function waitUntilDrawn(frameCount) {
   }
 }
 
-/** Saves `screenshots/<width>x<height>/<name>.png` for each viewport. */
+/** Saves `screenshots/<width>x<height>/<name>.png` for each viewport, and checks its controls. */
 export async function captureScreen(page, name, viewports = PHONE_VIEWPORTS) {
   const originalViewport = page.viewportSize();
   for (const viewport of viewports) {
+    const screenName = `${viewport.width}x${viewport.height}/${name}`;
     await page.setViewportSize(viewport);
     await page.evaluate(waitUntilDrawn, LAYOUT_FRAME_COUNT);
     await page.screenshot({
-      path: path.join(OUTPUT_DIRECTORY, `${viewport.width}x${viewport.height}`, `${name}.png`),
+      path: path.join(OUTPUT_DIRECTORY, `${screenName}.png`),
       animations: 'disabled',
     });
+    await expectAccessibleControls(page, screenName);
   }
   await page.setViewportSize(originalViewport);
 }

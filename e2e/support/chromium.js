@@ -16,6 +16,8 @@ const LAUNCH_ARGUMENTS = [
   '--allow-loopback-in-peer-connection',
   '--autoplay-policy=no-user-gesture-required',
   '--enable-unsafe-swiftshader',
+  // Hinting changes text widths, and phones do not apply it.
+  '--font-render-hinting=none',
 ];
 
 function findChromium() {

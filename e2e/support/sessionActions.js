@@ -78,13 +78,6 @@ export async function shareInvite(page) {
 
 export async function tapCharacter(page) {
   const [character] = (await getWorldState(page)).layout.characters;
-  // Chromium follows a touch with a click, which would hit the new sheet's backdrop.
-  await page.evaluate(() =>
-    window.addEventListener('touchend', (event) => event.preventDefault(), {
-      capture: true,
-      once: true,
-    }),
-  );
   await tapWorldPoint(page, { ...character, y: character.y + 1 });
 }
 
