@@ -154,6 +154,12 @@ export function createPlayback({ manifest: initialManifest, title, fetchChunk })
     seekTo(positionMs);
   }
 
+  /** Omits the tracks of the people whom the viewer has blocked. */
+  function listTracks() {
+    const { tracks, blockedPersonIndexes = [] } = manifest;
+    return tracks.filter(({ personIndex }) => !blockedPersonIndexes.includes(personIndex));
+  }
+
   function listSpeakingIntervals() {
     if (cursor === null) return [];
     const nextChunk = cache.findLoadedChunk(cursor.chunkIndex + 1);
@@ -173,7 +179,7 @@ export function createPlayback({ manifest: initialManifest, title, fetchChunk })
     setSceneLoaded: (isSceneLoaded) => updateState({ isSceneLoaded }),
     setManifest,
     getPositionMs: () => positionMs,
-    listTracks: () => manifest.tracks,
+    listTracks,
     listSpeakingIntervals,
   };
 }

@@ -59,6 +59,16 @@ test("a track's position is relative to its startMs", async () => {
   expect(players[0].currentTime).toBe(2);
 });
 
+test("a blocked person's track has no player", async () => {
+  const { playback, manifest, mixer, players } = await startMixer({ positionMs: 0 });
+  playback.setManifest({ ...manifest, blockedPersonIndexes: [0] });
+
+  await playback.seekTo(12_000);
+  mixer.updatePlayers();
+
+  expect(players).toEqual([]);
+});
+
 test('a track has no player long before its speaking interval', async () => {
   const { players } = await startMixer({ positionMs: INTERVAL.startMs - PRELOAD_MS - 1 });
 
