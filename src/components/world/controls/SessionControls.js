@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { formatCount } from '../../../global/formatters.js';
-import { sizes, spacing } from '../../../global/theme.js';
+import { spacing } from '../../../global/theme.js';
 import { selectIsRecording } from '../../recordings/live/recordingSlice.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { ChatControl } from '../chat/ChatControl.js';
@@ -13,6 +13,7 @@ import { selectParticipantCount, selectTitle } from '../state/selectors.js';
 import { useViewMode } from '../ViewModeProvider.js';
 import { useWorldSelector } from '../worldContext.js';
 import { useWorldSheet } from '../WorldSheetProvider.js';
+import { BannerStack } from './BannerStack.js';
 import { ControlsFrame } from './ControlsFrame.js';
 import { Joystick } from './Joystick.js';
 import { TopBar } from './TopBar.js';
@@ -24,9 +25,7 @@ export function SessionControls({ cameraGesture, panel }) {
       top={
         <>
           <SessionTopBar />
-          <View style={styles.banners}>
-            <ExtensionPoint name="banners" />
-          </View>
+          <BannerStack />
         </>
       }
       panel={panel}
@@ -110,13 +109,6 @@ function ActionButtons() {
 }
 
 const styles = StyleSheet.create({
-  banners: {
-    alignSelf: 'center',
-    gap: spacing.small,
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    pointerEvents: 'box-none',
-  },
   group: { gap: spacing.medium, pointerEvents: 'box-none' },
   row: { flexDirection: 'row', alignItems: 'center' },
   // An action that expands, such as the reaction picker, moves the others to a second line.
