@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from '#protocol/limits.js';
 import { deleteReceivedInvitations } from '../eventInvitations/queries.js';
 import { notifyRemindersChanged } from '../events/notifications.js';
 import { cancelEvent } from '../events/service.js';
+import { removeLiveParticipant } from '../liveSessions/leaveSession.js';
 import { updateNotificationTitles } from '../notifications/queries.js';
 import { getTimeAfter } from '../platform/clock.js';
 import { deleteHostRsvps } from '../rsvps/queries.js';
@@ -33,6 +34,14 @@ async function transferEvents(context, { transaction, onCommit, ...transfer }) {
   });
 }
 
+/** A private event that passes to an admin is no longer visible to the member who hosted it. */
+async function removePreviousHost(context, { liveSession, previousSession }) {
+  const { kind, visibility, hostId } = liveSession.session;
+  if (kind !== 'event' || visibility !== 'private' || hostId === previousSession.hostId) return;
+  const participant = liveSession.participants.get(previousSession.hostId);
+  if (participant) await removeLiveParticipant(context, participant, 'accessRevoked');
+}
+
 /** A cancelled event outlives its host, and its title can name them. */
 async function eraseHostFromTitles({ database }, user) {
   for (const event of await findHostedEventTitles(database, user.id)) {
@@ -55,6 +64,7 @@ async function eraseUserEvents(context, user) {
 export function registerEventOwnership(context) {
   const { clock, database, hooks, sweeps } = context;
   hooks.add('organisationAssetsTransferring', (payload) => transferEvents(context, payload));
+  hooks.add('liveSessionUpdated', (payload) => removePreviousHost(context, payload));
   hooks.add('userErasing', ({ user }) => eraseUserEvents(context, user));
   sweeps.add('hostlessEvents', HOUR_MS, () =>
     deleteHostlessEvents(database, getTimeAfter(clock, -CANCELLATION_RETENTION_MS)),

@@ -1,5 +1,4 @@
-/** ffmpeg exits with the negated errno, modulo 256. */
-const FFMPEG_ENOSPC_EXIT_CODE = 228;
+import { FFMPEG_ENOSPC_EXIT_CODE } from '../conversion/ffmpeg.js';
 
 /** The codes of a full file system, and the error name of a full MinIO server. */
 const STORAGE_FULL_CODES = ['ENOSPC', 'EDQUOT', FFMPEG_ENOSPC_EXIT_CODE, 'XMinioStorageFull'];

@@ -7,6 +7,7 @@ import {
   createAttendee,
   getEvent,
   getNotifications,
+  joinEvent,
   requestEventJoin,
   requestInvitations,
   requestRsvp,
@@ -50,6 +51,16 @@ for (const visibility of ['public', 'org', 'private']) {
     assert.equal(getSuccessBody(await admin.get(`/sessions/${event.sessionId}`)).hostId, admin.id);
   });
 }
+
+test('removes a removed member from the live private event that they hosted', async () => {
+  const { admin, member } = await createStaffedOrganisation(server);
+  const { event } = await scheduleEvent(server, { host: member, visibility: 'private' });
+  const participant = await joinEvent(member, event);
+
+  await removeMember(admin, member);
+
+  assert.equal((await participant.waitForEvent('session:closed')).reason, 'accessRevoked');
+});
 
 test("revokes the invitations and the link of a removed member's event", async () => {
   const { admin, member } = await createStaffedOrganisation(server);

@@ -9,6 +9,7 @@ import { SEGMENT_DURATION_MS } from '../../src/recordings/capture/segmentCapture
 import { encodeTone, findTones } from '../support/sampleAudio.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createReadyContent, requestFile } from '../support/testContent.js';
+import { createStaffedOrganisation } from '../support/testOrganisations.js';
 import { placeContent, setPage, streamContent, streamUrl } from '../support/testPresenting.js';
 import {
   advanceRecording,
@@ -22,7 +23,12 @@ import {
   stopRecording,
   waitUntilFinished,
 } from '../support/testRecordings.js';
-import { disconnectParticipant, joinSession, startHostedSession } from '../support/testSessions.js';
+import {
+  createSession,
+  disconnectParticipant,
+  joinSession,
+  startHostedSession,
+} from '../support/testSessions.js';
 import { connectVoicePeer } from '../support/testVoicePeer.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -222,6 +228,20 @@ describe('stopping', () => {
       state: 'ready',
       stopReason: 'hostLeft',
     });
+  });
+
+  test("removing the absent host from the organisation stops a co-host's recording", async () => {
+    const { admin, member } = await createStaffedOrganisation(server);
+    const session = await createSession(member, { visibility: 'org' });
+    const host = await joinSession(member, session);
+    const coHost = await joinSession(admin, session);
+    await host.request('role:set', { userId: admin.id, role: 'coHost' });
+    await host.leave();
+    const recording = await startRecording(coHost);
+
+    await admin.delete(`/organisation/members/${member.id}`).expect(204);
+
+    assert.equal((await getRecording(member, recording)).stopReason, 'hostLeft');
   });
 
   test('a non-host leaving does not stop the recording', async () => {

@@ -34,6 +34,12 @@ export function registerCapture(context) {
   }));
   hooks.add('participantJoined', handleParticipantJoined);
   hooks.add('participantLeft', (departure) => handleParticipantLeft(context, departure));
+  // A recording belongs to its host, who must not receive a session that has passed to an admin.
+  hooks.add('liveSessionUpdated', async ({ liveSession, previousSession }) => {
+    if (liveSession.session.hostId !== previousSession.hostId) {
+      await finishRecording(context, liveSession, 'hostLeft');
+    }
+  });
   hooks.add('liveSessionReleased', ({ liveSession, reason }) =>
     finishRecording(context, liveSession, STOP_REASON_BY_RELEASE_REASON[reason]),
   );
