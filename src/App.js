@@ -1,20 +1,25 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AppProviders } from './AppProviders.js';
 import { useStartup } from './components/startup/useStartup.js';
 import { ErrorBoundary } from './components/ui/ErrorBoundary.js';
+import { liveConnection } from './components/world/liveWorld.js';
 import { subscribeToSignOut } from './data/accessToken.js';
 import { subscribeToDraftRemoval } from './data/drafts.js';
 import { clearQueryCache } from './data/queryClient.js';
 import { startLinkCapture } from './routes/deepLinks.js';
 import { RootNavigator } from './routes/RootNavigator.js';
-import { createStore, resetStore } from './store.js';
 
 preventAutoHideAsync();
 
+/** Discards the state that caused a render error, which would otherwise cause it again. */
+function resetState() {
+  liveConnection.resetSession();
+  clearQueryCache();
+}
+
 export function App({ services }) {
-  const [store] = useState(createStore);
   const isReady = useStartup(services.apiUrl);
 
   useEffect(startLinkCapture, []);
@@ -22,21 +27,14 @@ export function App({ services }) {
   useEffect(
     () =>
       subscribeToSignOut(() => {
-        store.dispatch(resetStore());
         services.files.clearCache();
         services.localNotifications.removeAll();
       }),
-    [services, store],
+    [services],
   );
 
-  // The state that caused a render error would cause it again.
-  function resetState() {
-    store.dispatch(resetStore());
-    clearQueryCache();
-  }
-
   return (
-    <AppProviders services={services} store={store}>
+    <AppProviders services={services}>
       <StatusBar style="light" />
       <ErrorBoundary onReset={resetState}>{isReady && <RootNavigator />}</ErrorBoundary>
     </AppProviders>

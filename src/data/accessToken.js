@@ -17,7 +17,7 @@ export async function saveAccessToken(token) {
   accessToken.setValue(token);
 }
 
-/** Signs out on this device: the socket closes, and the query cache and the Redux store reset. */
+/** Signs out on this device: the socket closes, and the query cache and the live world reset. */
 export async function clearAccessToken() {
   accessToken.setValue(null);
   await AsyncStorage.removeItem(STORAGE_KEYS.accessToken);

@@ -10,7 +10,6 @@ import { Fragment } from 'react';
 import { AppProviders } from '../AppProviders.js';
 import { OverlayProvider } from '../components/ui/OverlayProvider.js';
 import { CurrentUserContext } from '../data/currentUser.js';
-import { createStore } from '../store.js';
 import { buildUser } from './buildUser.js';
 import { createTestServices } from './createTestServices.js';
 
@@ -42,21 +41,19 @@ function EmptyScreen() {
  * @param {object} [options]
  * @param {object | null} [options.user] What `useCurrentUser` returns.
  * @param {object} [options.services] Added to the default test services.
- * @param {object} [options.preloadedState] The initial Redux state.
  * @param {object} [options.params] What `useRoute().params` returns.
  * @param {string[]} [options.routeNames] Empty screens that `element` may navigate to.
- * @returns The render result, with `store` and `navigation` (see `getCurrentRoute`).
+ * @returns The render result, with `navigation` (see `getCurrentRoute`).
  */
 export async function renderWithProviders(
   element,
-  { user = buildUser(), services, preloadedState, params, routeNames = [] } = {},
+  { user = buildUser(), services, params, routeNames = [] } = {},
 ) {
-  const store = createStore(preloadedState);
   const navigation = createNavigationContainerRef();
   const initialState = { routes: [{ name: 'Tabs' }, { name: 'Subject', params }] };
 
   const result = await render(
-    <AppProviders services={createTestServices(services)} store={store}>
+    <AppProviders services={createTestServices(services)}>
       <CurrentUserContext value={user}>
         <NavigationContainer ref={navigation} initialState={initialState}>
           <OverlayProvider>
@@ -71,5 +68,5 @@ export async function renderWithProviders(
       </CurrentUserContext>
     </AppProviders>,
   );
-  return { ...result, store, navigation };
+  return { ...result, navigation };
 }

@@ -127,10 +127,13 @@ export function createSessionConnection(world) {
     setStatus('idle');
   }
 
-  subscribeToSignOut(() => {
+  /** Leaves the session and discards the world's state. */
+  function resetSession() {
     leaveSession();
     world.reset();
-  });
+  }
 
-  return { joinSession, leaveSession };
+  subscribeToSignOut(resetSession);
+
+  return { joinSession, leaveSession, resetSession };
 }
