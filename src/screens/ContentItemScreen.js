@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import { canManageContent } from '@rotunda/protocol/content.js';
 import { useContentItem } from '../components/content/api.js';
 import { ContentActions } from '../components/content/ContentActions.js';
@@ -9,12 +9,13 @@ import { ContentPreview } from '../components/content/ContentPreview.js';
 import { ReportContentButton } from '../components/reports/ReportContentButton.js';
 import { CardSkeleton } from '../components/ui/CardSkeleton.js';
 import { StackScreen } from '../components/ui/StackScreen.js';
+import { useCloseScreen } from '../components/ui/useCloseScreen.js';
 import { useCurrentUser } from '../data/currentUser.js';
 
 const SKELETON_CARD_HEIGHT = 240;
 
 export function ContentItemScreen() {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const user = useCurrentUser();
   const { item, query } = useContentItem(useRoute().params.contentId);
 
@@ -37,7 +38,7 @@ export function ContentItemScreen() {
       action={<ReportContentButton item={item} />}
     >
       <ContentPreview key={item.id} item={item} />
-      {canManageContent(user, item) && <ContentActions item={item} onDeleted={navigation.goBack} />}
+      {canManageContent(user, item) && <ContentActions item={item} onDeleted={closeScreen} />}
       <ContentDetails item={item} />
     </StackScreen>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { getAvailableTiers } from '@rotunda/protocol/organisations.js';
 import { TierPicker } from '../components/administration/TierPicker.js';
 import { EmailListField } from '../components/emailList/EmailListField.js';
@@ -6,13 +5,14 @@ import { useInvitationForm } from '../components/members/useInvitationForm.js';
 import { Button } from '../components/ui/Button.js';
 import { FieldError } from '../components/ui/FieldError.js';
 import { StackScreen } from '../components/ui/StackScreen.js';
+import { useCloseScreen } from '../components/ui/useCloseScreen.js';
 import { useUnsavedChangesGuard } from '../components/ui/useUnsavedChangesGuard.js';
 import { useCurrentUser } from '../data/currentUser.js';
 
 export function InviteMembersScreen() {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { organisation } = useCurrentUser();
-  const form = useInvitationForm(() => navigation.goBack());
+  const form = useInvitationForm(closeScreen);
   useUnsavedChangesGuard(form.hasUnsavedChanges);
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { DEFAULT_AVATAR } from '@rotunda/protocol/avatarOptions.js';
 import { DISPLAY_NAME_LENGTH } from '@rotunda/protocol/limits.js';
 import { getLengthError, normalizeLine } from '@rotunda/protocol/text.js';
@@ -7,6 +6,7 @@ import { Keyboard } from 'react-native';
 import { apiClient } from '../../data/apiClient.js';
 import { setCurrentUser, useCurrentUser } from '../../data/currentUser.js';
 import { playHaptic } from '../ui/haptics.js';
+import { useCloseScreen } from '../ui/useCloseScreen.js';
 import { useForm } from '../ui/useForm.js';
 import { useUnsavedChangesGuard } from '../ui/useUnsavedChangesGuard.js';
 
@@ -22,7 +22,7 @@ const FRAMING_BY_FIELD = {
 /** Owns the display name and the avatar being edited, and saves them. */
 export function useAvatarForm() {
   const user = useCurrentUser();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const nameInputRef = useRef(null);
   const [framing, setFraming] = useState('fullBody');
   const isEditing = user.avatar !== null;
@@ -42,7 +42,7 @@ export function useAvatarForm() {
     playHaptic('success');
     // On the first run, the navigator replaces this screen once the user has an avatar.
     setCurrentUser(response.data);
-    if (isEditing && navigation.isFocused()) navigation.goBack();
+    if (isEditing) closeScreen();
   }
 
   const form = useForm({

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useCloseScreen } from '../ui/useCloseScreen.js';
 import { useForm } from '../ui/useForm.js';
 import { useToast } from '../ui/useToast.js';
 import { useUnsavedChangesGuard } from '../ui/useUnsavedChangesGuard.js';
@@ -10,7 +10,7 @@ import { getChangedSettings, getFormValues, validateSettings } from './sessionSe
 
 /** Saves the changed settings of `session`, then closes the screen. */
 export function useSessionSettingsForm(session) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { showToast } = useToast();
   const [initialValues] = useState(() => getFormValues(session));
   const isSessionClosed = useWorldSelector(selectConnection).status === 'closed';
@@ -20,8 +20,7 @@ export function useSessionSettingsForm(session) {
     const changes = getChangedSettings(values, initialValues);
     if (Object.keys(changes).length > 0) await updateSession(session.id, changes);
     showToast('Settings saved', { tone: 'success' });
-    // After Back during the request, a second `goBack` would leave World view.
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   const form = useForm({

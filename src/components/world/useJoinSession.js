@@ -31,7 +31,9 @@ export function useJoinSession() {
         setJoiningPath(null);
       }
       playHaptic('success');
-      if (replace && !isWorldOpen) navigation.dispatch(StackActions.replace(WORLD_ROUTE_NAME));
+      // After Back during the request, `replace` would remove the screen below the calling one.
+      const shouldReplace = replace && !isWorldOpen && navigation.isFocused();
+      if (shouldReplace) navigation.dispatch(StackActions.replace(WORLD_ROUTE_NAME));
       else navigation.navigate(WORLD_ROUTE_NAME, undefined, { pop: true });
     },
     [navigation],

@@ -16,7 +16,8 @@ export function useNewWorldForm() {
         ...parseBranding(values),
         templateId: values.templateId,
       });
-      navigation.replace('WorldEditor', { locationId: id });
+      // After Back during the request, `replace` would remove the tabs.
+      if (navigation.isFocused()) navigation.replace('WorldEditor', { locationId: id });
     },
   });
   useUnsavedChangesGuard(form.hasUnsavedChanges);

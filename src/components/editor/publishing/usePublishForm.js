@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { ApiError } from '../../../data/apiError.js';
 import { updateContent } from '../../content/api.js';
 import { playHaptic } from '../../ui/haptics.js';
+import { useCloseScreen } from '../../ui/useCloseScreen.js';
 import { useConfirm } from '../../ui/useConfirm.js';
 import { useForm } from '../../ui/useForm.js';
 import { useToast } from '../../ui/useToast.js';
@@ -12,7 +12,7 @@ const AUDIENCES = { org: 'your organisation', public: 'everyone on Rotunda' };
 
 /** Saves, publishes and closes the editor. It offers to resolve the refusals that the user can. */
 export function usePublishForm(cover) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const editor = useEditor();
   const confirm = useConfirm();
   const { showToast } = useToast();
@@ -65,7 +65,7 @@ export function usePublishForm(cover) {
     if (!(await requestPublication({ scope, revision }))) return;
     playHaptic('success');
     showToast(`${editor.document.name} is published`, { tone: 'success' });
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   return useForm({

@@ -24,7 +24,8 @@ export function useEventForm(initialValues, editedEvent) {
     invalidateResources([EVENTS_RESOURCE]);
     enableReminders();
     showToast(editedEvent ? 'Changes saved' : 'Event scheduled', { tone: 'success' });
-    navigation.popTo('Event', { eventId: event.id });
+    // After Back during the request, `popTo` would replace the tabs.
+    if (navigation.isFocused()) navigation.popTo('Event', { eventId: event.id });
   }
 
   const form = useForm({

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { getEmailListError } from '@rotunda/protocol/emailList.js';
 import { invalidateResources } from '../../../data/queryClient.js';
 import { formatCount } from '../../../global/formatters.js';
+import { useCloseScreen } from '../../ui/useCloseScreen.js';
 import { useForm } from '../../ui/useForm.js';
 import { useToast } from '../../ui/useToast.js';
 import { useUnsavedChangesGuard } from '../../ui/useUnsavedChangesGuard.js';
@@ -17,13 +17,13 @@ function describeResult({ invitedCount, alreadyInvitedCount }) {
 }
 
 export function useGuestInvitationForm(eventId) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { showToast } = useToast();
 
   async function sendInvitations({ emails }) {
     showToast(describeResult(await inviteGuests(eventId, emails)), { tone: 'success' });
     invalidateResources([EVENTS_RESOURCE]);
-    navigation.goBack();
+    closeScreen();
   }
 
   const form = useForm({

@@ -4,6 +4,7 @@ import { ContentFormSheet } from '../../content/ContentFormSheet.js';
 import { SCOPES, formatSize } from '../../content/contentLabels.js';
 import { ListGroup } from '../../ui/ListGroup.js';
 import { ListRow } from '../../ui/ListRow.js';
+import { useCloseScreen } from '../../ui/useCloseScreen.js';
 import { useRecordingActions } from './useRecordingActions.js';
 
 const SCOPE_DESCRIPTIONS = { private: 'Only you and the people you share it with' };
@@ -11,7 +12,8 @@ const SCOPE_DESCRIPTIONS = { private: 'Only you and the people you share it with
 /** What the host, or an admin of an org recording's organisation, can do with `recording`. */
 export function RecordingActions({ recording }) {
   const navigation = useNavigation();
-  const actions = useRecordingActions(recording, navigation.goBack);
+  const closeScreen = useCloseScreen();
+  const actions = useRecordingActions(recording, closeScreen);
   const canShare = useCurrentUser().id === recording.hostId && recording.state === 'ready';
   const scope = SCOPES[recording.scope];
   const openSharing = () => navigation.navigate('ShareRecording', { recordingId: recording.id });
