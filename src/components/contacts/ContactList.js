@@ -1,6 +1,6 @@
-import { useSearchText } from '../locations/useSearchText.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { SearchField } from '../ui/SearchField.js';
+import { useSearchText } from '../ui/useSearchText.js';
 import { useContactsQuery } from './api.js';
 import { CardList } from './CardList.js';
 

@@ -1,4 +1,4 @@
-import { useAction } from '../administration/useAction.js';
+import { useAction } from '../ui/useAction.js';
 import { CONTACTS_RESOURCE, agreeToExchange, endExchange } from './api.js';
 
 /** @param {import('./api.js').Card} card */
