@@ -7,6 +7,7 @@ ALTER TABLE location_versions
   -- The private ones among them, which their owner published for the location's participants.
   ADD granted_content_ids uuid[] NOT NULL DEFAULT '{}';
 CREATE INDEX ON location_versions USING gin (content_ids);
+CREATE INDEX ON location_versions (logo_file_name);
 
 -- Every client location has one until it is deleted. The locations row outlives the deletion,
 -- because closed sessions and past events refer to it.

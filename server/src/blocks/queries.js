@@ -41,17 +41,3 @@ export function findBlockLists(database, userIds) {
     [userIds],
   );
 }
-
-/** Returns the users whom `userId` has blocked or is blocked by. */
-export async function findBlockRelatedUserIds(database, userId) {
-  const [{ blockedUserIds, blockingUserIds }] = await findBlockLists(database, [userId]);
-  return [...blockedUserIds, ...blockingUserIds];
-}
-
-export async function hasBlockBetween(database, userId, otherUserId) {
-  const { isBlocked } = await database.queryOne('SELECT is_blocked_between($1, $2) AS is_blocked', [
-    userId,
-    otherUserId,
-  ]);
-  return isBlocked;
-}

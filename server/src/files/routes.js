@@ -1,7 +1,7 @@
 import { authenticateTokenHashes, isAccountActive } from '../auth/accessTokens.js';
 import { ApiError } from '../platform/errors.js';
 import { isFileUrlValid } from './fileUrls.js';
-import { sendStoredFile } from './sendStoredFile.js';
+import { createFileNotFoundError, sendStoredFile } from './sendStoredFile.js';
 
 async function authenticateViewer(context, file, query) {
   if (isFileUrlValid(context, file, query)) {
@@ -25,7 +25,7 @@ export function registerFileKind(context, kind, findStorageKey) {
     const viewer = await authenticateViewer(context, file, request.query);
     const isOtherUser = request.user && request.user.id !== viewer.id;
     const storageKey = isOtherUser ? null : await findStorageKey(viewer, file);
-    if (!storageKey) throw new ApiError('not_found', "We couldn't find that file.");
+    if (!storageKey) throw createFileNotFoundError();
     await sendStoredFile(context, request, response, storageKey);
   });
 }

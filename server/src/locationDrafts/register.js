@@ -1,4 +1,5 @@
 import { canManageLocation, isOrganisationMember } from '#protocol/permissions.js';
+import { deleteRestrictedLogos } from '../locationImages/storage.js';
 import { canSeeLocation } from '../locations/service.js';
 import { eraseUserLocations } from './deletion.js';
 import {
@@ -35,6 +36,7 @@ export function registerLocationDrafts(context) {
   hooks.add('beforeContentRestriction', (restriction) =>
     listAffectedLocationNames(context, restriction),
   );
+  hooks.add('contentChanged', ({ contentId }) => deleteRestrictedLogos(context, contentId));
   hooks.add('organisationAssetsTransferring', ({ transaction, ...transfer }) =>
     transferOrganisationLocations(transaction, transfer),
   );

@@ -30,3 +30,18 @@ export async function hasSessionAtLocation(database, user, locationId) {
   );
   return hasSession;
 }
+
+/**
+ * Removes the logo from each version whose location has a wider scope than the logo's content
+ * item, or from every version once the item is deleted. Returns a `locationId` for each version.
+ */
+export function clearRestrictedLogos(database, contentId, logoFileName) {
+  return database.query(
+    `UPDATE location_versions SET logo_file_name = NULL FROM locations
+     WHERE logo_file_name = $2 AND locations.id = location_id AND NOT EXISTS (
+       SELECT FROM content_items item
+       WHERE item.id = $1 AND (item.scope IN ('public', locations.scope) OR locations.scope = 'private'))
+     RETURNING location_id`,
+    [contentId, logoFileName],
+  );
+}

@@ -1,8 +1,7 @@
 import { canManageLocation } from '#protocol/permissions.js';
 import { registerFileKind } from '../files/routes.js';
-import { sendStoredFile } from '../files/sendStoredFile.js';
+import { createFileNotFoundError, sendStoredFile } from '../files/sendStoredFile.js';
 import { canSeeLocation } from '../locations/service.js';
-import { ApiError } from '../platform/errors.js';
 import { LOCATION_FILE_KIND } from './imageUrls.js';
 import { findImageReferences, hasSessionAtLocation } from './queries.js';
 import { getImageKey } from './storage.js';
@@ -31,7 +30,7 @@ export function registerLocationImageRoutes(context) {
   context.router.get('/locations/:locationId/images/:fileName', async (request, response) => {
     const { locationId, fileName } = request.params;
     const storageKey = await findImageKey(context, request.user, locationId, fileName);
-    if (!storageKey) throw new ApiError('not_found', "We couldn't find that file.");
+    if (!storageKey) throw createFileNotFoundError();
     await sendStoredFile(context, request, response, storageKey);
   });
 }

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { getFileKey } from '../content/storageKeys.js';
 import { JPEG_QUALITY, resizeWithin } from '../conversion/images.js';
 import { ApiError } from '../platform/errors.js';
+import { clearRestrictedLogos } from './queries.js';
 
 const COVER_SIZE = { width: 960, height: 600 };
 /** Above the resolution of any phone or tablet screen. */
@@ -35,15 +36,27 @@ export async function storeCover({ storage }, locationId, jpegBytes) {
   return fileName;
 }
 
+function getLogoFileName(contentId) {
+  return `logo-${contentId}.png`;
+}
+
 /** Stores a copy of an image content item as a logo, and returns its file name. */
 export async function storeLogo({ storage }, locationId, item) {
-  const fileName = `logo-${item.id}.png`;
+  const fileName = getLogoFileName(item.id);
   const logoKey = getImageKey(locationId, fileName);
   if (!(await storage.exists(logoKey))) {
     const image = sharp(await storage.getBytes(getFileKey(item, item.fileName)));
     await storage.put(logoKey, await resizeWithin(image, MAX_LOGO_SIZE).png().toBuffer());
   }
   return fileName;
+}
+
+/** Deletes the copies of a content item that its deletion or narrower scope no longer allows. */
+export async function deleteRestrictedLogos({ database, storage }, contentId) {
+  const fileName = getLogoFileName(contentId);
+  for (const { locationId } of await clearRestrictedLogos(database, contentId, fileName)) {
+    await storage.delete(getImageKey(locationId, fileName));
+  }
 }
 
 export function deleteLocationImages({ storage }, locationId) {

@@ -1,9 +1,9 @@
 import { findInvitationByEmail } from '../organisationInvitations/queries.js';
-import { addMember } from '../organisations/membership.js';
+import { addMember, findLockedUser } from '../organisations/membership.js';
 import { notifyMembershipChanged } from '../organisations/notifications.js';
 import { ApiError } from '../platform/errors.js';
 import { findUser, findUserByEmail, upsertUser } from '../users/queries.js';
-import { findProvider, findUserByAuthId, updateIdentity } from './queries.js';
+import { findProvider, findUserByAuthId, updateAddressedRows, updateIdentity } from './queries.js';
 
 const AUTH_ID_PREFIX = 'oidc|';
 
@@ -18,12 +18,17 @@ function createAddressConflictError(email) {
   );
 }
 
-/** Follows a change of address at the provider. */
+/** Follows a change of address at the provider, which can give the previous one to someone else. */
 async function updateBoundUser(database, user, identity) {
   if (user.email === identity.email) return;
   if (await findUserByEmail(database, identity.email))
     throw createAddressConflictError(identity.email);
-  await updateIdentity(database, user.id, identity);
+  await database.runTransaction(async (transaction) => {
+    const { email: previousEmail } = await findLockedUser(transaction, user.id);
+    if (previousEmail === identity.email) return;
+    await updateIdentity(transaction, user.id, identity);
+    await updateAddressedRows(transaction, previousEmail, identity.email);
+  });
 }
 
 /** Binds a new identity to the account with its address, which is created if necessary. */

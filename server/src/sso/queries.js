@@ -5,6 +5,14 @@ const SELECT_PROVIDERS = `
     (SELECT to_jsonb(organisations) FROM organisations WHERE id = org_id) AS organisation
   FROM identity_providers`;
 
+/** The tables that refer to a user by address. An address is unique for each `keyColumns` value. */
+const ADDRESSED_TABLES = [
+  { table: 'event_invitations', emailColumn: 'email', keyColumns: 'event_id' },
+  { table: 'notifications', emailColumn: 'recipient_email', keyColumns: 'subject_id, kind' },
+  { table: 'organisation_invitations', emailColumn: 'email', keyColumns: 'org_id' },
+  { table: 'recording_shares', emailColumn: 'email', keyColumns: 'recording_id' },
+];
+
 export function findProvider(database, orgId) {
   return database.queryOne(`${SELECT_PROVIDERS} WHERE org_id = $1`, [orgId]);
 }
@@ -109,4 +117,19 @@ export function updateIdentity(database, userId, { authId, email }) {
     authId,
     email,
   ]);
+}
+
+/** Where both addresses have a row, the one of `previousEmail` is kept. */
+export async function updateAddressedRows(transaction, previousEmail, email) {
+  for (const { table, emailColumn, keyColumns } of ADDRESSED_TABLES) {
+    await transaction.query(
+      `DELETE FROM ${table} WHERE ${emailColumn} = $2
+         AND (${keyColumns}) IN (SELECT ${keyColumns} FROM ${table} WHERE ${emailColumn} = $1)`,
+      [previousEmail, email],
+    );
+    await transaction.query(`UPDATE ${table} SET ${emailColumn} = $2 WHERE ${emailColumn} = $1`, [
+      previousEmail,
+      email,
+    ]);
+  }
 }

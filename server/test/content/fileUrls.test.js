@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MIN_FILE_URL_LIFETIME_MS } from '#protocol/content.js';
 import { MINUTE_MS } from '#protocol/limits.js';
+import { getItemPrefix } from '../../src/content/storageKeys.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createReadyContent, requestFile } from '../support/testContent.js';
 
@@ -136,4 +137,12 @@ test('replaces an expired URL with a valid one', async () => {
 
   await requestFile(item.fileUrl).expect(403);
   await requestFile(renewedItem.fileUrl).expect(200);
+});
+
+test('returns 404 between the deletion of the files and of their row', async () => {
+  const item = await createReadyContent(server, owner);
+
+  await server.context.storage.deleteAll(getItemPrefix(item));
+
+  await requestFile(item.fileUrl).expect(404);
 });

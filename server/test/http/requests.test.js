@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import sharp from 'sharp';
+import { AVATAR_RATE_LIMIT } from '../../src/users/service.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { joinLocation } from '../support/testSessions.js';
 
@@ -22,6 +23,13 @@ describe('PUT /me/avatar', () => {
 
   test('accepts a name of 32 code points outside the Basic Multilingual Plane', async () => {
     assert.equal((await saveAvatar({ displayName: '𠮷'.repeat(32) })).status, 200);
+  });
+
+  test('returns 429 past the rate limit', async (testContext) => {
+    await saveAvatar().expect(200);
+    testContext.mock.property(AVATAR_RATE_LIMIT, 'limit', 1);
+
+    await saveAvatar().expect(429);
   });
 
   const INVALID_CHANGES = {

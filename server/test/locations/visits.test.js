@@ -202,6 +202,27 @@ describe('covers and logos', () => {
     await requestLogo(guest.user, guest.snapshot.location).expect(200);
   });
 
+  const LOGO_ITEM_CHANGES = [
+    { description: 'deleted', method: 'delete', expectedStatus: 404 },
+    {
+      description: 'made private',
+      method: 'patch',
+      body: { scope: 'private' },
+      expectedStatus: 404,
+    },
+    { description: 'renamed', method: 'patch', body: { title: 'Logo' }, expectedStatus: 200 },
+  ];
+  for (const { description, method, body, expectedStatus } of LOGO_ITEM_CHANGES) {
+    test(`returns ${expectedStatus} for a public logo after its item is ${description}`, async () => {
+      const logo = await createReadyContent(server, owner, { scope: 'public' });
+      const { logoUrl } = await createPublishedLocation(owner, { logoContentId: logo.id });
+
+      await owner[method](`/content/${logo.id}`).query({ confirmed: true }).send(body);
+
+      await requestFile(logoUrl).expect(expectedStatus);
+    });
+  }
+
   test('returns 400 for a cover that is not a JPEG', async () => {
     await requestCoverUpload(owner, await createLocationDraft(owner), await createPng()).expect(
       400,

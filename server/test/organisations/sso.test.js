@@ -5,6 +5,7 @@ import { DAY_MS, MINUTE_MS } from '#protocol/limits.js';
 import { configureSso } from '../../src/admin/configureSso.js';
 import { startIdentityProvider } from '../support/identityProvider.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
+import { requestInvitations, scheduleEvent } from '../support/testEvents.js';
 import { createApiClient } from '../support/testUsers.js';
 import {
   authorize,
@@ -108,6 +109,16 @@ test('follows a subject to its new address', async () => {
   const { user } = await signInWithSso(server, email, { subject: 'renamed' });
 
   assert.partialDeepStrictEqual(user, { id: original.id, email });
+});
+
+test("moves an event invitation to a subject's new address", async () => {
+  const { user } = await signInWithSso(server, createEmail(), { subject: 'invited' });
+  const { host, event } = await scheduleEvent(server, { visibility: 'private' });
+  await requestInvitations(host, event, user.email).expect(201);
+
+  const { token } = await signInWithSso(server, createEmail(), { subject: 'invited' });
+
+  await createApiClient(server.url, token).get(`/events/${event.id}`).expect(200);
 });
 
 test('returns 409 for a second subject with the address of a bound account', async () => {
