@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import {
   COMPANY_LENGTH,
   JOB_TITLE_LENGTH,
@@ -13,6 +12,7 @@ import { ScrollBody } from '../ui/ScrollBody.js';
 import { Section } from '../ui/Section.js';
 import { Text } from '../ui/Text.js';
 import { TextField } from '../ui/TextField.js';
+import { useCloseScreen } from '../ui/useCloseScreen.js';
 import { useForm } from '../ui/useForm.js';
 import { useToast } from '../ui/useToast.js';
 import { useUnsavedChangesGuard } from '../ui/useUnsavedChangesGuard.js';
@@ -32,7 +32,7 @@ function buildPreview({ displayName, avatar, organisation }, values) {
 
 /** Fills a StackScreen that has `scroll={false}`. */
 export function OwnCardForm({ savedFields }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const user = useCurrentUser();
   const { showToast } = useToast();
   const form = useForm({
@@ -41,7 +41,7 @@ export function OwnCardForm({ savedFields }) {
     async onSubmit(values) {
       await saveOwnCard(values);
       showToast('Your card is saved.', { tone: 'success' });
-      navigation.goBack();
+      closeScreen();
     },
   });
   useUnsavedChangesGuard(form.hasUnsavedChanges);
