@@ -8,7 +8,8 @@ export default defineConfig({
   testDir: 'e2e',
   testIgnore: '**/screenshots/**',
   globalSetup: path.join(import.meta.dirname, 'e2e/support/exportPreview.js'),
-  workers: 1,
+  // One worker for every two cores.
+  workers: '50%',
   retries: 0,
   forbidOnly: true,
   reporter: 'list',

@@ -14,7 +14,9 @@ function createMissingDatabase(databaseUrl) {
       databaseName,
     ]);
     if (rowCount === 0)
-      await client.query(`CREATE DATABASE ${client.escapeIdentifier(databaseName)}`);
+      await client.query(
+        `CREATE DATABASE ${client.escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`,
+      );
   });
 }
 

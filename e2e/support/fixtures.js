@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { createTemplateDatabase } from '../../server/test/support/testDatabase.js';
 import { startTestServer } from '../../server/test/support/testServer.js';
 import { STORAGE_KEYS } from '../../src/data/storageKeys.js';
 import { closeSocketsWhenOffline } from './network.js';
@@ -40,9 +41,19 @@ export const test = baseTest.extend({
     { scope: 'worker' },
   ],
 
+  templateName: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+    async ({}, provide) => {
+      const database = await createTemplateDatabase();
+      await provide(database.name);
+      await database.drop();
+    },
+    { scope: 'worker' },
+  ],
+
   /** The real server, with a database of its own for each test. */
-  server: async ({ serverOptions }, provide) => {
-    const server = await startTestServer(serverOptions);
+  server: async ({ serverOptions, templateName }, provide) => {
+    const server = await startTestServer({ ...serverOptions, templateName });
     await provide(server);
     await server.stop();
   },

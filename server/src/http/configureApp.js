@@ -11,6 +11,23 @@ import { createErrorHandler } from './errorHandler.js';
 const OPENAPI_PATH = path.resolve(import.meta.dirname, '../../openapi.yaml');
 const MAX_JSON_BODY_SIZE = '512kb';
 
+const validatorCache = new Map();
+
+/** The servers of one process share a validator, because compiling its schemas is slow. */
+function getValidator(validateResponses) {
+  if (!validatorCache.has(validateResponses)) {
+    const validator = OpenApiValidator.middleware({
+      apiSpec: OPENAPI_PATH,
+      fileUploader: false,
+      validateApiSpec: false,
+      validateResponses,
+      validateSecurity: { handlers: { bearerAuth: (request) => Boolean(request.user) } },
+    });
+    validatorCache.set(validateResponses, validator);
+  }
+  return validatorCache.get(validateResponses);
+}
+
 /** Logs the route template. A URL or header can hold a token, a code or a signature. */
 function createRequestLogger(logger) {
   const describeRequest = (request, response) => ({
@@ -46,15 +63,7 @@ export function configureApp(app, context) {
   );
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
   app.use(createAuthentication(context));
-  app.use(
-    OpenApiValidator.middleware({
-      apiSpec: OPENAPI_PATH,
-      fileUploader: false,
-      validateApiSpec: false,
-      validateResponses: config.validateResponses,
-      validateSecurity: { handlers: { bearerAuth: (request) => Boolean(request.user) } },
-    }),
-  );
+  app.use(getValidator(config.validateResponses));
   app.use(refuseInactiveAccount);
   app.use(router);
   app.use(() => {

@@ -1,8 +1,10 @@
+import { createRequire } from 'node:module';
 import { Disk } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
-import { S3Driver } from 'flydrive/drivers/s3';
 
 function createS3Driver(config) {
+  // Loaded here, so that a node on local disk does not load the S3 client.
+  const { S3Driver } = createRequire(import.meta.url)('flydrive/drivers/s3');
   return new S3Driver({
     endpoint: config.s3Endpoint,
     bucket: config.s3Bucket,

@@ -13,14 +13,15 @@ import { createOrganisation, createUser } from './testUsers.js';
  * Starts the real server in this process, with its own database and storage directory. Without a
  * `mailer`, messages are collected in `sentEmails`.
  *
- * @param {{ settings?: Record<string, string>, clock?: object, mailer?: object, replyProvider?: object }} [options]
+ * @param {{ settings?: Record<string, string>, templateName?: string, clock?: object, mailer?: object, replyProvider?: object }} [options]
  */
 export async function startTestServer({
   settings,
+  templateName,
   clock = createTestClock(),
   ...dependencies
 } = {}) {
-  const database = await createTestDatabase();
+  const database = await createTestDatabase(templateName);
   const storageDirectory = await mkdtemp(path.join(os.tmpdir(), 'rotunda-storage-'));
   const defaultSettings = await createTestSettings({ databaseUrl: database.url, storageDirectory });
   const config = loadConfig({ ...defaultSettings, ...settings });
