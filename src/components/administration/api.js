@@ -3,10 +3,13 @@ import { apiClient } from '../../data/apiClient.js';
 import { useApiQuery } from '../../data/useApiQuery.js';
 import { usePagedQuery } from '../../data/usePagedQuery.js';
 
+/** @typedef {import('../../data/apiTypes').components['schemas']['AdministrationSummary']} AdministrationSummary */
+/** @typedef {import('../../data/apiTypes').components['schemas']['Tier']} Tier */
+
 /** The `resources:changed` name of everything that admins and operators manage. */
 export const ADMINISTRATION_RESOURCE = 'administration';
 
-export function useAdministrationQuery(path, params) {
+function useAdministrationQuery(path, params) {
   return useApiQuery({ queryKey: [ADMINISTRATION_RESOURCE, path, params], path, params });
 }
 
@@ -19,7 +22,11 @@ export function useAdministrationList(path, params, queryOptions) {
   });
 }
 
-/** @param {'admin' | 'operator'} role */
+/**
+ * Queries the {@link AdministrationSummary}.
+ *
+ * @param {'admin' | 'operator'} role
+ */
 export function useSummaryQuery(role) {
   return useAdministrationQuery('/administration/summary', { role });
 }
@@ -37,6 +44,7 @@ export function useOrganisationStorageQuery() {
   });
 }
 
+/** @param {Tier} tier */
 export async function approveUpgradeRequest(requestId, tier) {
   await apiClient.post(`/upgrade-requests/${requestId}/approve`, { tier });
 }

@@ -1,9 +1,14 @@
 import { apiClient } from '../../data/apiClient.js';
 import { usePagedQuery } from '../../data/usePagedQuery.js';
 
+/** @typedef {import('../../data/apiTypes').paths['/sessions/{sessionId}/bans']['get']['responses'][200]['content']['application/json']} BanPage */
+
 export const BANS_RESOURCE = 'bans';
 
-/** Refetches on each use, because the server does not announce another host's changes. */
+/**
+ * Queries each {@link BanPage} of a session.
+ * Refetches on each use, because the server does not announce another host's changes.
+ */
 export function useBansQuery(sessionId, queryOptions) {
   return usePagedQuery({
     queryKey: [BANS_RESOURCE, sessionId],

@@ -4,6 +4,8 @@ import { useApiQuery } from '../../data/useApiQuery.js';
 import { usePagedQuery } from '../../data/usePagedQuery.js';
 import { SESSIONS_RESOURCE } from '../sessions/api.js';
 
+/** @typedef {import('../../data/apiTypes').paths['/sessions/{sessionId}/invites']['post']['responses'][201]['content']['application/json']} CreatedInvite */
+
 export const INVITES_RESOURCE = 'invites';
 
 function getInviteQueryOptions(token) {
@@ -33,6 +35,7 @@ export function useSessionInvitesQuery(sessionId) {
   });
 }
 
+/** @returns {Promise<CreatedInvite>} */
 export async function createInvite(sessionId) {
   const response = await apiClient.post(`/sessions/${sessionId}/invites`, {});
   return response.data;

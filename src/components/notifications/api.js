@@ -2,9 +2,14 @@ import { apiClient } from '../../data/apiClient.js';
 import { useApiQuery } from '../../data/useApiQuery.js';
 import { usePagedQuery } from '../../data/usePagedQuery.js';
 
+/** @typedef {import('../../data/apiTypes').components['schemas']['Notification']} Notification */
+
 export const NOTIFICATIONS_RESOURCE = 'notifications';
 
-/** Refetches on each use, because the server does not announce rows deleted with their subject. */
+/**
+ * Queries a paged list of {@link Notification}.
+ * Refetches on each use, because the server does not announce rows deleted with their subject.
+ */
 export function useNotificationsQuery() {
   return usePagedQuery({
     queryKey: [NOTIFICATIONS_RESOURCE, 'list'],

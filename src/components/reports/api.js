@@ -1,5 +1,8 @@
 import { apiClient } from '../../data/apiClient.js';
 
+/** @typedef {import('../../data/apiTypes').paths['/reports']['post']['requestBody']['content']['application/json']} NewReport */
+
+/** @param {NewReport} report */
 export async function createReport(report) {
   await apiClient.post('/reports', report);
 }

@@ -3,6 +3,8 @@ import { apiClient } from '../../data/apiClient.js';
 import { useApiQuery } from '../../data/useApiQuery.js';
 import { usePagedQuery } from '../../data/usePagedQuery.js';
 
+/** @typedef {import('../../data/apiTypes').components['schemas']['Session']} Session */
+
 export const SESSIONS_RESOURCE = 'sessions';
 
 export function getSessionJoinPath(sessionId) {
@@ -36,11 +38,13 @@ export function useSessionQuery(sessionId) {
   });
 }
 
+/** @returns {Promise<Session>} */
 export async function createSession(settings) {
   const response = await apiClient.post('/sessions', settings);
   return response.data;
 }
 
+/** @returns {Promise<Session>} */
 export async function updateSession(sessionId, changes) {
   const response = await apiClient.patch(`/sessions/${sessionId}`, changes);
   return response.data;

@@ -1,7 +1,10 @@
 import { apiClient } from '../../data/apiClient.js';
 
+/** @typedef {import('../../data/apiTypes').components['schemas']['ContentItem']} ContentItem */
+
 const NO_TIMEOUT = 0;
 
+/** @returns {Promise<ContentItem>} */
 export async function createContentDraft({ title, type, scope }) {
   const response = await apiClient.post('/content', { title, type, scope });
   return response.data;
