@@ -83,7 +83,7 @@ test('a free outside guest is invited to a private event, RSVPs and joins', asyn
   });
 });
 
-test("an invite link survives sign-in and shows the time in the guest's zone", async ({
+test("an invite link survives sign-in and shows the time in the guest's time zone", async ({
   openApp,
   server,
 }) => {

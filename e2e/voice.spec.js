@@ -3,12 +3,12 @@ import { createSession } from '../server/test/support/testSessions.js';
 import { getButton } from './support/appActions.js';
 import { expect, test } from './support/fixtures.js';
 import { goOffline, goOnline } from './support/network.js';
+import { joinListedSession, joinOwnSession } from './support/sessionActions.js';
 import {
   WITH_VOICE,
   expectSilence,
   expectTone,
   getTrackVolumes,
-  joinHostedSession,
   unmuteMicrophone,
 } from './support/voiceActions.js';
 import { getOwnPose, joinPlaza, openPeople, teleportTo } from './support/worldActions.js';
@@ -30,8 +30,10 @@ async function startConversation({ server, openApp }, { isHostTalking = false } 
   const guest = await server.createUser({ displayName: 'Mina R' });
   const session = await createSession(host);
   const [hostPage, guestPage] = await Promise.all(
-    [host, guest].map(async (user) => joinHostedSession(await openApp(user, WITH_VOICE), session)),
+    [host, guest].map((user) => openApp(user, WITH_VOICE)),
   );
+  await joinOwnSession(hostPage);
+  await joinListedSession(guestPage);
   await unmuteMicrophone(isHostTalking ? hostPage : guestPage);
   await expectTone(isHostTalking ? guestPage : hostPage);
   return { session, host, guest, hostPage, guestPage };

@@ -2,7 +2,8 @@ import { createSession, joinSession } from '../../server/test/support/testSessio
 import { connectVoicePeer } from '../../server/test/support/testVoicePeer.js';
 import { getButton, openTab } from '../support/appActions.js';
 import { test } from '../support/fixtures.js';
-import { WITH_VOICE, joinHostedSession, unmuteMicrophone } from '../support/voiceActions.js';
+import { joinOwnSession } from '../support/sessionActions.js';
+import { WITH_VOICE, unmuteMicrophone } from '../support/voiceActions.js';
 import { getOwnPose, getPoseInFront, joinPlaza, openMenu } from '../support/worldActions.js';
 import { STILL_CANVAS } from '../support/worldCanvas.js';
 import { captureScreen } from './captureScreen.js';
@@ -16,7 +17,8 @@ test('voice as a host', async ({ openApp, server }) => {
   test.slow();
   const host = await server.createUser({ tier: 'plus' });
   const session = await createSession(host);
-  const page = await joinHostedSession(await openApp(host, getAppOptions('webrtc')), session);
+  const page = await openApp(host, getAppOptions('webrtc'));
+  await joinOwnSession(page);
   const guest = await joinSession(await server.createUser({ displayName: 'Mina R' }), session);
   await guest.moveTo(getPoseInFront(await getOwnPose(page), 5));
   await guest.request('mute', { muted: false });

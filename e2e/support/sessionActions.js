@@ -54,6 +54,12 @@ export async function openProfileRow(page, name) {
   await page.getByRole('button', { name }).click();
 }
 
+/** Joins "Design review" as its host. Explore does not list it while it is empty. */
+export async function joinOwnSession(page) {
+  await openProfileRow(page, 'Your sessions');
+  await joinListedSession(page);
+}
+
 /** Submits the password sheet, and waits for the server's answer. */
 export async function submitPassword(page, password) {
   await page.getByLabel('Session password').fill(password);
