@@ -4,10 +4,9 @@ import { AppearanceOptions } from '../components/avatarSetup/AppearanceOptions.j
 import { AvatarPreview } from '../components/avatarSetup/AvatarPreview.js';
 import { AvatarSetupHeader } from '../components/avatarSetup/AvatarSetupHeader.js';
 import { useAvatarForm } from '../components/avatarSetup/useAvatarForm.js';
-import { Button } from '../components/ui/Button.js';
-import { FieldError } from '../components/ui/FieldError.js';
 import { Panel } from '../components/ui/Panel.js';
 import { ScrollBody } from '../components/ui/ScrollBody.js';
+import { SubmitButton } from '../components/ui/SubmitButton.js';
 import { TextField } from '../components/ui/TextField.js';
 import { colors, sizes, spacing } from '../global/theme.js';
 
@@ -17,14 +16,7 @@ export function AvatarSetupScreen() {
   const { avatar } = form.values;
 
   const footer = (
-    <>
-      <FieldError message={form.submitError} />
-      <Button
-        label={form.isEditing ? 'Save changes' : 'Save and explore'}
-        loading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
-    </>
+    <SubmitButton form={form} label={form.isEditing ? 'Save changes' : 'Save and explore'} />
   );
 
   return (

@@ -1,9 +1,8 @@
 import { EmailListField } from '../components/emailList/EmailListField.js';
 import { InviteLinkSection } from '../components/events/guests/InviteLinkSection.js';
 import { useGuestInvitationForm } from '../components/events/guests/useGuestInvitationForm.js';
-import { Button } from '../components/ui/Button.js';
-import { FieldError } from '../components/ui/FieldError.js';
 import { StackScreen } from '../components/ui/StackScreen.js';
+import { SubmitButton } from '../components/ui/SubmitButton.js';
 
 export function InviteGuestsScreen({ route }) {
   const { event } = route.params;
@@ -12,12 +11,7 @@ export function InviteGuestsScreen({ route }) {
     <StackScreen
       title="Invite guests"
       subtitle={event.title}
-      footer={
-        <>
-          <FieldError message={form.submitError} />
-          <Button label="Send invitations" loading={form.isSubmitting} onPress={form.submitForm} />
-        </>
-      }
+      footer={<SubmitButton form={form} label="Send invitations" />}
     >
       <InviteLinkSection event={event} />
       <EmailListField {...form.getFieldProps('emails')} />

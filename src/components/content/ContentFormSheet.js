@@ -1,7 +1,6 @@
 import { TITLE_LENGTH } from '@rotunda/protocol/limits.js';
-import { Button } from '../ui/Button.js';
-import { FieldError } from '../ui/FieldError.js';
 import { Sheet } from '../ui/Sheet.js';
+import { SubmitButton } from '../ui/SubmitButton.js';
 import { TextField } from '../ui/TextField.js';
 import { useConfirmDiscard } from '../ui/useConfirmDiscard.js';
 import { ScopePicker } from './ScopePicker.js';
@@ -16,12 +15,7 @@ export function ContentFormSheet({
   ...sheetProps
 }) {
   const closeSheet = useConfirmDiscard(form.hasUnsavedChanges, onClose);
-  const footer = (
-    <>
-      <FieldError message={form.submitError} />
-      <Button label={submitLabel} loading={form.isSubmitting} onPress={form.submitForm} />
-    </>
-  );
+  const footer = <SubmitButton form={form} label={submitLabel} />;
 
   return (
     <Sheet onClose={closeSheet} footer={footer} {...sheetProps}>

@@ -1,17 +1,14 @@
 import { MAX_PARTICIPANTS, MIN_PARTICIPANTS, TITLE_LENGTH } from '@rotunda/protocol/limits.js';
-import { Button } from '../ui/Button.js';
-import { FieldError } from '../ui/FieldError.js';
 import { ListGroup } from '../ui/ListGroup.js';
 import { ListRow } from '../ui/ListRow.js';
 import { ScrollBody } from '../ui/ScrollBody.js';
 import { Section } from '../ui/Section.js';
 import { Stepper } from '../ui/Stepper.js';
+import { SubmitButton } from '../ui/SubmitButton.js';
 import { SwitchRow } from '../ui/SwitchRow.js';
 import { TextField } from '../ui/TextField.js';
 import { isSettingEditable } from './sessionSettings.js';
 import { VisibilityField } from './VisibilityField.js';
-
-const INVALID_FORM_MESSAGE = 'Check the highlighted field above.';
 
 /**
  * The form of Start a session, and with `session` that of Session settings. It fills a StackScreen
@@ -19,22 +16,9 @@ const INVALID_FORM_MESSAGE = 'Check the highlighted field above.';
  */
 export function SessionForm({ form, session, submitLabel, children }) {
   const isEditable = (settingName) => isSettingEditable(session?.kind ?? 'hosted', settingName);
-  // The field with the error can be scrolled out of view.
-  const hasFieldError = Object.values(form.errors).some(Boolean);
-
-  function getControlProps(name) {
-    return { value: form.values[name], onChange: (value) => form.setValue(name, value) };
-  }
 
   return (
-    <ScrollBody
-      footer={
-        <>
-          <FieldError message={hasFieldError ? INVALID_FORM_MESSAGE : form.submitError} />
-          <Button label={submitLabel} loading={form.isSubmitting} onPress={form.submitForm} />
-        </>
-      }
-    >
+    <ScrollBody footer={<SubmitButton form={form} label={submitLabel} summarizesErrors />}>
       {isEditable('title') && (
         <TextField
           label="Title"
@@ -60,7 +44,7 @@ export function SessionForm({ form, session, submitLabel, children }) {
                   label="maximum people"
                   min={MIN_PARTICIPANTS}
                   max={MAX_PARTICIPANTS}
-                  {...getControlProps('maxParticipants')}
+                  {...form.getControlProps('maxParticipants')}
                 />
               }
             />
@@ -69,7 +53,7 @@ export function SessionForm({ form, session, submitLabel, children }) {
                 icon="pin-outline"
                 title="Keep this session"
                 subtitle="It stays when everyone leaves"
-                {...getControlProps('persistent')}
+                {...form.getControlProps('persistent')}
               />
             )}
           </ListGroup>
@@ -81,13 +65,13 @@ export function SessionForm({ form, session, submitLabel, children }) {
             <SwitchRow
               title="Non-hosts may change location"
               subtitle="Everyone moves together"
-              {...getControlProps('allowNonHostLocation')}
+              {...form.getControlProps('allowNonHostLocation')}
             />
           )}
           <SwitchRow
             title="Non-hosts may load content"
             subtitle="Models, images and video"
-            {...getControlProps('allowNonHostContent')}
+            {...form.getControlProps('allowNonHostContent')}
           />
         </ListGroup>
       </Section>

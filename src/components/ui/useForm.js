@@ -35,6 +35,11 @@ export function useForm({ initialValues, validate, onSubmit, fieldByErrorCode = 
     };
   }
 
+  /** Returns the props that connect any other control to the value `name`. */
+  function getControlProps(name) {
+    return { value: values[name], onChange: (value) => setValue(name, value) };
+  }
+
   function resetForm(nextValues = initialValues) {
     setValues(nextValues);
     setSavedValues({ ...nextValues });
@@ -84,6 +89,7 @@ export function useForm({ initialValues, validate, onSubmit, fieldByErrorCode = 
     hasUnsavedChanges: isDirty && !isSubmitting,
     setValue,
     getFieldProps,
+    getControlProps,
     resetForm,
     submitForm,
   };

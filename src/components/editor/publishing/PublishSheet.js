@@ -1,13 +1,12 @@
 import { findDraftProblems } from '@rotunda/protocol/draftProblems.js';
 import { useIsOffline } from '../../../data/connectivity.js';
 import { ScopePicker } from '../../content/ScopePicker.js';
-import { Button } from '../../ui/Button.js';
 import { CoverCard } from '../../ui/CoverCard.js';
-import { FieldError } from '../../ui/FieldError.js';
 import { ListGroup } from '../../ui/ListGroup.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { Section } from '../../ui/Section.js';
 import { Sheet } from '../../ui/Sheet.js';
+import { SubmitButton } from '../../ui/SubmitButton.js';
 import { SwitchRow } from '../../ui/SwitchRow.js';
 import { useItemActions } from '../draft/useItemActions.js';
 import { useEditor } from '../editorContext.js';
@@ -58,12 +57,7 @@ export function PublishSheet({ cover, visible, onClose }) {
     onClose();
   }
 
-  const footer = (
-    <>
-      <FieldError message={form.submitError} />
-      <Button label="Publish world" loading={form.isSubmitting} onPress={form.submitForm} />
-    </>
-  );
+  const footer = <SubmitButton form={form} label="Publish world" />;
   return (
     <Sheet
       visible={visible}

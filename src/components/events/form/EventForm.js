@@ -6,10 +6,9 @@ import {
 import { TITLE_LENGTH } from '@rotunda/protocol/limits.js';
 import { ScopePicker } from '../../content/ScopePicker.js';
 import { LocationField } from '../../locations/LocationField.js';
-import { Button } from '../../ui/Button.js';
-import { FieldError } from '../../ui/FieldError.js';
 import { ScrollBody } from '../../ui/ScrollBody.js';
 import { SegmentedControl } from '../../ui/SegmentedControl.js';
+import { SubmitButton } from '../../ui/SubmitButton.js';
 import { TextField } from '../../ui/TextField.js';
 import { KIND_LABELS } from '../eventText.js';
 import { ScheduleFields } from './ScheduleFields.js';
@@ -21,29 +20,22 @@ const VISIBILITY_DESCRIPTIONS = { private: 'Only the people that you invite' };
 /** Fills a StackScreen that has `scroll={false}`. Without `editedEvent`, it creates an event. */
 export function EventForm({ initialValues, editedEvent }) {
   const form = useEventForm(initialValues, editedEvent);
-  // The field with the error can be scrolled out of view.
-  const hasFieldError = Object.values(form.errors).some(Boolean);
-
-  function getControlProps(name) {
-    return { value: form.values[name], onChange: (value) => form.setValue(name, value) };
-  }
 
   return (
     <ScrollBody
       footer={
-        <>
-          <FieldError
-            message={hasFieldError ? 'Check the fields marked in red.' : form.submitError}
-          />
-          <Button
-            label={editedEvent ? 'Save changes' : 'Schedule event'}
-            loading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </>
+        <SubmitButton
+          form={form}
+          label={editedEvent ? 'Save changes' : 'Schedule event'}
+          summarizesErrors
+        />
       }
     >
-      <SegmentedControl label="Kind of event" options={KIND_OPTIONS} {...getControlProps('kind')} />
+      <SegmentedControl
+        label="Kind of event"
+        options={KIND_OPTIONS}
+        {...form.getControlProps('kind')}
+      />
       <TextField
         label="Title"
         placeholder="What is it called?"
@@ -52,11 +44,11 @@ export function EventForm({ initialValues, editedEvent }) {
         {...form.getFieldProps('title')}
       />
       <ScheduleFields form={form} />
-      <LocationField error={form.errors.location} {...getControlProps('location')} />
+      <LocationField error={form.errors.location} {...form.getControlProps('location')} />
       <ScopePicker
         label="Who can come"
         descriptions={VISIBILITY_DESCRIPTIONS}
-        {...getControlProps('visibility')}
+        {...form.getControlProps('visibility')}
       />
       <TextField
         label="Guest limit"
