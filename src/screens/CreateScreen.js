@@ -24,7 +24,7 @@ export function CreateScreen() {
 
   const { value, Body, Action } =
     CREATE_SEGMENTS.find((segment) => segment.value === params?.segment) ?? CREATE_SEGMENTS[0];
-  const toolbar = CREATE_SEGMENTS.length > 1 && (
+  const toolbar = (
     <SegmentedControl
       label="What to show"
       options={CREATE_SEGMENTS}

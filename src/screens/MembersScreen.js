@@ -6,7 +6,7 @@ import { Button } from '../components/ui/Button.js';
 import { SearchField } from '../components/ui/SearchField.js';
 import { SegmentedControl } from '../components/ui/SegmentedControl.js';
 import { StackScreen } from '../components/ui/StackScreen.js';
-import { useDebouncedValue } from '../components/ui/useDebouncedValue.js';
+import { useSearchText } from '../components/ui/useSearchText.js';
 import { useCurrentUser } from '../data/currentUser.js';
 
 const SEGMENTS = [
@@ -18,8 +18,7 @@ export function MembersScreen() {
   const navigation = useNavigation();
   const { organisation } = useCurrentUser();
   const [segment, setSegment] = useState('joined');
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const { search, fieldProps } = useSearchText();
   const openInvitationForm = () => navigation.navigate('InviteMembers');
 
   return (
@@ -38,13 +37,7 @@ export function MembersScreen() {
             value={segment}
             onChange={setSegment}
           />
-          {segment === 'joined' && (
-            <SearchField
-              label="Search by name or email"
-              value={searchText}
-              onChangeText={setSearchText}
-            />
-          )}
+          {segment === 'joined' && <SearchField label="Search by name or email" {...fieldProps} />}
         </>
       }
     >

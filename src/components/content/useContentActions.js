@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useConfirm } from '../ui/useConfirm.js';
+import { useInUseConfirmation } from '../ui/useInUseConfirmation.js';
 import { useToast } from '../ui/useToast.js';
 import { deleteContent, updateContent } from './api.js';
 import { useContentForm } from './useContentForm.js';
@@ -10,20 +11,7 @@ export function useContentActions(item, onDeleted) {
   const { showToast, showError } = useToast();
   const [isEditing, setIsEditing] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
-
-  /** Resolves to false when the user keeps an item that is in use. */
-  async function sendRestriction(sendRequest, confirmLabel) {
-    try {
-      await sendRequest();
-    } catch (error) {
-      if (error.code !== 'in_use') throw error;
-      const message = `${error.message} People there may no longer see it.`;
-      if (!(await confirm({ title: 'Still in use', message, confirmLabel, destructive: true })))
-        return false;
-      await sendRequest({ confirmed: true });
-    }
-    return true;
-  }
+  const sendRestriction = useInUseConfirmation('People there may no longer see it.');
 
   const form = useContentForm(async (changes) => {
     const isSaved = await sendRestriction(

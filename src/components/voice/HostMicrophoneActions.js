@@ -1,12 +1,10 @@
 import { hasHostRights } from '@rotunda/protocol/permissions.js';
 import { VOICE_CLIENT_EVENTS } from '@rotunda/protocol/voice.js';
-import { useMutation } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import { requestEvent } from '../../data/socketClient.js';
 import { spacing } from '../../global/theme.js';
 import { Button } from '../ui/Button.js';
-import { useConfirm } from '../ui/useConfirm.js';
-import { useToast } from '../ui/useToast.js';
+import { useAction } from '../ui/useAction.js';
 import { selectOwnRole } from '../world/state/selectors.js';
 import { useWorldSelector } from '../world/worldContext.js';
 import { selectAreMicrophonesLocked } from './voiceSlices.js';
@@ -55,21 +53,18 @@ export function HostMicrophoneActions() {
 }
 
 function ActionButton({ label, eventName, payload, successMessage, question }) {
-  const confirm = useConfirm();
-  const { showToast, showError } = useToast();
-  const { mutate, isPending } = useMutation({
-    async mutationFn() {
-      await requestEvent(eventName, payload);
-      showToast(successMessage, { tone: 'success' });
-    },
-    onError: showError,
-  });
+  const { runAction, isPending } = useAction([]);
+  const sendRequest = () => requestEvent(eventName, payload);
 
-  async function confirmAction() {
-    if (!question || (await confirm(question))) mutate();
-  }
-
-  return <Button pill variant="text" label={label} loading={isPending} onPress={confirmAction} />;
+  return (
+    <Button
+      pill
+      variant="text"
+      label={label}
+      loading={isPending}
+      onPress={() => runAction({ question, sendRequest, successMessage })}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCurrentUser } from '../../../data/currentUser.js';
 import { useConfirm } from '../../ui/useConfirm.js';
+import { useInUseConfirmation } from '../../ui/useInUseConfirmation.js';
 import { useToast } from '../../ui/useToast.js';
 import { useJoinSession } from '../../world/useJoinSession.js';
 import { deleteLocation } from '../api.js';
@@ -12,27 +13,12 @@ export function useDraftActions() {
   const confirm = useConfirm();
   const { showToast, showError } = useToast();
   const { joinSession } = useJoinSession();
+  const sendRestriction = useInUseConfirmation(
+    'Deleting it ends that for everyone, and the hosts are told.',
+  );
 
   function openEditor({ id }) {
     navigation.navigate('WorldEditor', { locationId: id });
-  }
-
-  /** Resolves to false when the user keeps a location that is in use. */
-  async function requestDeletion(locationId) {
-    try {
-      await deleteLocation(locationId);
-      return true;
-    } catch (error) {
-      if (error.code !== 'in_use') throw error;
-      const isConfirmed = await confirm({
-        title: 'Still in use',
-        message: `${error.message} Deleting it ends that for everyone, and the hosts are told.`,
-        confirmLabel: 'Delete anyway',
-        destructive: true,
-      });
-      if (isConfirmed) await deleteLocation(locationId, { confirmed: true });
-      return isConfirmed;
-    }
   }
 
   async function confirmDeletion({ id, name }) {
@@ -43,7 +29,8 @@ export function useDraftActions() {
       confirmLabel: 'Delete',
       destructive: true,
     });
-    if (!isConfirmed || !(await requestDeletion(id))) return;
+    if (!isConfirmed) return;
+    if (!(await sendRestriction((options) => deleteLocation(id, options), 'Delete anyway'))) return;
     await removeRecord(userId, id);
     showToast(`Deleted “${name}”`);
   }
