@@ -20,15 +20,22 @@ function getDiskPath({ config, storage }, storageKey) {
   return storage.driver instanceof FSDriver ? path.join(config.storageDirectory, storageKey) : null;
 }
 
+async function uploadFile({ storage }, filePath, storageKey, contentLength) {
+  const stream = createReadStream(filePath);
+  try {
+    await storage.putStream(storageKey, stream, { contentLength });
+  } finally {
+    // A failed request leaves its body open, which keeps the disk space of the deleted file.
+    stream.destroy();
+  }
+}
+
 /** Copies a local file to storage and returns its size in bytes. */
 export async function copyToStorage(context, filePath, storageKey) {
   const { size } = await stat(filePath);
   const diskPath = getDiskPath(context, storageKey);
   if (diskPath) await cp(filePath, diskPath);
-  else
-    await context.storage.putStream(storageKey, createReadStream(filePath), {
-      contentLength: size,
-    });
+  else await uploadFile(context, filePath, storageKey, size);
   return size;
 }
 

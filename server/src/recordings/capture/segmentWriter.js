@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import { Mutex, Semaphore } from 'async-mutex';
 import { OBJECT_SERVER_EVENTS } from '#protocol/placedObjects.js';
 import { RECORDING_FORMAT_VERSION } from '#protocol/recordingFormat.js';
 import { STREAM_SERVER_EVENTS } from '#protocol/streams.js';
@@ -7,6 +7,14 @@ import { eraseFromManifest, eraseFromSegment } from '../erasure/filters.js';
 import { findErasedPersonIndexes, insertPeople } from '../erasure/queries.js';
 import { lockRecording, updateProgress } from '../queries.js';
 import { getStorageKeys, replaceJsonFile, writeJsonFile } from '../storedFiles.js';
+
+/** A write holds a pool connection, so stalled storage must not be able to take all of them. */
+export const MAX_CONCURRENT_WRITE_COUNT = 4;
+const writeSemaphore = new Semaphore(MAX_CONCURRENT_WRITE_COUNT);
+
+function runWriteTransaction({ database }, callback) {
+  return writeSemaphore.runExclusive(() => database.runTransaction(callback));
+}
 
 function listContentIds({ snapshot, records }, locations) {
   const { layout } = locations[snapshot.locationIndex];
@@ -80,7 +88,7 @@ export function createSegmentWriter(context, recording, { registry, getLocationO
   async function writePendingSegments() {
     while (pendingSegments.length > 0) {
       const changeCount = registry.getChangeCount();
-      sizeBytes += await context.database.runTransaction((transaction) =>
+      sizeBytes += await runWriteTransaction(context, (transaction) =>
         writeSegment(transaction, pendingSegments[0], changeCount !== savedChangeCount),
       );
       savedChangeCount = changeCount;
