@@ -2,6 +2,11 @@ import { createRequire } from 'node:module';
 import { Disk } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
 
+/** The SDK has no timeout by default, and a stopping recording holds its session's mutex. */
+const S3_TIMEOUTS_MS = { connectionTimeout: 10_000, socketTimeout: 60_000 };
+/** The SDK's default of 50 would queue every request behind 50 people who are watching a video. */
+const S3_AGENT_OPTIONS = { maxSockets: Infinity };
+
 function createS3Driver(config) {
   // Loaded here, so that a node on local disk does not load the S3 client.
   const { S3Driver } = createRequire(import.meta.url)('flydrive/drivers/s3');
@@ -11,6 +16,11 @@ function createS3Driver(config) {
     region: config.s3Region,
     credentials: { accessKeyId: config.s3AccessKeyId, secretAccessKey: config.s3SecretAccessKey },
     visibility: 'private',
+    requestHandler: {
+      ...S3_TIMEOUTS_MS,
+      httpAgent: S3_AGENT_OPTIONS,
+      httpsAgent: S3_AGENT_OPTIONS,
+    },
     // Self-hosted stores commonly lack bucket subdomains, ACLs and trailing checksums.
     forcePathStyle: true,
     supportsACL: false,
