@@ -4509,6 +4509,11 @@ components:
           items:
             type: object
             additionalProperties: true
+        blockedPersonIndexes:
+          type: array
+          description: The people whom the viewer has blocked. Playback omits their chat.
+          items:
+            type: integer
         chunkStartsMs:
           type: array
           items:
