@@ -9,6 +9,10 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
 }
 
+export function formatPeople(count) {
+  return formatCount(count, 'person', 'people');
+}
+
 /** Formats seconds as a clock does: "0:54", "18:14", "1:00:00". */
 export function formatDuration(totalSeconds) {
   const hours = Math.floor(totalSeconds / SECONDS_PER_HOUR);
@@ -20,6 +24,10 @@ export function formatDuration(totalSeconds) {
 /** A user has no display name until they have saved an avatar. */
 export function getAccountName({ displayName, email }) {
   return displayName || email;
+}
+
+export function formatTime(timestamp) {
+  return format(timestamp, 'HH:mm');
 }
 
 export function formatDay(timestamp) {

@@ -2,9 +2,8 @@ import { getAvailableTiers } from '@rotunda/protocol/organisations.js';
 import { TierPicker } from '../components/administration/TierPicker.js';
 import { EmailListField } from '../components/emailList/EmailListField.js';
 import { useInvitationForm } from '../components/members/useInvitationForm.js';
-import { Button } from '../components/ui/Button.js';
-import { FieldError } from '../components/ui/FieldError.js';
 import { StackScreen } from '../components/ui/StackScreen.js';
+import { SubmitButton } from '../components/ui/SubmitButton.js';
 import { useCloseScreen } from '../components/ui/useCloseScreen.js';
 import { useUnsavedChangesGuard } from '../components/ui/useUnsavedChangesGuard.js';
 import { useCurrentUser } from '../data/currentUser.js';
@@ -19,12 +18,7 @@ export function InviteMembersScreen() {
     <StackScreen
       title="Invite people"
       subtitle="They join when they accept"
-      footer={
-        <>
-          <FieldError message={form.submitError} />
-          <Button label="Send invitations" loading={form.isSubmitting} onPress={form.submitForm} />
-        </>
-      }
+      footer={<SubmitButton form={form} label="Send invitations" />}
     >
       <EmailListField {...form.getFieldProps('emails')} />
       <TierPicker

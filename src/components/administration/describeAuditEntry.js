@@ -1,5 +1,5 @@
 import { TIER_LABELS } from '@rotunda/protocol/organisations.js';
-import { formatCount, getAccountName } from '../../global/formatters.js';
+import { formatPeople, getAccountName } from '../../global/formatters.js';
 import { REPORT_KINDS } from '../reports/reportLabels.js';
 
 /** The name of an actor that has no account. */
@@ -17,7 +17,7 @@ const DESCRIPTIONS = {
   },
   membersInvited: {
     icon: 'email-outline',
-    getText: ({ invitationCount }) => `invited ${formatCount(invitationCount, 'person', 'people')}`,
+    getText: ({ invitationCount }) => `invited ${formatPeople(invitationCount)}`,
   },
   invitationWithdrawn: {
     icon: 'email-remove-outline',

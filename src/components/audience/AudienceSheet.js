@@ -1,12 +1,10 @@
 import { FACILITATION_CLIENT_EVENTS } from '@rotunda/protocol/facilitation.js';
-import { formatCount } from '../../global/formatters.js';
-import { useSessionRequest } from '../presenting/useSessionRequest.js';
+import { formatPeople } from '../../global/formatters.js';
 import { ActionSheet } from '../ui/ActionSheet.js';
 import { useToast } from '../ui/useToast.js';
+import { useSessionRequest } from '../world/useSessionRequest.js';
 
 const { audienceGather, audienceSeat } = FACILITATION_CLIENT_EVENTS;
-
-const formatPeople = (count) => formatCount(count, 'person', 'people');
 
 function describeGathering({ gatheredCount }) {
   return gatheredCount === 0

@@ -1,5 +1,5 @@
-import { selectHasHostRights } from '../facilitation/selectors.js';
 import { MenuTile } from '../world/menu/MenuTile.js';
+import { selectHasHostRights } from '../world/state/selectors.js';
 import { useWorldSelector } from '../world/worldContext.js';
 import { useWorldSheet } from '../world/WorldSheetProvider.js';
 import { AudienceSheet } from './AudienceSheet.js';

@@ -1,6 +1,5 @@
-import { hasHostRights } from '@rotunda/protocol/permissions.js';
 import { MenuTile } from '../world/menu/MenuTile.js';
-import { selectOwnRole, selectSession } from '../world/state/selectors.js';
+import { selectHasHostRights, selectSession } from '../world/state/selectors.js';
 import { useWorldSelector } from '../world/worldContext.js';
 import { useWorldSheet } from '../world/WorldSheetProvider.js';
 import { BanListSheet } from './BanListSheet.js';
@@ -8,7 +7,7 @@ import { BanListSheet } from './BanListSheet.js';
 export function BanListTile() {
   const session = useWorldSelector(selectSession);
   const { openSheet } = useWorldSheet();
-  if (!hasHostRights(useWorldSelector(selectOwnRole))) return null;
+  if (!useWorldSelector(selectHasHostRights)) return null;
   return (
     <MenuTile
       icon="account-cancel-outline"

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../global/theme.js';
-import { WorldCard, WorldCardLabel } from '../presenting/WorldCard.js';
 import { Button } from '../ui/Button.js';
 import { useAnnouncement } from '../ui/useAnnouncement.js';
+import { WorldCard, WorldCardLabel } from '../world/controls/WorldCard.js';
 import { ParticipantSheet } from '../world/people/ParticipantSheet.js';
 import { selectParticipantByUserId } from '../world/state/selectors.js';
 import { useWorldSelector } from '../world/worldContext.js';

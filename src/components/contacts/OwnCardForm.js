@@ -5,11 +5,10 @@ import {
   normalizeCard,
 } from '@rotunda/protocol/cards.js';
 import { useCurrentUser } from '../../data/currentUser.js';
-import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
-import { FieldError } from '../ui/FieldError.js';
 import { ScrollBody } from '../ui/ScrollBody.js';
 import { Section } from '../ui/Section.js';
+import { SubmitButton } from '../ui/SubmitButton.js';
 import { Text } from '../ui/Text.js';
 import { TextField } from '../ui/TextField.js';
 import { useCloseScreen } from '../ui/useCloseScreen.js';
@@ -47,14 +46,7 @@ export function OwnCardForm({ savedFields }) {
   useUnsavedChangesGuard(form.hasUnsavedChanges);
 
   return (
-    <ScrollBody
-      footer={
-        <>
-          <FieldError message={form.submitError} />
-          <Button label="Save card" loading={form.isSubmitting} onPress={form.submitForm} />
-        </>
-      }
-    >
+    <ScrollBody footer={<SubmitButton form={form} label="Save card" />}>
       <Card>
         <CardHeader card={buildPreview(user, form.values)} />
       </Card>

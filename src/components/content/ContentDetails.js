@@ -1,5 +1,5 @@
-import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
+import { formatDay } from '../../global/formatters.js';
 import { spacing } from '../../global/theme.js';
 import { Card } from '../ui/Card.js';
 import { Section } from '../ui/Section.js';
@@ -9,7 +9,7 @@ import { formatDimensions, formatSize } from './contentLabels.js';
 export function ContentDetails({ item }) {
   const rows = [
     { label: 'Owner', value: item.ownerName },
-    { label: 'Added', value: format(item.createdAt, 'd MMM yyyy') },
+    { label: 'Added', value: formatDay(item.createdAt) },
     { label: 'Dimensions', value: formatDimensions(item) },
     { label: 'Triangles', value: item.triangleCount?.toLocaleString('en') },
     { label: 'Size', value: formatSize(item.sizeBytes) },

@@ -1,5 +1,5 @@
 import { AnimationMixer } from 'three';
-import { GLTFLoader } from 'three/addons/loaders/GLTFLoader.js';
+import { downloadGltf } from '../scene/downloadGltf.js';
 
 /** Scenes have no environment map, without which a fully metallic surface is black. */
 const MAX_METALNESS = 0.4;
@@ -52,9 +52,9 @@ export function createContentModel({ scene, animations }) {
 
 /** Downloads a model item once, and returns a new instance of it on every call. */
 export async function loadContentModel(files, item, { signal } = {}) {
-  const localUri = await files.downloadFile(item.fileUrl, {
+  const gltf = await downloadGltf(files, item.fileUrl, {
     cacheKey: `content/${item.id}`,
     signal,
   });
-  return createContentModel(await new GLTFLoader().parseAsync(await files.readFile(localUri), ''));
+  return createContentModel(gltf);
 }

@@ -5,7 +5,7 @@ import { usePagedQuery } from '../../data/usePagedQuery.js';
 
 /** @typedef {import('../../data/apiTypes').components['schemas']['LocationDraft']} LocationDraft */
 
-export function invalidateLocations() {
+function invalidateLocations() {
   return invalidateResources(['locations', 'locationDrafts']);
 }
 

@@ -3,7 +3,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Path, Text as SvgText } from 'react-native-svg';
-import { formatCount } from '../../global/formatters.js';
+import { formatPeople } from '../../global/formatters.js';
 import { colors, spacing, typography } from '../../global/theme.js';
 import { buildChartPaths, listCountTicks } from './chartGeometry.js';
 
@@ -35,7 +35,7 @@ export function AttendanceChart({ timeline }) {
     <View
       accessible
       role="img"
-      aria-label={`Attendance from ${formatTime(startMs)} to ${formatTime(endMs)}, with a peak of ${formatCount(peakCount, 'person', 'people')} at ${peakTime}`}
+      aria-label={`Attendance from ${formatTime(startMs)} to ${formatTime(endMs)}, with a peak of ${formatPeople(peakCount)} at ${peakTime}`}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.chart}
     >

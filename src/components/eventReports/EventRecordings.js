@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { isTemporaryError } from '../../data/apiError.js';
 import { invalidateResources } from '../../data/queryClient.js';
-import { formatCount } from '../../global/formatters.js';
+import { formatCount, formatPeople } from '../../global/formatters.js';
 import { RECORDINGS_RESOURCE } from '../recordings/api.js';
 import { RECORDING_STATES, formatRecordingSummary } from '../recordings/library/recordingLabels.js';
 import { usePrivateItemConfirmation } from '../recordings/library/usePrivateItemConfirmation.js';
@@ -94,7 +94,7 @@ function ShareRow({ eventId, recording, recipientCount }) {
   }
 
   const { mutate, isPending } = useMutation({ mutationFn: shareRecording, onError: showError });
-  const people = formatCount(recipientCount, 'person', 'people');
+  const people = formatPeople(recipientCount);
   return (
     <ListRow
       icon="share-variant-outline"

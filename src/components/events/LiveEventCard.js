@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../data/connectivity.js';
+import { formatTime } from '../../global/formatters.js';
 import { spacing } from '../../global/theme.js';
 import { Badge } from '../ui/Badge.js';
 import { CoverCard } from '../ui/CoverCard.js';
-import { formatLiveSummary, formatTime } from './eventText.js';
+import { formatLiveSummary } from './eventText.js';
 import { JoinEventButton } from './JoinEventButton.js';
 
 export function LiveEventCard({ event }) {

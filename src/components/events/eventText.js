@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
-import { formatCount } from '../../global/formatters.js';
+import { formatCount, formatTime } from '../../global/formatters.js';
 
 export const KIND_LABELS = {
   meetup: 'Meetup',
@@ -21,10 +21,6 @@ export function isEventCurrent({ state }) {
 
 export function isEventFull({ rsvpCount, capacity }) {
   return rsvpCount >= capacity;
-}
-
-export function formatTime(timestamp) {
-  return format(timestamp, 'HH:mm');
 }
 
 /** Returns, for example, "Tue 09:00 · Education Plaza". */

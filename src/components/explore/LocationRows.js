@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useIsOffline } from '../../data/connectivity.js';
-import { formatCount } from '../../global/formatters.js';
+import { formatPeople } from '../../global/formatters.js';
 import { opacities } from '../../global/theme.js';
 import { describeLocation } from '../locations/locationText.js';
 import { useJoinLocation } from '../locations/useJoinLocation.js';
@@ -37,9 +37,7 @@ export function LocationRows(groupProps) {
         }
       >
         {!isOffline && (
-          <Text variant="metadata">
-            {formatCount(location.participantCount, 'person', 'people')} here
-          </Text>
+          <Text variant="metadata">{formatPeople(location.participantCount)} here</Text>
         )}
       </ListRow>
     );

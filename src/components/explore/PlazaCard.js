@@ -1,14 +1,12 @@
 import { View } from 'react-native';
-import { formatCount } from '../../global/formatters.js';
+import { formatPeople } from '../../global/formatters.js';
 import { Badge } from '../ui/Badge.js';
 import { Button } from '../ui/Button.js';
 import { CoverCard } from '../ui/CoverCard.js';
 
 /** A location with its live count and a Join button. Offline it is greyed and has neither. */
 export function PlazaCard({ plaza, isOffline, isJoining, onJoin }) {
-  const status = isOffline
-    ? 'unavailable offline'
-    : `${formatCount(plaza.participantCount, 'person', 'people')} here`;
+  const status = isOffline ? 'unavailable offline' : `${formatPeople(plaza.participantCount)} here`;
   return (
     <CoverCard
       imageUrl={plaza.coverUrl}

@@ -1,13 +1,10 @@
 import { FACILITATION_CLIENT_EVENTS } from '@rotunda/protocol/facilitation.js';
 import { colors, sizes } from '../../global/theme.js';
-import {
-  selectHandQueue,
-  selectHasHostRights,
-  selectOwnQueueIndex,
-} from '../facilitation/selectors.js';
-import { useSessionRequest } from '../presenting/useSessionRequest.js';
+import { selectHandQueue, selectOwnQueueIndex } from '../facilitation/selectors.js';
 import { playHaptic } from '../ui/haptics.js';
 import { IconButton } from '../ui/IconButton.js';
+import { selectHasHostRights } from '../world/state/selectors.js';
+import { useSessionRequest } from '../world/useSessionRequest.js';
 import { useWorldSelector } from '../world/worldContext.js';
 import { useWorldSheet } from '../world/WorldSheetProvider.js';
 import { HandQueueSheet } from './HandQueueSheet.js';

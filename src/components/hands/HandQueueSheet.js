@@ -1,11 +1,10 @@
 import { FACILITATION_CLIENT_EVENTS } from '@rotunda/protocol/facilitation.js';
 import { ROLE_CLIENT_EVENTS } from '@rotunda/protocol/roles.js';
-import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
+import { formatTime } from '../../global/formatters.js';
 import { sizes, spacing } from '../../global/theme.js';
 import { AvatarPortrait } from '../avatars/AvatarPortrait.js';
 import { selectHandQueue } from '../facilitation/selectors.js';
-import { useSessionRequest } from '../presenting/useSessionRequest.js';
 import { Button } from '../ui/Button.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { IconButton } from '../ui/IconButton.js';
@@ -14,6 +13,7 @@ import { ListRow } from '../ui/ListRow.js';
 import { Section } from '../ui/Section.js';
 import { Sheet } from '../ui/Sheet.js';
 import { useConfirm } from '../ui/useConfirm.js';
+import { useSessionRequest } from '../world/useSessionRequest.js';
 import { useWorldSelector } from '../world/worldContext.js';
 
 const { handInvite, handLower } = FACILITATION_CLIENT_EVENTS;
@@ -96,7 +96,7 @@ function QueueSection() {
             key={userId}
             leading={<AvatarPortrait avatar={avatar} size={sizes.portrait} />}
             title={displayName}
-            subtitle={`No. ${queueIndex + 1} · ${format(handRaisedAt, 'HH:mm')}`}
+            subtitle={`No. ${queueIndex + 1} · ${formatTime(handRaisedAt)}`}
             trailing={
               <View style={styles.actions}>
                 <Button

@@ -1,4 +1,4 @@
-import { useAutomaticRetry } from '../presenting/useAutomaticRetry.js';
+import { useAutomaticRetry } from '../../data/useAutomaticRetry.js';
 import { InstancedCopies, createObjectMatrix } from './InstancedCopies.js';
 import { PropShadows } from './PropShadows.js';
 import { usePropModel } from './usePropModel.js';

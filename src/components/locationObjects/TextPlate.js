@@ -1,7 +1,7 @@
 import { countCharacters } from '@rotunda/protocol/text.js';
 import { MathUtils } from 'three';
+import { useAutomaticRetry } from '../../data/useAutomaticRetry.js';
 import { ALPHA_THRESHOLD } from '../presenting/scene/usePictureTexture.js';
-import { useAutomaticRetry } from '../presenting/useAutomaticRetry.js';
 import { getSignImageUrl } from '../world/renderer/signImageUrl.js';
 import { useTexture } from '../world/renderer/useTexture.js';
 

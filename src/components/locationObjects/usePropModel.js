@@ -1,7 +1,7 @@
 import { useEffect, useReducer, useState } from 'react';
-import { GLTFLoader } from 'three/addons/loaders/GLTFLoader.js';
+import { useAutomaticRetry } from '../../data/useAutomaticRetry.js';
 import { useServices } from '../../global/services.js';
-import { useAutomaticRetry } from '../presenting/useAutomaticRetry.js';
+import { downloadGltf } from '../scene/downloadGltf.js';
 
 /** Returns the one Mesh of a prop's GLB, or null while it loads. Its `matrixWorld` dequantises it. */
 export function usePropModel(modelUrl) {
@@ -16,8 +16,7 @@ export function usePropModel(modelUrl) {
 
     async function loadModel() {
       try {
-        const localUri = await files.downloadFile(modelUrl, { signal });
-        const { scene } = await new GLTFLoader().parseAsync(await files.readFile(localUri), '');
+        const { scene } = await downloadGltf(files, modelUrl, { signal });
         scene.updateMatrixWorld();
         if (!signal.aborted)
           setResult({ mesh: scene.getObjectByProperty('isMesh', true), error: null });

@@ -4,9 +4,9 @@ import { spacing } from '../../global/theme.js';
 import { selectOpenPoll } from '../facilitation/selectors.js';
 import { POLLS_TAB_ID } from '../facilitation/tabIds.js';
 import { Button } from '../ui/Button.js';
-import { FieldError } from '../ui/FieldError.js';
 import { Section } from '../ui/Section.js';
 import { Sheet } from '../ui/Sheet.js';
+import { SubmitButton } from '../ui/SubmitButton.js';
 import { TextField } from '../ui/TextField.js';
 import { useConfirmDiscard } from '../ui/useConfirmDiscard.js';
 import { useDrawer } from '../world/chat/DrawerProvider.js';
@@ -30,12 +30,7 @@ export function NewPollSheet({ visible, onClose }) {
         hasOpenPoll ? 'Starting it ends the current poll.' : 'Nobody sees who voted for what.'
       }
       onClose={confirmClose}
-      footer={
-        <>
-          <FieldError message={form.submitError} />
-          <Button label="Start poll" loading={form.isSubmitting} onPress={form.submitForm} />
-        </>
-      }
+      footer={<SubmitButton form={form} label="Start poll" />}
     >
       <TextField
         label="Question"

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../global/theme.js';
 import { selectOpenPoll } from '../facilitation/selectors.js';
 import { POLLS_TAB_ID } from '../facilitation/tabIds.js';
-import { WorldCard, WorldCardLabel } from '../presenting/WorldCard.js';
 import { Button } from '../ui/Button.js';
 import { useAnnouncement } from '../ui/useAnnouncement.js';
 import { useDrawer } from '../world/chat/DrawerProvider.js';
+import { WorldCard, WorldCardLabel } from '../world/controls/WorldCard.js';
 import { useWorldSelector } from '../world/worldContext.js';
 
 /** Offers the open poll until the user has voted or looked at it. */

@@ -1,7 +1,8 @@
-import { selectHasHostRights, selectOpenPoll } from '../facilitation/selectors.js';
+import { selectOpenPoll } from '../facilitation/selectors.js';
 import { POLLS_TAB_ID } from '../facilitation/tabIds.js';
 import { useDrawer } from '../world/chat/DrawerProvider.js';
 import { MenuTile } from '../world/menu/MenuTile.js';
+import { selectHasHostRights } from '../world/state/selectors.js';
 import { useWorldSelector } from '../world/worldContext.js';
 import { useWorldSheet } from '../world/WorldSheetProvider.js';
 import { NewPollSheet } from './NewPollSheet.js';

@@ -1,14 +1,15 @@
 import { FACILITATION_CLIENT_EVENTS } from '@rotunda/protocol/facilitation.js';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../global/theme.js';
-import { selectHasHostRights, selectOpenPoll, selectPolls } from '../facilitation/selectors.js';
-import { useSessionRequest } from '../presenting/useSessionRequest.js';
+import { selectOpenPoll, selectPolls } from '../facilitation/selectors.js';
 import { Button } from '../ui/Button.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { playHaptic } from '../ui/haptics.js';
 import { ScrollBody } from '../ui/ScrollBody.js';
 import { Section } from '../ui/Section.js';
 import { useConfirm } from '../ui/useConfirm.js';
+import { selectHasHostRights } from '../world/state/selectors.js';
+import { useSessionRequest } from '../world/useSessionRequest.js';
 import { useWorldSelector } from '../world/worldContext.js';
 import { useWorldSheet } from '../world/WorldSheetProvider.js';
 import { NewPollSheet } from './NewPollSheet.js';

@@ -1,5 +1,5 @@
+import { useAutomaticRetry } from '../../data/useAutomaticRetry.js';
 import { useContentItem } from '../content/api.js';
-import { useAutomaticRetry } from './useAutomaticRetry.js';
 
 /**
  * Loads the item of a placed object or a stream with the viewer's own access, and retries a failed

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { useConfirm } from '../ui/useConfirm.js';
 import { selectSession } from '../world/state/selectors.js';
+import { useSessionRequest } from '../world/useSessionRequest.js';
 import { useWorldSelector } from '../world/worldContext.js';
-import { useSessionRequest } from './useSessionRequest.js';
 
 function getSharingQuestion(item, session) {
   if (item.scope === 'private') {

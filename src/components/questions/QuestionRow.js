@@ -1,17 +1,16 @@
 import { FACILITATION_CLIENT_EVENTS } from '@rotunda/protocol/facilitation.js';
-import { format } from 'date-fns/format';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../global/formatters.js';
+import { formatCount, formatTime } from '../../global/formatters.js';
 import { colors, sizes, spacing } from '../../global/theme.js';
 import { AvatarPortrait } from '../avatars/AvatarPortrait.js';
-import { useSessionRequest } from '../presenting/useSessionRequest.js';
 import { Badge } from '../ui/Badge.js';
 import { Button } from '../ui/Button.js';
 import { playHaptic } from '../ui/haptics.js';
 import { IconButton } from '../ui/IconButton.js';
 import { Text } from '../ui/Text.js';
 import { useWorldSheet } from '../world/WorldSheetProvider.js';
+import { useSessionRequest } from '../world/useSessionRequest.js';
 import { QuestionSheet } from './QuestionSheet.js';
 
 export const QuestionRow = memo(function QuestionRow({ question, isOwn, isHost }) {
@@ -32,7 +31,7 @@ export const QuestionRow = memo(function QuestionRow({ question, isOwn, isHost }
           <Text variant="label" numberOfLines={1} style={styles.name}>
             {isOwn ? 'You' : question.authorName}
           </Text>
-          <Text variant="metadata">{format(question.createdAt, 'HH:mm')}</Text>
+          <Text variant="metadata">{formatTime(question.createdAt)}</Text>
         </View>
         <Text color={isAnswered ? colors.secondary : colors.body}>{text}</Text>
         {isAnswered && <Badge tone="success" icon="check" label="Answered" style={styles.badge} />}

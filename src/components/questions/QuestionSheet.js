@@ -1,8 +1,8 @@
 import { FACILITATION_CLIENT_EVENTS } from '@rotunda/protocol/facilitation.js';
-import { useSessionRequest } from '../presenting/useSessionRequest.js';
 import { ActionSheet } from '../ui/ActionSheet.js';
 import { Text } from '../ui/Text.js';
 import { useConfirm } from '../ui/useConfirm.js';
+import { useSessionRequest } from '../world/useSessionRequest.js';
 
 const { questionAnswer, questionRemove } = FACILITATION_CLIENT_EVENTS;
 

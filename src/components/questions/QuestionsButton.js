@@ -1,7 +1,7 @@
-import { selectHasHostRights } from '../facilitation/selectors.js';
 import { QUESTIONS_TAB_ID } from '../facilitation/tabIds.js';
 import { IconButton } from '../ui/IconButton.js';
 import { useDrawer } from '../world/chat/DrawerProvider.js';
+import { selectHasHostRights } from '../world/state/selectors.js';
 import { useWorldSelector } from '../world/worldContext.js';
 
 const selectUnansweredCount = (state) =>

@@ -1,9 +1,9 @@
 import { FlatList } from 'react-native';
-import { selectHasHostRights, selectRankedQuestions } from '../facilitation/selectors.js';
+import { selectRankedQuestions } from '../facilitation/selectors.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { MessageField } from '../ui/MessageField.js';
 import { ScrollBody } from '../ui/ScrollBody.js';
-import { selectOwnParticipant } from '../world/state/selectors.js';
+import { selectHasHostRights, selectOwnParticipant } from '../world/state/selectors.js';
 import { useWorldSelector } from '../world/worldContext.js';
 import { QuestionRow } from './QuestionRow.js';
 

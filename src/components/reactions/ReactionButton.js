@@ -2,9 +2,9 @@ import { FACILITATION_CLIENT_EVENTS, REACTION_IDS } from '@rotunda/protocol/faci
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, sizes, spacing } from '../../global/theme.js';
-import { useSessionRequest } from '../presenting/useSessionRequest.js';
 import { playHaptic } from '../ui/haptics.js';
 import { IconButton } from '../ui/IconButton.js';
+import { useSessionRequest } from '../world/useSessionRequest.js';
 import { REACTION_STYLES } from './reactionStyles.js';
 
 /** Opens a row of reactions beside itself. */

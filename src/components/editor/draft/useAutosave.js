@@ -1,7 +1,7 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useIsOffline } from '../../../data/connectivity.js';
 import { useCurrentUser } from '../../../data/currentUser.js';
-import { useAutomaticRetry } from '../../presenting/useAutomaticRetry.js';
+import { useAutomaticRetry } from '../../../data/useAutomaticRetry.js';
 import { createDraftSaver } from './draftSaver.js';
 
 /** Saves `document` after each change, when the connection changes, and when the editor opens or closes. */

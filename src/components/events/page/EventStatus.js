@@ -1,7 +1,7 @@
 import { getEntryTime, isEventHost } from '@rotunda/protocol/events.js';
 import { useCurrentUser } from '../../../data/currentUser.js';
+import { formatTime } from '../../../global/formatters.js';
 import { Banner } from '../../ui/Banner.js';
-import { formatTime } from '../eventText.js';
 
 function getBannerProps(user, event) {
   if (event.state === 'live') return null;

@@ -4,10 +4,10 @@ import { sizes } from '../../../global/theme.js';
 import { useIsScreenFocused } from '../../../global/useIsScreenFocused.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { useBackButton } from '../../ui/useBackButton.js';
+import { WorldCard, WorldCardLabel } from '../../world/controls/WorldCard.js';
 import { useWorld, useWorldSelector } from '../../world/worldContext.js';
 import { setSelectedObject } from '../presentingSlices.js';
 import { selectSelectedObject } from '../selectors.js';
-import { WorldCard, WorldCardLabel } from '../WorldCard.js';
 import {
   findPlacementPose,
   liftTransform,

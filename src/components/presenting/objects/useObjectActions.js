@@ -5,12 +5,12 @@ import { playHaptic } from '../../ui/haptics.js';
 import { useConfirm } from '../../ui/useConfirm.js';
 import { useToast } from '../../ui/useToast.js';
 import { selectOwnParticipant } from '../../world/state/selectors.js';
+import { useSessionRequest } from '../../world/useSessionRequest.js';
 import { useWorld, useWorldSelector } from '../../world/worldContext.js';
 import { setSelectedObject } from '../presentingSlices.js';
 import { selectCanTransform } from '../selectors.js';
 import { STATUS_MESSAGES, getItemStatus } from '../statusMessages.js';
 import { usePresentedItem } from '../usePresentedItem.js';
-import { useSessionRequest } from '../useSessionRequest.js';
 
 const REMOVE_QUESTION = {
   title: 'Remove it from the session?',

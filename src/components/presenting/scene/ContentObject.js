@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { useAutomaticRetry } from '../../../data/useAutomaticRetry.js';
 import { AnimatedModel } from '../../content/AnimatedModel.js';
 import { useContentModel } from '../../content/useContentModel.js';
 import { useWorld, useWorldFrame } from '../../world/worldContext.js';
 import { getItemStatus } from '../statusMessages.js';
-import { useAutomaticRetry } from '../useAutomaticRetry.js';
 import { usePresentedItem } from '../usePresentedItem.js';
 import { PLACEHOLDER_SIZE, getContentSize } from './contentSize.js';
 import { ALPHA_THRESHOLD, getFileCacheKey, usePictureTexture } from './usePictureTexture.js';

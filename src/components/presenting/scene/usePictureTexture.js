@@ -1,5 +1,5 @@
+import { useAutomaticRetry } from '../../../data/useAutomaticRetry.js';
 import { useTexture } from '../../world/renderer/useTexture.js';
-import { useAutomaticRetry } from '../useAutomaticRetry.js';
 
 /** Pixels of a picture with a lower alpha are discarded, so pictures need no depth sorting. */
 export const ALPHA_THRESHOLD = 0.5;

@@ -1,8 +1,8 @@
 import { STREAM_CLIENT_EVENTS } from '@rotunda/protocol/streams.js';
 import { IconButton } from '../../ui/IconButton.js';
+import { useSessionRequest } from '../../world/useSessionRequest.js';
 import { useWorldSelector } from '../../world/worldContext.js';
 import { selectCanTurnPages } from '../selectors.js';
-import { useSessionRequest } from '../useSessionRequest.js';
 
 export function formatSlidePosition(stream, item) {
   return `Slide ${stream.pageIndex + 1} of ${item.pageCount}`;

@@ -1,12 +1,12 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IconButton } from '../../ui/IconButton.js';
 import { Touchable } from '../../ui/Touchable.js';
+import { WorldCard, WorldCardLabel } from '../../world/controls/WorldCard.js';
 import { useWorld, useWorldSelector } from '../../world/worldContext.js';
 import { useWorldSheet } from '../../world/WorldSheetProvider.js';
 import { setOpenStream } from '../presentingSlices.js';
 import { selectMainStream, selectSelectedObject, selectStreams } from '../selectors.js';
 import { STATUS_MESSAGES } from '../statusMessages.js';
-import { WorldCard, WorldCardLabel } from '../WorldCard.js';
 import { ScreensSheet } from './ScreensSheet.js';
 import { SlideControls, formatSlidePosition } from './SlideControls.js';
 import { useStreamDetails } from './useStreamDetails.js';

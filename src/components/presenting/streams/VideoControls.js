@@ -4,10 +4,10 @@ import { spacing } from '../../../global/theme.js';
 import { Badge } from '../../ui/Badge.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { SeekBar } from '../../ui/SeekBar.js';
+import { WorldCard } from '../../world/controls/WorldCard.js';
 import { useWorld, useWorldSelector } from '../../world/worldContext.js';
 import { updatePresentingView } from '../presentingSlices.js';
 import { selectIsVideoMuted } from '../selectors.js';
-import { WorldCard } from '../WorldCard.js';
 import { useVideoTimeline } from './useVideoTimeline.js';
 
 const PLAY_ACTIONS = {

@@ -1,8 +1,8 @@
 import { STREAM_CLIENT_EVENTS } from '@rotunda/protocol/streams.js';
 import { useConfirm } from '../../ui/useConfirm.js';
+import { useSessionRequest } from '../../world/useSessionRequest.js';
 import { useWorldSelector } from '../../world/worldContext.js';
 import { selectCanStop } from '../selectors.js';
-import { useSessionRequest } from '../useSessionRequest.js';
 
 const STOP_QUESTION = {
   title: 'Stop showing this?',

@@ -1,8 +1,8 @@
 import { STREAM_CLIENT_EVENTS, getStreamPosition } from '@rotunda/protocol/streams.js';
 import { useCurrentTime } from '../../ui/useCurrentTime.js';
+import { useSessionRequest } from '../../world/useSessionRequest.js';
 import { useWorld, useWorldSelector } from '../../world/worldContext.js';
 import { selectCanControlPlayback } from '../selectors.js';
-import { useSessionRequest } from '../useSessionRequest.js';
 import { useVideoPlayback } from '../video/videoPlayback.js';
 
 const REFRESH_INTERVAL_MS = 500;

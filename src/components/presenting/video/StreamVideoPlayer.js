@@ -1,10 +1,10 @@
 import { useVideoPlayer } from 'expo-video';
 import { useCallback, useEffect, useId, useLayoutEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
+import { useAutomaticRetry } from '../../../data/useAutomaticRetry.js';
 import { useWorld, useWorldSelector } from '../../world/worldContext.js';
 import { selectApprovedHosts, selectIsVideoMuted, selectVideoStream } from '../selectors.js';
 import { getItemStatus } from '../statusMessages.js';
-import { useAutomaticRetry } from '../useAutomaticRetry.js';
 import { usePresentedItem } from '../usePresentedItem.js';
 import { createPlayerSynchronizer } from './playerSynchronizer.js';
 import { usePlayerStatus } from './usePlayerStatus.js';

@@ -1,7 +1,7 @@
 import { getStreamPosition } from '@rotunda/protocol/streams.js';
 
 /** A larger difference from the shared clock is corrected by seeking. */
-export const MAX_DRIFT_SEC = 1;
+const MAX_DRIFT_SEC = 1;
 /** Between this and `MAX_DRIFT_SEC`, a playing video changes speed instead of seeking. */
 const DRIFT_TOLERANCE_SEC = 0.25;
 const RATE_CORRECTION = 0.05;

@@ -1,5 +1,5 @@
 import { secondsInMinute } from 'date-fns/constants';
-import { format } from 'date-fns/format';
+import { formatDay, formatTime } from '../../../global/formatters.js';
 import { formatMinutes } from '../../eventReports/reportText.js';
 
 export const RECORDING_STATES = {
@@ -25,6 +25,6 @@ function formatLength(durationSec) {
 /** "9 Jan 2027 · 48 min" */
 export function formatRecordingSummary({ startedAt, durationSec, state }) {
   return state === 'recording'
-    ? `Started at ${format(startedAt, 'HH:mm')}`
-    : `${format(startedAt, 'd MMM yyyy')} · ${formatLength(durationSec)}`;
+    ? `Started at ${formatTime(startedAt)}`
+    : `${formatDay(startedAt)} · ${formatLength(durationSec)}`;
 }

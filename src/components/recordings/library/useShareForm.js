@@ -1,5 +1,5 @@
 import { getEmailListError } from '@rotunda/protocol/emailList.js';
-import { formatCount } from '../../../global/formatters.js';
+import { formatPeople } from '../../../global/formatters.js';
 import { useForm } from '../../ui/useForm.js';
 import { useToast } from '../../ui/useToast.js';
 import { shareRecording } from '../api.js';
@@ -8,7 +8,7 @@ import { usePrivateItemConfirmation } from './usePrivateItemConfirmation.js';
 function describeResult({ addedCount }) {
   return addedCount === 0
     ? 'They already have this recording.'
-    : `Shared with ${formatCount(addedCount, 'person', 'people')}.`;
+    : `Shared with ${formatPeople(addedCount)}.`;
 }
 
 export function useShareForm(recordingId) {

@@ -1,10 +1,11 @@
 import { MenuTile } from '../../world/menu/MenuTile.js';
+import { selectHasHostRights } from '../../world/state/selectors.js';
 import { useWorldSelector } from '../../world/worldContext.js';
-import { selectCanRecord, selectIsRecording } from './recordingSlice.js';
+import { selectIsRecording } from './recordingSlice.js';
 import { useRecordingControls } from './useRecordingControls.js';
 
 export function RecordTile() {
-  const canRecord = useWorldSelector(selectCanRecord);
+  const canRecord = useWorldSelector(selectHasHostRights);
   const isRecording = useWorldSelector(selectIsRecording);
   const { startRecording, stopRecording } = useRecordingControls();
   if (!canRecord) return null;

@@ -2,21 +2,23 @@ import { SECOND_MS } from '@rotunda/protocol/limits.js';
 import { MAX_RECORDING_MS } from '@rotunda/protocol/recordings.js';
 import { useEffect, useState } from 'react';
 import { formatDuration } from '../../../global/formatters.js';
-import { WorldCard, WorldCardLabel } from '../../presenting/WorldCard.js';
 import { Banner } from '../../ui/Banner.js';
 import { Button } from '../../ui/Button.js';
 import { playHaptic } from '../../ui/haptics.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { useAnnouncement } from '../../ui/useAnnouncement.js';
 import { useCurrentTime } from '../../ui/useCurrentTime.js';
+import { WorldCard, WorldCardLabel } from '../../world/controls/WorldCard.js';
+import { selectHasHostRights } from '../../world/state/selectors.js';
 import { useWorld, useWorldSelector } from '../../world/worldContext.js';
-import { selectCanRecord, selectRecording } from './recordingSlice.js';
+import { selectRecording } from './recordingSlice.js';
 import { MAX_RECORDING_MINUTES, useRecordingControls } from './useRecordingControls.js';
 
 function selectNotice(state) {
   const recording = selectRecording(state);
   if (!recording) return null;
-  if (!selectCanRecord(state)) return recording.state === 'recording' ? ParticipantNotice : null;
+  if (!selectHasHostRights(state))
+    return recording.state === 'recording' ? ParticipantNotice : null;
   if (recording.state === 'failed') return FailureNotice;
   if (recording.stopReason === 'limit') return NextPartNotice;
   return recording.isEndingSoon ? LimitNotice : null;

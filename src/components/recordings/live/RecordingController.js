@@ -1,14 +1,14 @@
 import { useEffect, useRef } from 'react';
 import { useToast } from '../../ui/useToast.js';
-import { selectOwnRole, selectSession } from '../../world/state/selectors.js';
+import { selectHasHostRights, selectOwnRole, selectSession } from '../../world/state/selectors.js';
 import { useWorldSelector } from '../../world/worldContext.js';
-import { selectCanRecord, selectIsRecording, selectRecording } from './recordingSlice.js';
+import { selectIsRecording, selectRecording } from './recordingSlice.js';
 
 /** Null when RecordingBanner reports the change. */
 function selectChangeMessage(state) {
   const { state: recordingState, stopReason } = selectRecording(state) ?? {};
-  if (recordingState === 'recording') return selectCanRecord(state) ? 'Recording is on' : null;
-  if ((recordingState === 'failed' || stopReason === 'limit') && selectCanRecord(state))
+  if (recordingState === 'recording') return selectHasHostRights(state) ? 'Recording is on' : null;
+  if ((recordingState === 'failed' || stopReason === 'limit') && selectHasHostRights(state))
     return null;
   return selectOwnRole(state) === 'host'
     ? 'Recording stopped. Find it in Create, under Recordings.'

@@ -1,6 +1,4 @@
-import { hasHostRights } from '@rotunda/protocol/permissions.js';
 import { RECORDING_SERVER_EVENTS } from '@rotunda/protocol/recordings.js';
-import { selectOwnRole } from '../../world/state/selectors.js';
 
 /** A host also receives the results of earlier recordings, which must not replace the current one. */
 function updateRecording(currentRecording, recording) {
@@ -16,4 +14,3 @@ export const recordingSlice = {
 
 export const selectRecording = (state) => state.recording;
 export const selectIsRecording = (state) => state.recording?.state === 'recording';
-export const selectCanRecord = (state) => hasHostRights(selectOwnRole(state));

@@ -2,10 +2,10 @@ import { MINUTE_MS } from '@rotunda/protocol/limits.js';
 import { hasPaidTier } from '@rotunda/protocol/permissions.js';
 import { MAX_RECORDING_MS, RECORDING_CLIENT_EVENTS } from '@rotunda/protocol/recordings.js';
 import { useCurrentUser } from '../../../data/currentUser.js';
-import { useSessionRequest } from '../../presenting/useSessionRequest.js';
 import { useConfirm } from '../../ui/useConfirm.js';
 import { UpgradeSheet } from '../../upgrade/UpgradeSheet.js';
 import { useWorldSheet } from '../../world/WorldSheetProvider.js';
+import { useSessionRequest } from '../../world/useSessionRequest.js';
 
 export const MAX_RECORDING_MINUTES = MAX_RECORDING_MS / MINUTE_MS;
 

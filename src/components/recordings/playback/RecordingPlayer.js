@@ -1,5 +1,5 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { useAutomaticRetry } from '../../presenting/useAutomaticRetry.js';
+import { useAutomaticRetry } from '../../../data/useAutomaticRetry.js';
 import { DrawerProvider } from '../../world/chat/DrawerProvider.js';
 import { ExtensionPoint } from '../../world/ExtensionPoint.js';
 import { WorldContext } from '../../world/worldContext.js';

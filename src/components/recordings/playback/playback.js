@@ -12,7 +12,7 @@ import { createWorld } from '../../world/simulation/world.js';
 import { createChunkCache } from './chunkCache.js';
 
 /** The next chunk is requested this long before it is needed. */
-export const PREFETCH_LEAD_MS = 10 * SECOND_MS;
+const PREFETCH_LEAD_MS = 10 * SECOND_MS;
 
 const TRANSIENT_EVENT_NAMES = [SERVER_EVENTS.chatMessage, FACILITATION_SERVER_EVENTS.reaction];
 

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@rotunda/protocol/limits.js';
 
 /** A larger difference from the timeline is corrected by seeking. */
-export const MAX_DRIFT_MS = 300;
+const MAX_DRIFT_MS = 300;
 
 /**
  * Reading a player's state blocks on Android's main thread, and a seek interrupts the audio, so

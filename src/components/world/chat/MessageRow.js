@@ -1,6 +1,6 @@
-import { format } from 'date-fns/format';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatTime } from '../../../global/formatters.js';
 import { sizes, spacing } from '../../../global/theme.js';
 import { AvatarPortrait } from '../../avatars/AvatarPortrait.js';
 import { Text } from '../../ui/Text.js';
@@ -18,7 +18,7 @@ export const MessageRow = memo(function MessageRow({ message, isOwn, isReadOnly 
           <Text variant="label" numberOfLines={1} style={styles.name}>
             {isOwn ? 'You' : message.senderName}
           </Text>
-          <Text variant="metadata">{format(message.sentAt, 'HH:mm')}</Text>
+          <Text variant="metadata">{formatTime(message.sentAt)}</Text>
         </View>
         <Text>{message.text}</Text>
       </View>

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { hasHostRights } from '@rotunda/protocol/permissions.js';
 
 export const selectConnection = (state) => state.connection;
 export const selectHasSnapshot = (state) => state.layout !== null;
@@ -29,6 +30,10 @@ export function selectOwnParticipant(state) {
 
 export function selectOwnRole(state) {
   return selectOwnParticipant(state)?.role ?? null;
+}
+
+export function selectHasHostRights(state) {
+  return hasHostRights(selectOwnRole(state));
 }
 
 export function selectOwnSeatId(state) {
