@@ -1,9 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isHostedSession, rankQuestions } from '@rotunda/protocol/facilitation.js';
-import { hasHostRights } from '@rotunda/protocol/permissions.js';
-import { selectOwnRole, selectParticipants } from '../world/state/selectors.js';
+import { selectParticipants } from '../world/state/selectors.js';
 
-export const selectHasHostRights = (state) => hasHostRights(selectOwnRole(state));
 export const selectIsHosted = (state) => isHostedSession(state.session);
 export const selectPolls = (state) => state.polls;
 export const selectOpenPoll = (state) => state.polls.find(({ isOpen }) => isOpen) ?? null;
