@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
@@ -28,6 +29,9 @@ export function App({ services }) {
     () =>
       subscribeToSignOut(() => {
         services.files.clearCache();
+        // expo-image keeps its own copies of private thumbnails and slides.
+        Image.clearDiskCache();
+        Image.clearMemoryCache();
         services.localNotifications.removeAll();
       }),
     [services],
