@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 
 const SECONDS_PER_MINUTE = 60;
 const SECONDS_PER_HOUR = 3600;
+const MINUTES_PER_HOUR = 60;
 
 /** Formats a count with its noun: "1 person", "1,200 people". */
 export function formatCount(count, singular, plural = `${singular}s`) {
@@ -19,6 +20,14 @@ export function formatDuration(totalSeconds) {
   const minutes = String(Math.floor((totalSeconds % SECONDS_PER_HOUR) / SECONDS_PER_MINUTE));
   const seconds = String(Math.floor(totalSeconds % SECONDS_PER_MINUTE)).padStart(2, '0');
   return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
+}
+
+/** Returns "45 min", "2 h" or "5 h 20 min". */
+export function formatMinutes(totalMinuteCount) {
+  const hourCount = Math.floor(totalMinuteCount / MINUTES_PER_HOUR);
+  const minuteCount = totalMinuteCount % MINUTES_PER_HOUR;
+  if (hourCount === 0) return `${minuteCount} min`;
+  return minuteCount === 0 ? `${hourCount} h` : `${hourCount} h ${minuteCount} min`;
 }
 
 /** A user has no display name until they have saved an avatar. */

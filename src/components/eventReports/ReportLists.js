@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { formatCount } from '../../global/formatters.js';
+import { formatCount, formatMinutes } from '../../global/formatters.js';
 import { sizes } from '../../global/theme.js';
 import { AvatarPortrait } from '../avatars/AvatarPortrait.js';
 import { PollCard } from '../polls/PollCard.js';
@@ -9,7 +9,6 @@ import { IconTile } from '../ui/IconTile.js';
 import { ListGroup } from '../ui/ListGroup.js';
 import { ListRow } from '../ui/ListRow.js';
 import { Section } from '../ui/Section.js';
-import { formatMinutes } from './reportText.js';
 
 const INITIAL_ROW_COUNT = 5;
 const ADDED_ROW_COUNT = 50;

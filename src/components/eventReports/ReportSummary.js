@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { formatMinutes } from '../../global/formatters.js';
 import { colors, spacing } from '../../global/theme.js';
 import { Card } from '../ui/Card.js';
 import { Section } from '../ui/Section.js';
 import { Text } from '../ui/Text.js';
 import { AttendanceChart } from './AttendanceChart.js';
-import { formatMinutes } from './reportText.js';
 
 export function ReportSummary({ report: { attendees, peakAttendeeCount, timeline } }) {
   const totalMinuteCount = attendees.reduce((sum, { minuteCount }) => sum + minuteCount, 0);

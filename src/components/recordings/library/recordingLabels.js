@@ -1,6 +1,5 @@
 import { secondsInMinute } from 'date-fns/constants';
-import { formatDay, formatTime } from '../../../global/formatters.js';
-import { formatMinutes } from '../../eventReports/reportText.js';
+import { formatDay, formatMinutes, formatTime } from '../../../global/formatters.js';
 
 export const RECORDING_STATES = {
   recording: { label: 'Recording', tone: 'live' },
