@@ -30,7 +30,9 @@ test('list view of a plaza', async ({ openApp, server }) => {
   const [{ participant, text }] = await addVisitors(server, await getOwnPose(page), joinLocation);
   await participant.request('chat:send', { text });
   await expect(getListView(page).getByText(text)).toBeVisible();
-  await page.evaluate(() => window.liveWorld.setSpeakingIndexes([2]));
+  await page.evaluate(() =>
+    window.liveWorld.applyEvent('voice:speaking', { speakingIndexes: [2] }),
+  );
   await captureScreen(page, 'list-view-people');
   await getButton(page, 'Reactions').click();
   await openListTab(page, 'Content');

@@ -35,7 +35,9 @@ test('World view and its sheets', async ({ openApp, server }) => {
   )) {
     if (text) await participant.request('chat:send', { text });
   }
-  await page.evaluate(() => window.liveWorld.setSpeakingIndexes([2]));
+  await page.evaluate(() =>
+    window.liveWorld.applyEvent('voice:speaking', { speakingIndexes: [2] }),
+  );
   await captureWorld(page, 'world');
   await captureWorld(page, 'world', LANDSCAPE_VIEWPORTS);
 

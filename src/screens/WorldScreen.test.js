@@ -175,7 +175,7 @@ describe('chat', () => {
 describe('people', () => {
   test('lists the user first, then whoever is speaking', async () => {
     await renderWorldScreen();
-    await act(async () => liveWorld.setSpeakingIndexes([2]));
+    await act(async () => liveWorld.applyEvent('voice:speaking', { speakingIndexes: [2] }));
 
     await pressButton('People');
 

@@ -37,7 +37,7 @@ test.each([
   ['the joystick moves', (world) => world.movement.setJoystick(0, 1)],
   ['the camera turns', (world) => world.cameraRig.setOrbit({ yaw: 1 })],
   ['a gesture plays', (world) => world.gestures.playClip(1, 'wave', 2)],
-  ['the state changes', (world) => world.setSpeakingIndexes([1])],
+  ['the state changes', (world) => world.applyEvent('voice:speaking', { speakingIndexes: [1] })],
   [
     'another avatar walks',
     (world) => world.applyEvent('positions', buildPositionFrame(POSES, [{}, { z: 3.3 }])),

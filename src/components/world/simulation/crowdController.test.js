@@ -81,7 +81,7 @@ test('plays the sit clip for a seated participant', () => {
 });
 
 test('plays the talk clip for a speaking participant', () => {
-  world.setSpeakingIndexes([1]);
+  world.applyEvent('voice:speaking', { speakingIndexes: [1] });
   advanceWorld(world, 0.1);
 
   expect(clips.get(1)).toBe('talk');
