@@ -74,6 +74,13 @@ test('sends session:leave on leaving', () => {
   expect(emitEvent).toHaveBeenCalledWith('session:leave', {});
 });
 
+test('resetSession leaves the session and discards its state', () => {
+  connection.resetSession();
+
+  expect(emitEvent).toHaveBeenCalledWith('session:leave', {});
+  expect(world.store.getState().layout).toBeNull();
+});
+
 test('explains a session:closed event', () => {
   socketEvents.emit('session:closed', { reason: 'kicked' });
 
