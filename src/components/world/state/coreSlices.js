@@ -7,7 +7,6 @@ export const MAX_MESSAGE_COUNT = 200;
 /** Events that the app applies to a world itself. The server never sends them. */
 export const LOCAL_EVENTS = {
   connectionChanged: 'local:connectionChanged',
-  speakingChanged: 'local:speakingChanged',
   reset: 'local:reset',
 };
 
@@ -47,7 +46,6 @@ export const messagesSlice = {
 export const speakingIndexesSlice = {
   initialState: [],
   handlers: {
-    [LOCAL_EVENTS.speakingChanged]: (_previousIndexes, indexes) => indexes,
     [VOICE_SERVER_EVENTS.speaking]: (_previousIndexes, { speakingIndexes }) => speakingIndexes,
   },
 };
