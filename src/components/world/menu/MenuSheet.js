@@ -1,10 +1,9 @@
-import { hasHostRights } from '@rotunda/protocol/permissions.js';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../global/theme.js';
 import { Sheet } from '../../ui/Sheet.js';
 import { ExtensionPoint } from '../ExtensionPoint.js';
 import { PEOPLE_SHEET_HEIGHT, ParticipantList } from '../people/ParticipantList.js';
-import { selectOwnRole, selectTitle } from '../state/selectors.js';
+import { selectHasHostRights, selectTitle } from '../state/selectors.js';
 import { useWorldSelector } from '../worldContext.js';
 import { CompactMenuContext } from './MenuTile.js';
 
@@ -12,7 +11,7 @@ const HOST_SHEET_HEIGHT = 620;
 
 export function MenuSheet(sheetProps) {
   const title = useWorldSelector(selectTitle);
-  const isHost = hasHostRights(useWorldSelector(selectOwnRole));
+  const isHost = useWorldSelector(selectHasHostRights);
   return (
     <Sheet
       title={isHost ? 'Host controls' : title}
