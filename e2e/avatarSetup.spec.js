@@ -1,7 +1,6 @@
 import { getButton } from './support/appActions.js';
 import { expect, test } from './support/fixtures.js';
-
-const CANVAS_OPTIONS = { canvas: true, query: { frameRate: 5 } };
+import { RUNNING_CANVAS } from './support/worldCanvas.js';
 
 function listDrawnMeshes(page) {
   return page.evaluate(() => {
@@ -18,7 +17,7 @@ function getAvatarYaw(page) {
 }
 
 test('the preview draws the selected body and outfit', async ({ openApp, server }) => {
-  const page = await openApp(await server.createUser({ avatar: null }), CANVAS_OPTIONS);
+  const page = await openApp(await server.createUser({ avatar: null }), RUNNING_CANVAS);
 
   await page.getByRole('radio', { name: 'Body: Curls' }).click();
   await page.getByRole('radio', { name: 'Outfit: Hoodie' }).click();
@@ -27,7 +26,7 @@ test('the preview draws the selected body and outfit', async ({ openApp, server 
 });
 
 test('dragging the preview turns the avatar', async ({ openApp, server }) => {
-  const page = await openApp(await server.createUser({ avatar: null }), CANVAS_OPTIONS);
+  const page = await openApp(await server.createUser({ avatar: null }), RUNNING_CANVAS);
   await expect.poll(() => listDrawnMeshes(page)).toContain('shadows');
   const initialYaw = await getAvatarYaw(page);
   const bounds = await page.getByRole('img', { name: '3D preview of your avatar' }).boundingBox();

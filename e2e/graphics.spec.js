@@ -5,9 +5,7 @@ import { expect, test } from './support/fixtures.js';
 import { EXTERNAL_VIDEO_URL } from './support/presentingActions.js';
 import { joinListedSession, openProfileRow, startLiveSession } from './support/sessionActions.js';
 import { closeSheet, joinPlaza } from './support/worldActions.js';
-import { TINY_CANVAS, drawFrame } from './support/worldCanvas.js';
-
-const RUNNING_CANVAS = { ...TINY_CANVAS, query: { ...TINY_CANVAS.query, frameRate: 5 } };
+import { RUNNING_CANVAS, TINY_CANVAS, drawFrame } from './support/worldCanvas.js';
 
 /** Runs in the page: returns the number of frames drawn while the world advances by one second. */
 async function countFramesInOneSecond() {

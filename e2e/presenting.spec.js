@@ -37,7 +37,7 @@ import {
   tapWorldPoint,
   teleportTo,
 } from './support/worldActions.js';
-import { STILL_CANVAS } from './support/worldCanvas.js';
+import { TINY_CANVAS } from './support/worldCanvas.js';
 
 const FILM_OPTIONS = { durationSec: 240, size: '64x36', outputArguments: ['-an'] };
 
@@ -118,7 +118,7 @@ test('the host arranges a placed item by touch, and a latecomer sees it', async 
     await expect.poll(() => Math.sin(initialObject.yaw - getObject().yaw)).toBeGreaterThan(0.4);
   });
 
-  const latecomerPage = await openApp(await server.createUser(), STILL_CANVAS);
+  const latecomerPage = await openApp(await server.createUser(), TINY_CANVAS);
   await joinListedSession(latecomerPage);
 
   await test.step("the latecomer's scene draws it", async () => {

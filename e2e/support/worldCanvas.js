@@ -7,6 +7,15 @@ export const TINY_CANVAS = {
   query: { ...STILL_CANVAS.query, pixelRatio: 0.1, drawCalls: 'none' },
 };
 
+/** Like `TINY_CANVAS`, with five frames a second. */
+export const RUNNING_CANVAS = { canvas: true, query: { ...TINY_CANVAS.query, frameRate: 5 } };
+
+/** Like `STILL_CANVAS`, with a quarter of the pixels. For tests that read pixels. */
+export const LOW_RESOLUTION_CANVAS = {
+  canvas: true,
+  query: { ...STILL_CANVAS.query, pixelRatio: 0.5 },
+};
+
 /** Runs in the page: true when every sign and screen of the layout has its picture. */
 function hasAllPictures() {
   const { signs, screens } = window.liveWorld.store.getState().layout;

@@ -128,7 +128,6 @@ export function createWorld({ getServerTimeMs } = {}) {
     applyEvent,
     update,
     reset: () => applyEvent(LOCAL_EVENTS.reset),
-    setSpeakingIndexes: (avatarIndexes) => applyEvent(LOCAL_EVENTS.speakingChanged, avatarIndexes),
     subscribeToEvent: (eventName, listener) =>
       emitter.subscribe(eventName, (payload) => listener(payload)),
     /** Like `subscribeToEvent`, but calls `listener(payload, previousState)`. */
