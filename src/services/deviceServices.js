@@ -1,10 +1,10 @@
-import { Canvas } from '@react-three/fiber/native';
 import Constants from 'expo-constants';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { resolveApiUrl } from './apiUrl.js';
 import { authBrowser } from './authBrowser.js';
 import { DateTimeInput } from './DateTimeInput.js';
 import { captureCanvas } from './captureCanvas.js';
+import { DeviceCanvas } from './DeviceCanvas.js';
 import { files } from './files.js';
 import { localNotifications } from './localNotifications.js';
 import { orientation } from './orientation.js';
@@ -17,7 +17,7 @@ import { voice } from './voice.js';
 export const deviceServices = {
   apiUrl: resolveApiUrl(process.env.EXPO_PUBLIC_API_URL, Constants.expoConfig?.hostUri),
   authBrowser,
-  Canvas,
+  Canvas: DeviceCanvas,
   DateTimeInput,
   captureCanvas,
   files,

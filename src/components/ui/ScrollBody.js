@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../global/theme.js';
 import { BottomInsetContext } from './contentInset.js';
+import { useFocusedInputScroll } from './useFocusedInputScroll.js';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible.js';
 import { useRefreshControl } from './useRefreshControl.js';
 
@@ -9,6 +10,7 @@ import { useRefreshControl } from './useRefreshControl.js';
 export function ScrollBody({ scroll = true, footer, onRefresh, contentStyle, children }) {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollViewRef = useFocusedInputScroll();
   const safeBottom = Math.max(
     useIsKeyboardVisible() ? 0 : insets.bottom + spacing.tiny,
     sizes.screenPadding,
@@ -19,6 +21,7 @@ export function ScrollBody({ scroll = true, footer, onRefresh, contentStyle, chi
     <BottomInsetContext value={bottomInset}>
       {scroll ? (
         <ScrollView
+          ref={scrollViewRef}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: bottomInset }, contentStyle]}
