@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { formatCount } from '../../../global/formatters.js';
+import { formatPeople } from '../../../global/formatters.js';
 import { spacing } from '../../../global/theme.js';
 import { selectIsRecording } from '../../recordings/live/recordingSlice.js';
 import { IconButton } from '../../ui/IconButton.js';
@@ -49,7 +49,7 @@ function SessionTopBar() {
   const title = useWorldSelector(selectTitle);
   const participantCount = useWorldSelector(selectParticipantCount);
   const isRecording = useWorldSelector(selectIsRecording);
-  const countText = formatCount(participantCount, 'person', 'people');
+  const countText = formatPeople(participantCount);
   return (
     <TopBar
       title={title}

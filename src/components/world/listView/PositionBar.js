@@ -1,6 +1,6 @@
 import { findActiveRegion } from '@rotunda/protocol/layout.js';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../../global/formatters.js';
+import { formatPeople } from '../../../global/formatters.js';
 import { maxFontScales, sizes, spacing } from '../../../global/theme.js';
 import { Button } from '../../ui/Button.js';
 import { IconTile } from '../../ui/IconTile.js';
@@ -36,7 +36,7 @@ function getPositionSummary(world) {
 export function PositionBar() {
   const { movement } = useWorld();
   const { icon, title, isWalking, listenerCount } = useSampledValue(getPositionSummary);
-  const listeners = listenerCount === 0 ? 'Nobody' : formatCount(listenerCount, 'person', 'people');
+  const listeners = listenerCount === 0 ? 'Nobody' : formatPeople(listenerCount);
   const spokenTitle = isWalking ? title : `Your position: ${title}.`;
   const subtitle = `${listeners} in earshot`;
   useAnnouncement(spokenTitle);

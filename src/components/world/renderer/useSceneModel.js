@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useReducer, useState } from 'react';
-import { GLTFLoader } from 'three/addons/loaders/GLTFLoader.js';
 import { useServices } from '../../../global/services.js';
+import { downloadGltf } from '../../scene/downloadGltf.js';
 import { createSceneModel } from '../../scene/sceneModel.js';
 
 const PENDING_LOAD = { sceneModel: null, receivedBytes: 0, error: null };
@@ -23,8 +23,7 @@ export function useSceneModel({ sceneUrl, sceneSizeBytes }, layout) {
     async function loadScene() {
       try {
         const onProgress = (receivedBytes) => reportLoad({ receivedBytes });
-        const localUri = await files.downloadFile(sceneUrl, { onProgress, signal });
-        const gltf = await new GLTFLoader().parseAsync(await files.readFile(localUri), '');
+        const gltf = await downloadGltf(files, sceneUrl, { onProgress, signal });
         reportLoad({ sceneModel: createModel(gltf) });
       } catch (error) {
         reportLoad({ error });
