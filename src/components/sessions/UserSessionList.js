@@ -55,7 +55,7 @@ export function UserSessionList() {
             icon="pin-outline"
             title="No sessions yet"
             message="Sessions that you host appear here, and so do kept sessions that you've joined."
-            actionLabel="Host a session"
+            actionLabel="Start a session"
             onAction={canHost ? openStartSession : undefined}
           />
         }
