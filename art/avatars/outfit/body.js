@@ -29,7 +29,7 @@ export const ARM_SINE = Math.sin(ARM.restAngle);
 export const ARM_COSINE = Math.cos(ARM.restAngle);
 
 /** The torso's cross-section as functions of height. */
-export const DEFAULT_TORSO = {
+const DEFAULT_TORSO = {
   getHalfWidth: createProfile([
     [0.4, 0.19],
     [0.72, 0.166],

@@ -43,7 +43,7 @@ const parseSkinPalette = (colorList) => parsePalette(SKIN_COLOR_NAMES, colorList
 const parseHairPalette = (colorList) => parsePalette(HAIR_COLOR_NAMES, colorList);
 const parseOutfitPalette = (colorList) => parsePalette(OUTFIT_COLOR_NAMES, colorList);
 
-export const SKIN_PALETTES = {
+const SKIN_PALETTES = {
   tone1: parseSkinPalette('#fbd8bd #dc8680 #f9ad9c'),
   tone2: parseSkinPalette('#f3c7a5 #d6807a #f2a290'),
   tone3: parseSkinPalette('#e8b48a #c8726a #e8937c'),
@@ -54,7 +54,7 @@ export const SKIN_PALETTES = {
   tone8: parseSkinPalette('#68432f #542b29 #74392b'),
 };
 
-export const HAIR_PALETTES = {
+const HAIR_PALETTES = {
   hair1: parseHairPalette('#54351f #3a2416 #6b4423'),
   hair2: parseHairPalette('#322a33 #1f1b22 #5a3720'),
   hair3: parseHairPalette('#33251f #181110 #5b3519'),
@@ -66,7 +66,7 @@ export const HAIR_PALETTES = {
 };
 
 /** With the hijab preset, `hairColor` selects the scarf, and the brows are always dark. */
-export const SCARF_PALETTES = {
+const SCARF_PALETTES = {
   hair1: { scarf: '#c9747c', underscarf: '#f6e7dc' },
   hair2: { scarf: '#3f8f94', underscarf: '#e9f0ee' },
   hair3: { scarf: '#7d6fb0', underscarf: '#efe9f6' },
@@ -78,7 +78,7 @@ export const SCARF_PALETTES = {
 };
 
 /** Override outfits have one colourway. */
-export const OUTFIT_PALETTES = {
+const OUTFIT_PALETTES = {
   suit: {
     color1: parseOutfitPalette('#27396a #30457d #f7f8fb #c8484e #24345f #6a3d24 #33221a'),
     color2: parseOutfitPalette('#383b45 #454955 #dbe8f8 #e0a63c #33363f #2b2629 #1b181a'),

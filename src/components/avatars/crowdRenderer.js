@@ -14,7 +14,7 @@ import { createFrustumTest, getSquaredDistance, sortIndices } from './crowdVisib
 import { appendRecord, commitBatch, createBatch } from './instanceBatch.js';
 
 /** Indices 0 to 99 are participants, and the rest AI characters. */
-export const CROWD_CAPACITY = 128;
+const CROWD_CAPACITY = 128;
 
 /** The own avatar is lod0, the nearest others in view are lod1, and the rest are lod2. */
 const LOD1_MAX_COUNT = 9;

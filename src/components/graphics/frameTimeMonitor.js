@@ -1,6 +1,6 @@
 /** Above the 33 ms of a display that a power saving mode limits to 30 Hz. */
-export const MAX_FRAME_TIME_MS = 40;
-export const SAMPLE_WINDOW_MS = 4000;
+const MAX_FRAME_TIME_MS = 40;
+const SAMPLE_WINDOW_MS = 4000;
 const MIN_SAMPLE_COUNT = 10;
 
 /**

@@ -15,7 +15,7 @@ import { createTapDispatcher } from './tapDispatcher.js';
 const FRAME_EVENT = Symbol('frame');
 
 /** A world is idle after this long without movement or a change of state. */
-export const IDLE_DELAY_SECONDS = 1;
+const IDLE_DELAY_SECONDS = 1;
 
 function isSameView(previousState, state) {
   return (
