@@ -221,6 +221,8 @@ test('accepts one of two concurrent uploads when only one fits the quota', async
   const responses = await Promise.all(drafts.map((draft) => sendFile(user, draft, png)));
 
   assert.deepEqual(responses.map((response) => response.status).sort(), [200, 409]);
+  // A later test advances the clock, which would time out a running conversion.
+  for (const draft of drafts) await waitForConversion(user, draft);
 });
 
 test('reports the storage use and the quota of the tier', async () => {

@@ -29,10 +29,19 @@ export function waitUntilFinished(user, recording) {
   });
 }
 
-/** Stops the session's recording, and returns it once it is ready. */
+/** The job deletes the segments after the state is ready, and notifies the host last. */
+function waitUntilJobEnds(user, { id }) {
+  return waitUntil(async () => {
+    const { items } = getSuccessBody(await user.get('/notifications').query({ limit: 100 }));
+    return items.some(({ kind, subjectId }) => kind === 'recordingReady' && subjectId === id);
+  });
+}
+
+/** Stops the session's recording, and returns it once it is ready and its job has ended. */
 export async function stopRecording(host) {
   const recording = await waitUntilFinished(host.user, await host.request('recording:stop'));
   assert.equal(recording.state, 'ready', recording.failureReason ?? undefined);
+  await waitUntilJobEnds(host.user, recording);
   return recording;
 }
 
