@@ -129,11 +129,14 @@ export async function updateEvent(context, user, eventId, body) {
 /** Closes the session and tells the guests. Does nothing to an event that is already cancelled. */
 export async function cancelEvent(context, eventId) {
   const { clock, database } = context;
-  const event = await markEventCancelled(database, eventId, clock.now());
-  if (!event) return;
+  const cancellation = await database.runTransaction(async (transaction) => {
+    const event = await markEventCancelled(transaction, eventId, clock.now());
+    return event && { event, rsvps: await incrementCalendarSequences(transaction, eventId) };
+  });
+  if (!cancellation) return;
+  const { event, rsvps } = cancellation;
   if (event.sessionId) await closeSession(context, event.sessionId);
 
-  const rsvps = await incrementCalendarSequences(database, eventId);
   await announceCalendarChanges(context, rsvps);
   await removeNotifications(context, { subjectId: eventId });
   await addEventNotifications(context, event, 'eventCancellation', {

@@ -46,10 +46,10 @@ function composeCancellation(context, event, rsvp) {
 }
 
 async function composeCalendarEmail(context, { eventId, userId, calendarSequence, isUpdate }) {
-  const rsvp = await findRsvp(context.database, eventId, userId);
-  // A higher sequence has a job of its own.
-  if (rsvp?.calendarSequence !== calendarSequence) return null;
   const event = await findEvent(context.database, eventId, userId);
+  // Read second, so that a newer event always shows a higher sequence, which has a job of its own.
+  const rsvp = await findRsvp(context.database, eventId, userId);
+  if (rsvp?.calendarSequence !== calendarSequence) return null;
   if (event.cancelledAt || !rsvp.isGoing) return composeCancellation(context, event, rsvp);
   if (!event.isVisible) return null;
 
