@@ -63,6 +63,7 @@ export async function startTestPlayback({ poses = [{}], chunkOverrides = [{}, {}
 export async function playSeconds(playback, secondCount) {
   for (let secondIndex = 0; secondIndex < secondCount; secondIndex += 1) {
     playback.advanceTime(1000);
-    await Promise.resolve();
+    // Pending promises settle between two frames.
+    await new Promise(setImmediate);
   }
 }
