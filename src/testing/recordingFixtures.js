@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { DEFAULT_AVATAR } from '@rotunda/protocol/avatarOptions.js';
 import { createPlayback } from '../components/recordings/playback/playback.js';
 import { buildLayout, buildPositionFrame } from './worldFixtures.js';
@@ -64,6 +65,6 @@ export async function playSeconds(playback, secondCount) {
   for (let secondIndex = 0; secondIndex < secondCount; secondIndex += 1) {
     playback.advanceTime(1000);
     // Pending promises settle between two frames.
-    await new Promise(setImmediate);
+    await setImmediate();
   }
 }
