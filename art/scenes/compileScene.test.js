@@ -6,6 +6,7 @@ import { addGroundRectangle } from './kit/ground.js';
 import { addTree } from './kit/trees.js';
 
 const QUALITY = { ...DRAFT_QUALITY, lightmapSize: 32, coarseShadowMapSize: 16, ambientMapSize: 16 };
+const BOUNDS = { x: -10, y: -1, z: -10, w: 20, h: 10, d: 20 };
 
 function addContent(builder) {
   addGroundRectangle(builder, { width: 20, depth: 20, color: '#ffffff' });
@@ -13,7 +14,7 @@ function addContent(builder) {
 }
 
 async function compileGlb(seed) {
-  const { glb } = await compileScene({ seed, addContent }, QUALITY);
+  const { glb } = await compileScene({ seed, bounds: BOUNDS, addContent }, QUALITY);
   return Buffer.from(glb);
 }
 
