@@ -3,6 +3,7 @@ import { SERVER_EVENTS } from '#protocol/socketEvents.js';
 import { deleteConnection, markDisconnected } from '../participants/queries.js';
 import { changeConnections } from '../participants/service.js';
 import { getTimeAfter } from '../platform/clock.js';
+import { PARTICIPANTS_ROOM } from '../realtime/rooms.js';
 import { broadcastParticipants } from './liveSession.js';
 
 /**
@@ -48,6 +49,7 @@ export async function removeLiveParticipant(context, participant, reason) {
   liveSession.participants.delete(state.userId);
   socket.data.participant = null;
   socket.leave(liveSession.roomName);
+  socket.leave(PARTICIPANTS_ROOM);
   if (isAnnounced) socket.emit(SERVER_EVENTS.sessionClosed, { sessionId: liveSession.id, reason });
   broadcastParticipants(liveSession, { removedIndexes: [state.participantIndex] });
 

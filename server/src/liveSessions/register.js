@@ -1,29 +1,13 @@
-import { POSITION_TICK_MS, SECOND_MS } from '#protocol/limits.js';
+import { SECOND_MS } from '#protocol/limits.js';
 import { findUserSockets } from '../realtime/rooms.js';
 import { getPublicProfile } from '../users/publicProfile.js';
 import { leaveSession } from './leaveSession.js';
 import { withEachLiveSession } from './lifecycle.js';
 import { updateParticipant, withLiveSession } from './liveSession.js';
-import { runTick } from './positions.js';
 import { refreshLiveSession } from './refreshLiveSession.js';
 import { registerSessionSocketHandlers } from './socketHandlers.js';
 import { expireReservations, releaseStaleConnections } from './sweeps.js';
-
-function registerTickTimer({ hooks, liveSessions, logger }) {
-  let tickTimer;
-  hooks.add('serverStarting', () => {
-    tickTimer = setInterval(() => {
-      for (const liveSession of liveSessions.values()) {
-        try {
-          runTick(liveSession);
-        } catch (error) {
-          logger.error({ err: error, sessionId: liveSession.id }, 'Tick failed');
-        }
-      }
-    }, POSITION_TICK_MS);
-  });
-  hooks.add('serverStopping', () => clearInterval(tickTimer));
-}
+import { registerTickTimers } from './tickTimers.js';
 
 async function leaveOtherSessions(context, { userId, sessionId }) {
   for (const socket of findUserSockets(context.io, userId)) {
@@ -46,7 +30,7 @@ export function registerLiveSessions(context) {
   const { hooks, sweeps } = context;
   const refreshSession = (liveSession) => refreshLiveSession(context, liveSession);
   registerSessionSocketHandlers(context);
-  registerTickTimer(context);
+  registerTickTimers(context);
 
   hooks.add('sessionChanged', ({ sessionId }) =>
     withLiveSession(context, sessionId, refreshSession),

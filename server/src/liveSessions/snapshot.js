@@ -1,5 +1,6 @@
 import { createPositionTable, encodePositions, readPose } from '#protocol/positions.js';
 import { formatLocation } from '../locations/service.js';
+import { PARTICIPANTS_ROOM } from '../realtime/rooms.js';
 import { formatSession } from '../sessions/formatSession.js';
 
 const EMPTY_POSITION_TABLE = createPositionTable();
@@ -40,7 +41,7 @@ export async function sendSnapshot(context, participant, send) {
     liveSession,
     participant,
   });
-  if (socket.connected) socket.join(liveSession.roomName);
+  if (socket.connected) socket.join([liveSession.roomName, PARTICIPANTS_ROOM]);
   send(
     Object.assign(
       createSharedSnapshot(context, liveSession),

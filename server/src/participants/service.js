@@ -2,8 +2,10 @@ import { lockSession } from '../sessions/queries.js';
 import { refreshSessionState } from './queries.js';
 
 /** The resources whose lists show a participant count or depend on a session's state. */
+const LISTING_RESOURCES = ['sessions', 'locations', 'events'];
+
 export function notifyListingsChanged({ changes }) {
-  changes.notifyEveryone(['sessions', 'locations', 'events']);
+  changes.notifyEveryone(LISTING_RESOURCES);
 }
 
 /**
@@ -16,6 +18,7 @@ export async function changeConnections(context, sessionId, callback) {
     await refreshSessionState(transaction, sessionId, context.clock.now());
     return value;
   });
-  notifyListingsChanged(context);
+  // A participant sees no list, and gets this notification for their own departure.
+  context.changes.notifyNonParticipants(LISTING_RESOURCES);
   return result;
 }

@@ -1,13 +1,9 @@
 import { SERVER_EVENTS } from '#protocol/socketEvents.js';
-import { getUserRoom } from './rooms.js';
+import { PARTICIPANTS_ROOM, getUserRoom } from './rooms.js';
 
 const BATCH_INTERVAL_MS = 1000;
 
-/**
- * Tells apps on any node which resources to refetch. A resource name is the first element of a
- * query key in the app, for example 'sessions'. The event carries no data, so it needs no access check.
- */
-export function createChangeNotifier(io) {
+function createBatch(recipients) {
   const pendingResources = new Set();
   let batchTimer = null;
 
@@ -15,14 +11,25 @@ export function createChangeNotifier(io) {
     clearTimeout(batchTimer);
     batchTimer = null;
     if (pendingResources.size === 0) return;
-    io.emit(SERVER_EVENTS.resourcesChanged, { resources: [...pendingResources] });
+    recipients.emit(SERVER_EVENTS.resourcesChanged, { resources: [...pendingResources] });
     pendingResources.clear();
   }
 
-  function notifyEveryone(resources) {
+  function addResources(resources) {
     for (const resource of resources) pendingResources.add(resource);
     batchTimer ??= setTimeout(flush, BATCH_INTERVAL_MS).unref();
   }
+
+  return { addResources, flush };
+}
+
+/**
+ * Tells apps on any node which resources to refetch. A resource name is the first element of a
+ * query key in the app, for example 'sessions'. The event carries no data, so it needs no access check.
+ */
+export function createChangeNotifier(io) {
+  const everyoneBatch = createBatch(io);
+  const nonParticipantBatch = createBatch(io.except(PARTICIPANTS_ROOM));
 
   function notifyUsers(userIds, resources) {
     // An empty room list would address every socket.
@@ -30,5 +37,13 @@ export function createChangeNotifier(io) {
     io.to(userIds.map(getUserRoom)).emit(SERVER_EVENTS.resourcesChanged, { resources });
   }
 
-  return { notifyEveryone, notifyUsers, flush };
+  return {
+    notifyEveryone: everyoneBatch.addResources,
+    notifyNonParticipants: nonParticipantBatch.addResources,
+    notifyUsers,
+    flush() {
+      everyoneBatch.flush();
+      nonParticipantBatch.flush();
+    },
+  };
 }

@@ -1,3 +1,6 @@
+/** The Socket.IO room that holds every socket that is in a session. */
+export const PARTICIPANTS_ROOM = 'participants';
+
 /** The Socket.IO room that holds every socket of a user. */
 export function getUserRoom(userId) {
   return `user:${userId}`;
