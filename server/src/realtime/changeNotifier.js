@@ -3,7 +3,7 @@ import { PARTICIPANTS_ROOM, getUserRoom } from './rooms.js';
 
 const BATCH_INTERVAL_MS = 1000;
 
-function createBatch(recipients) {
+function createBatch(getRecipients) {
   const pendingResources = new Set();
   let batchTimer = null;
 
@@ -11,7 +11,7 @@ function createBatch(recipients) {
     clearTimeout(batchTimer);
     batchTimer = null;
     if (pendingResources.size === 0) return;
-    recipients.emit(SERVER_EVENTS.resourcesChanged, { resources: [...pendingResources] });
+    getRecipients().emit(SERVER_EVENTS.resourcesChanged, { resources: [...pendingResources] });
     pendingResources.clear();
   }
 
@@ -28,8 +28,8 @@ function createBatch(recipients) {
  * query key in the app, for example 'sessions'. The event carries no data, so it needs no access check.
  */
 export function createChangeNotifier(io) {
-  const everyoneBatch = createBatch(io);
-  const nonParticipantBatch = createBatch(io.except(PARTICIPANTS_ROOM));
+  const everyoneBatch = createBatch(() => io);
+  const nonParticipantBatch = createBatch(() => io.except(PARTICIPANTS_ROOM));
 
   function notifyUsers(userIds, resources) {
     // An empty room list would address every socket.

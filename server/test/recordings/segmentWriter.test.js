@@ -11,10 +11,11 @@ const RECORDING_COUNT = 10;
 
 test('stalled writes hold at most MAX_CONCURRENT_WRITE_COUNT pool connections', async () => {
   const runTransaction = mock.fn(() => new Promise(() => {}));
+  const context = { database: { runTransaction } };
 
   for (let index = 0; index < RECORDING_COUNT; index += 1) {
     const writer = createSegmentWriter(
-      { database: { runTransaction } },
+      context,
       { storageKey: String(index) },
       { registry: createRegistry() },
     );

@@ -10,10 +10,13 @@ import { getStorageKeys, replaceJsonFile, writeJsonFile } from '../storedFiles.j
 
 /** A write holds a pool connection, so stalled storage must not be able to take all of them. */
 export const MAX_CONCURRENT_WRITE_COUNT = 4;
-const writeSemaphore = new Semaphore(MAX_CONCURRENT_WRITE_COUNT);
+const semaphoresByDatabase = new WeakMap();
 
 function runWriteTransaction({ database }, callback) {
-  return writeSemaphore.runExclusive(() => database.runTransaction(callback));
+  if (!semaphoresByDatabase.has(database)) {
+    semaphoresByDatabase.set(database, new Semaphore(MAX_CONCURRENT_WRITE_COUNT));
+  }
+  return semaphoresByDatabase.get(database).runExclusive(() => database.runTransaction(callback));
 }
 
 function listContentIds({ snapshot, records }, locations) {
