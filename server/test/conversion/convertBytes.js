@@ -1,10 +1,10 @@
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { rmSync } from 'node:fs';
+import { mkdtemp, readFile, writeFile } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import { after } from 'node:test';
 
 const rootDirectory = await mkdtemp(path.join(os.tmpdir(), 'rotunda-conversion-'));
-after(() => rm(rootDirectory, { recursive: true }));
+process.once('exit', () => rmSync(rootDirectory, { recursive: true }));
 
 /** Runs a converter on `bytes`, and returns its result with the main output file. */
 export async function convertBytes(convertFile, format, bytes) {

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { filterAiReply } from '#protocol/characters.js';
 
-fc.configureGlobal({ seed: 1, numRuns: 1000 });
+const PROPERTY_OPTIONS = { seed: 1, numRuns: 1000 };
 
 const characterArbitrary = fc.constantFrom(...'AAABIIÉΣİǅẞaiσςßŉı   ..!?#"1会😀\n');
 const replyArbitrary = fc.oneof(
@@ -40,9 +40,13 @@ test('is idempotent', () => {
     fc.property(replyArbitrary, (reply) => {
       assert.equal(filterAiReply(filterAiReply(reply)), filterAiReply(reply));
     }),
+    PROPERTY_OPTIONS,
   );
 });
 
 test('returns at most 500 code points and no "#"', () => {
-  fc.assert(fc.property(replyArbitrary, (reply) => /^[^#]{0,500}$/u.test(filterAiReply(reply))));
+  fc.assert(
+    fc.property(replyArbitrary, (reply) => /^[^#]{0,500}$/u.test(filterAiReply(reply))),
+    PROPERTY_OPTIONS,
+  );
 });

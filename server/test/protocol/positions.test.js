@@ -10,7 +10,7 @@ import {
 } from '#protocol/positions.js';
 import { normalizeAngle } from '#protocol/shapes.js';
 
-fc.configureGlobal({ seed: 1 });
+const PROPERTY_OPTIONS = { seed: 1 };
 
 function createPoseArbitrary(maxValue) {
   const value = fc.integer({ min: -1e6, max: 1e6 }).map((integer) => (integer / 1e6) * maxValue);
@@ -39,6 +39,7 @@ test('a receiver that decodes every frame has exactly the table of the sender', 
       }
       assert.deepEqual(receiverTable, senderTable);
     }),
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -48,6 +49,7 @@ test('a frame needs no escaping in JSON', () => {
       const frame = encodePositions(createPositionTable(), createTable(poses));
       assert.equal(JSON.stringify(frame), `"${frame}"`);
     }),
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -58,6 +60,7 @@ test('quantisation changes a pose by at most half a step', () => {
       for (const axis of ['x', 'y', 'z']) assert.ok(Math.abs(actual[axis] - pose[axis]) < 0.0051);
       assert.ok(Math.abs(normalizeAngle(actual.yaw - pose.yaw)) < 0.0123);
     }),
+    PROPERTY_OPTIONS,
   );
 });
 
