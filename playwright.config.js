@@ -8,8 +8,7 @@ export default defineConfig({
   testDir: 'e2e',
   testIgnore: '**/screenshots/**',
   globalSetup: path.join(import.meta.dirname, 'e2e/support/exportPreview.js'),
-  // One worker for every two cores.
-  workers: '50%',
+  workers: 1,
   retries: 0,
   forbidOnly: true,
   reporter: 'list',
