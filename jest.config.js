@@ -25,5 +25,6 @@ export default {
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
     '/node_modules/@react-native/babel-preset/',
   ],
-  testTimeout: 120_000,
+  // On a cold cache, the first test that requires a library also transforms it.
+  testTimeout: 300_000,
 };
