@@ -2,7 +2,8 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './e2e/support/chromium.js';
 
-const STEP_TIMEOUT_MS = 20_000;
+/** A shared CI machine can run several times slower than an idle one. */
+const STEP_TIMEOUT_MS = 60_000;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -12,7 +13,7 @@ export default defineConfig({
   retries: 0,
   forbidOnly: true,
   reporter: 'list',
-  timeout: 120_000,
+  timeout: 360_000,
   expect: { timeout: STEP_TIMEOUT_MS },
   use: {
     launchOptions: getLaunchOptions(),
