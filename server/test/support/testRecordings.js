@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { readFile, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { gunzipSync } from 'node:zlib';
@@ -110,15 +109,15 @@ export function replayPoses({ manifest, chunks }, offsetMs = manifest.durationMs
 
 /** Returns the decompressed text of each stored file, by its path within the recording. */
 export async function readStoredFiles(server, recording) {
-  const directory = path.join(
-    server.context.config.storageDirectory,
-    getStorageKeys(recording).prefix,
-  );
+  const { storage } = server.context;
+  const { prefix } = getStorageKeys(recording);
+  const { objects } = await storage.listAll(prefix, { recursive: true });
   const textByPath = {};
-  for (const filePath of await readdir(directory, { recursive: true })) {
-    if (path.extname(filePath) === '') continue;
-    const bytes = await readFile(path.join(directory, filePath));
-    textByPath[filePath] = String(filePath.endsWith('.gz') ? gunzipSync(bytes) : bytes);
+  for (const { key } of objects) {
+    const bytes = Buffer.from(await storage.getBytes(key));
+    textByPath[path.relative(prefix, key)] = String(
+      key.endsWith('.gz') ? gunzipSync(bytes) : bytes,
+    );
   }
   return textByPath;
 }
