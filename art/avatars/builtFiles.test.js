@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { describe, test } from 'node:test';
 import { BODY_PRESETS } from '@rotunda/protocol/avatarOptions.js';
-import validator from 'gltf-validator';
 import {
   ANIMATION_ASSET_NAME,
   LODS,
   PART_NAMES,
 } from '../../src/components/avatars/avatarAssetFormat.js';
 import { PALETTE_INDEX } from '../../src/components/avatars/avatarPalettes.js';
+import { findValidationIssues } from '../validation/builtModel.js';
 import { getAvatarFilePath, readAvatarAssets } from './avatarFiles.js';
 
 const ASSET_NAMES = [...PART_NAMES, ANIMATION_ASSET_NAME];
@@ -23,9 +23,7 @@ describe('the Khronos validator reports no error or warning', () => {
     test(assetName, async () => {
       const bytes = new Uint8Array(await readFile(getAvatarFilePath(assetName)));
 
-      const { issues } = await validator.validateBytes(bytes);
-
-      assert.equal(issues.numErrors + issues.numWarnings, 0, JSON.stringify(issues.messages));
+      assert.deepEqual(await findValidationIssues(bytes), []);
     });
   }
 });

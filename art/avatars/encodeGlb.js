@@ -29,14 +29,14 @@ function selectInfluences(boneWeights) {
     .sort(([, firstWeight], [, secondWeight]) => secondWeight - firstWeight)
     .slice(0, INFLUENCE_COUNT);
   const weightSum = influences.reduce((sum, [, weight]) => sum + weight, 0);
-  const [, second, third] = quantizeValues(
+  const [, middleWeight, smallestWeight] = quantizeValues(
     influences.map(([, weight]) => weight),
     weightSum,
     UINT8_MAX,
   );
   return {
     indices: influences.map(([boneName]) => BONE_INDEX[boneName]),
-    weights: [UINT8_MAX - second - third, second, third],
+    weights: [UINT8_MAX - middleWeight - smallestWeight, middleWeight, smallestWeight],
   };
 }
 

@@ -1,10 +1,9 @@
 /** A pattern covers its rectangle with triangles that never overlap, so it cannot z-fight. */
 
-import { createGrid, createPolygon } from '../scenes/kit/geometry.js';
-import { addBox } from '../scenes/kit/primitives.js';
-import { multiplyColor } from '../scenes/math/colors.js';
 import { DECAL_STYLE } from '../scenes/builder/styles.js';
-import { SIDES } from '../scenes/math/points.js';
+import { addFrame } from '../scenes/kit/frame.js';
+import { createGrid, createPolygon } from '../scenes/kit/geometry.js';
+import { multiplyColor } from '../scenes/math/colors.js';
 import { createRange, createSteps } from '../scenes/math/scalars.js';
 import { DECOR_COLORS, OAK } from './finishes.js';
 
@@ -76,30 +75,15 @@ export function addWavePattern(builder, { width, height, colors }) {
   });
 }
 
-/** Adds four bars around a `width` by `height` opening that is centred on the origin, from z = 0 to `depth`. */
-export function addFrame(
-  builder,
-  { width, height, barWidth = FRAME_WIDTH, depth = FRAME_DEPTH, ...style },
-) {
-  for (const side of SIDES) {
-    addBox(builder, {
-      position: [(side * (width + barWidth)) / 2, -height / 2, depth / 2],
-      size: [barWidth, height, depth],
-      cellSize: 3,
-      ...style,
-    });
-    addBox(builder, {
-      position: [0, (side * (height + barWidth) - barWidth) / 2, depth / 2],
-      size: [width + 2 * barWidth, barWidth, depth],
-      cellSize: 3,
-      ...style,
-    });
-  }
-}
-
 /** Adds a framed pattern whose centre is at `position` on a wall that faces +Z. */
 export function addPainting(builder, { position, addPattern, frameColor = OAK, ...pattern }) {
   const painting = builder.createChild({ position });
-  addFrame(painting, { width: pattern.width, height: pattern.height, color: frameColor });
+  addFrame(painting, {
+    width: pattern.width,
+    height: pattern.height,
+    barWidth: FRAME_WIDTH,
+    depth: FRAME_DEPTH,
+    color: frameColor,
+  });
   addPattern(painting.createChild({ position: [0, 0, FRAME_DEPTH - 0.02] }), pattern);
 }

@@ -36,8 +36,9 @@ export function addGlobeLight(builder, { position, radius, cordLength = 0, inten
   });
   addGlowSprite(globe, { radius: radius * 3.6, color: WARM_LIGHT, alpha: 0.6, segmentCount: 8 });
   if (cordLength > 0) addCord(globe, [0, 0, 0], cordLength);
-  if (intensity > 0)
+  if (intensity > 0) {
     globe.addPointLight({ color: WARM_LIGHT, intensity, range: 5, castsShadows: false });
+  }
 }
 
 /** Adds a tripod lamp with a fabric shade, and its obstacle. */
@@ -115,10 +116,11 @@ export function addRingPendant(
     segmentCount,
     ...BULB_STYLE,
   });
-  for (const bearing of [60, 180, 300])
+  for (const bearing of [60, 180, 300]) {
     addCord(
       ring,
       getPolarPoint(radius - thickness / 2, bearing, thickness),
       cordLength - thickness,
     );
+  }
 }

@@ -66,10 +66,10 @@ export function addRoundTable(
 
 /** Adds a pedestal table with a chair that faces it at each of `chairBearings`. */
 export function addRoundTableSet(builder, { position, radius, chairBearings, chairColor }) {
-  const set = builder.createChild({ position });
-  addRoundTable(set, { radius });
+  const group = builder.createChild({ position });
+  addRoundTable(group, { radius });
   for (const bearing of chairBearings) {
-    addChair(set.createPolarChild(radius + CHAIR_CLEARANCE, bearing), { color: chairColor });
+    addChair(group.createPolarChild(radius + CHAIR_CLEARANCE, bearing), { color: chairColor });
   }
 }
 
@@ -108,12 +108,12 @@ export function addLongTable(
 
 /** Adds a table along X with `chairCountPerSide` chairs on each long side. */
 export function addDiningSet(builder, { position, yaw, chairCountPerSide, color, chairColor }) {
-  const set = builder.createChild({ position, yaw });
+  const group = builder.createChild({ position, yaw });
   const halfSpan = ((chairCountPerSide - 1) * DINING_SEAT_SPACING) / 2;
-  addLongTable(set, { width: 2 * halfSpan + 1.15, depth: DINING_TABLE_DEPTH, color });
+  addLongTable(group, { width: 2 * halfSpan + 1.15, depth: DINING_TABLE_DEPTH, color });
   for (const side of SIDES) {
     for (const x of createSteps(-halfSpan, halfSpan, chairCountPerSide)) {
-      addChair(set, {
+      addChair(group, {
         position: [x, 0, side * (DINING_TABLE_DEPTH / 2 + CHAIR_CLEARANCE)],
         yaw: side > 0 ? 180 : 0,
         color: chairColor,

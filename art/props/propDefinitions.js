@@ -7,7 +7,9 @@
  * @property {object} options The second argument of `addContent`.
  */
 
+import { addBookshelf } from '../furniture/bookshelf.js';
 import { addChair, addOttoman, addSofa, addTheaterSeat } from '../furniture/chairs.js';
+import { addStandingScreen, addWhiteboard } from '../furniture/displayStands.js';
 import {
   DUSK_COLORS,
   INDIGO,
@@ -19,12 +21,7 @@ import {
   WALNUT,
 } from '../furniture/finishes.js';
 import { addArcLamp, addFloorLamp } from '../furniture/lamps.js';
-import {
-  addBookshelf,
-  addSlatPartition,
-  addStandingScreen,
-  addWhiteboard,
-} from '../furniture/partitions.js';
+import { addSlatPartition } from '../furniture/partition.js';
 import { addPlanterBox, addPottedFig, addPottedPalm } from '../furniture/plants.js';
 import {
   COFFEE_TABLE_HEIGHT,
@@ -49,8 +46,9 @@ import { ORIGIN } from '../scenes/math/points.js';
 import { createSteps } from '../scenes/math/scalars.js';
 
 function addSeatRow(builder, style) {
-  for (const x of createSteps(-1.52, 1.52, 5))
+  for (const x of createSteps(-1.52, 1.52, 5)) {
     addTheaterSeat(builder, { position: [x, 0, 0], ...style });
+  }
 }
 
 function addPlantedTree(builder) {

@@ -1,9 +1,8 @@
 import sharp from 'sharp';
 import { Box3, DoubleSide, Ray, Vector3 } from 'three';
 import { MeshBVH } from 'three-mesh-bvh';
-import { encodeSrgb } from '../scenes/bake/toneMapping.js';
 import { createGeometry } from '../scenes/kit/geometry.js';
-import { RGB_CHANNELS } from '../scenes/math/colors.js';
+import { RGB_CHANNELS, encodeSrgb } from '../scenes/math/colors.js';
 import { RADIANS_PER_DEGREE } from '../scenes/math/scalars.js';
 
 export const THUMBNAIL_SIZE = 256;

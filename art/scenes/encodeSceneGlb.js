@@ -1,9 +1,8 @@
 import { Document, NodeIO, TextureInfo } from '@gltf-transform/core';
 import { KHRMaterialsUnlit, KHRMeshQuantization } from '@gltf-transform/extensions';
 import sharp from 'sharp';
-import { decodeSrgb, encodeSrgb } from './bake/toneMapping.js';
 import { Layer } from './builder/styles.js';
-import { applyAlpha } from './math/colors.js';
+import { applyAlpha, decodeSrgb, encodeSrgb } from './math/colors.js';
 import { clampValue, createRange } from './math/scalars.js';
 
 const BLENDED_LAYERS = [Layer.BACKDROP, Layer.GROUND, Layer.GLOW];
@@ -11,9 +10,11 @@ const MOVING_LAYERS = [Layer.ANIMATED, Layer.GLOW];
 const INT16_MAX = 32767;
 const UINT16_MAX = 65535;
 const LIGHTMAP_JPEG_QUALITY = 92;
+const DEFAULT_STEPS_PER_UNIT = 1024;
+const LIGHTMAP_STEPS_PER_UNIT = 8192;
 
 /** Rounds to a binary fraction, whose trailing zero bits compress well. */
-function roundFloats(values, stepsPerUnit = 1024) {
+function roundFloats(values, stepsPerUnit = DEFAULT_STEPS_PER_UNIT) {
   return Float32Array.from(values, (value) => Math.round(value * stepsPerUnit) / stepsPerUnit);
 }
 
@@ -24,8 +25,9 @@ function quantizeChannel(value) {
 
 /** Returns the stored positions and the node scale that restores them to metres. */
 function encodePositions(name, { positions }) {
-  if (name === Layer.GROUND || MOVING_LAYERS.includes(name))
+  if (name === Layer.GROUND || MOVING_LAYERS.includes(name)) {
     return { array: roundFloats(positions), scale: 1 };
+  }
   const scale = positions.reduce((largest, value) => Math.max(largest, Math.abs(value)), 0);
   return {
     array: Int16Array.from(positions, (value) => Math.round((value / scale) * INT16_MAX)),
@@ -49,7 +51,7 @@ function computeLightmapCoordinates({ positions }, { x, z, size }) {
     (positions[index * 3] - x) / size + 0.5,
     (positions[index * 3 + 2] - z) / size + 0.5,
   ]);
-  return roundFloats(coordinates, 8192);
+  return roundFloats(coordinates, LIGHTMAP_STEPS_PER_UNIT);
 }
 
 function encodeLightmap({ size, channelCount, texels }) {

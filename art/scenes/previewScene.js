@@ -3,10 +3,9 @@
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
-import { gzipSync } from 'node:zlib';
-import { NodeIO } from '@gltf-transform/core';
-import { KHRONOS_EXTENSIONS } from '@gltf-transform/extensions';
+import { getGLPrimitiveCount } from '@gltf-transform/functions';
 import sharp from 'sharp';
+import { measureModel } from '../validation/builtModel.js';
 import { DRAFT_QUALITY, FINAL_QUALITY } from './bake/quality.js';
 import { compileScene } from './compileScene.js';
 import { createRange } from './math/scalars.js';
@@ -59,18 +58,12 @@ function createCameras(viewName, definition, layout) {
 }
 
 async function printStatistics({ glb, layout }) {
-  const document = await new NodeIO().registerExtensions(KHRONOS_EXTENSIONS).readBinary(glb);
-  const nodes = document.getRoot().listNodes();
-  const triangleCounts = nodes.map(
-    (node) => node.getMesh().listPrimitives()[0].getIndices().getCount() / 3,
-  );
-  console.log(nodes.map((node, index) => `${node.getName()} ${triangleCounts[index]}`).join(', '));
-  console.log({
-    triangleCount: triangleCounts.reduce((sum, count) => sum + count),
-    drawCallCount: nodes.length,
-    gzipByteCount: gzipSync(glb).length,
-    seatCount: layout.seats.length,
-  });
+  const { document, ...totals } = await measureModel(glb);
+  for (const node of document.getRoot().listNodes()) {
+    const [primitive] = node.getMesh().listPrimitives();
+    console.log(node.getName(), getGLPrimitiveCount(primitive));
+  }
+  console.log({ ...totals, seatCount: layout.seats.length });
 }
 
 const { values: options, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });

@@ -7,6 +7,7 @@ import sharp from 'sharp';
 import { compileProp } from '../props/compileProp.js';
 import { PROP_DEFINITIONS } from '../props/propDefinitions.js';
 import { THUMBNAIL_SIZE } from '../props/renderThumbnail.js';
+import { assertEvery } from './assertEvery.js';
 import { findValidationIssues, measureModel } from './builtModel.js';
 import { findReachablePoints, hasPointNear } from './reachablePoints.js';
 import { createSurfaceQueries } from './surfaceQueries.js';
@@ -117,19 +118,13 @@ for (const { entry, model } of props.filter((prop) => prop.entry.seats.length > 
     test('can be reached on foot', () => {
       const points = findPointsAroundProp(entry);
 
-      assert.deepEqual(
-        entry.seats.filter((seat) => !hasPointNear(points, seat, INTERACTION_DISTANCE)),
-        [],
-      );
+      assertEvery(entry.seats, (seat) => hasPointNear(points, seat, INTERACTION_DISTANCE));
     });
 
     test('have a surface at seat height', () => {
       const { hasSeatSurface } = createSurfaceQueries(model.document);
 
-      assert.deepEqual(
-        entry.seats.filter((seat) => !hasSeatSurface(seat)),
-        [],
-      );
+      assertEvery(entry.seats, hasSeatSurface);
     });
   });
 }

@@ -4,6 +4,7 @@ import { describe, test } from 'node:test';
 import { LAYOUT_VERSION, containsPoint } from '@rotunda/protocol/layout.js';
 import { INTERACTION_DISTANCE, createWalkableArea } from '@rotunda/protocol/walkableArea.js';
 import sharp from 'sharp';
+import { assertEvery } from './assertEvery.js';
 import { findValidationIssues, measureModel } from './builtModel.js';
 import { sampleCameraViews } from './cameraOcclusion.js';
 import { GRID_SPACING, findReachablePoints, hasPointNear } from './reachablePoints.js';
@@ -29,14 +30,6 @@ async function loadScene(sceneId) {
     layout: JSON.parse(await readSceneFile('layout.json')),
     cover: await readSceneFile('cover.jpg'),
   };
-}
-
-/** Asserts that `predicate` holds for all `items`, and reports those for which it does not. */
-function assertEvery(items, predicate) {
-  assert.deepEqual(
-    items.filter((item) => !predicate(item)),
-    [],
-  );
 }
 
 const scenes = await Promise.all((await readdir(SCENES_URL)).map(loadScene));

@@ -12,7 +12,7 @@ const ORBITS = [
   { pitch: 1, distance: 12 },
 ];
 
-/** Returns views of the app's camera, from `standingPoints`, as `{ pose, orbit, pivot, position }`. */
+/** Returns views of the app's camera, from `standingPoints`, as `{ pivot, position }`. */
 export function sampleCameraViews({ layout, occupancyGrid, standingPoints }) {
   const cameraRig = createCameraRig();
   cameraRig.setEnvironment({ layout, walkableArea: createWalkableArea(layout), hasAvatar: true });
@@ -27,6 +27,6 @@ export function sampleCameraViews({ layout, occupancyGrid, standingPoints }) {
     cameraRig.setOrbit(orbit);
     cameraRig.update(pose, Infinity);
     const pivot = new Vector3(pose.x, pose.y + PIVOT_HEIGHT, pose.z);
-    return { pose, orbit, pivot, position: cameraRig.camera.position.clone() };
+    return { pivot, position: cameraRig.camera.position.clone() };
   });
 }

@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { DataUtils } from 'three';
 import { WALK_CLIP_SPEED } from '../../../src/components/avatars/avatarAssetFormat.js';
+import { SEAT_HEIGHT } from '../../scenes/kit/seating.js';
 import { readAvatarAssets } from '../avatarFiles.js';
 import { bakeAnimation } from './bakeAnimation.js';
 import { CLIPS } from './clips.js';
 import { BONE_INDEX, BONES, computeSkinMatrices, LEFT, LEG } from './skeleton.js';
 
-const SEAT_HEIGHT = 0.46;
 const THIGH_RADIUS = 0.077;
 
 function getJointPosition(clipName, boneName, loopFraction) {
@@ -42,7 +42,7 @@ test('the supporting foot of the walk moves backwards at WALK_CLIP_SPEED', () =>
   assertClose(distance / (0.25 * CLIPS.walk.durationSeconds), WALK_CLIP_SPEED, 0.1);
 });
 
-test('seated thighs rest on a seat 0.46 m high', () => {
+test('seated thighs rest at the SEAT_HEIGHT of the scenes', () => {
   assertClose(getJointPosition('sit', LEFT.thigh, 0).y - THIGH_RADIUS, SEAT_HEIGHT, 0.01);
 });
 

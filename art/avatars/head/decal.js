@@ -1,12 +1,12 @@
 /**
  * A decal is a strip of triangles projected on the skull. Its outline is a span function of
- * `across`, which runs from -1 to 1 along the strip, and `morphWeight`, which is 0 at rest and 1 in
+ * `unitX`, which runs from -1 to 1 along the strip, and `morphWeight`, which is 0 at rest and 1 in
  * the morph target.
  *
  * @typedef {object} Decal
  * @property {number} paletteIndex
  * @property {number} stackIndex A decal covers those with a lower index.
- * @property {(across: number, morphWeight: number) => { x: number, lowerY: number, upperY: number }} getSpan
+ * @property {(unitX: number, morphWeight: number) => { x: number, lowerY: number, upperY: number }} getSpan
  * @property {'primaryMorph' | 'secondaryMorph'} [morphName]
  * @property {number} [columnCount]
  * @property {number} [rowCount]
@@ -25,9 +25,9 @@ const SKIN_CLEARANCE = 0.0006;
 const RAY_START_Z = 0.2;
 const RAY_STEP_COUNT = 24;
 
-/** Returns the height of the unit semicircle at `across`. */
-export function getArcHeight(across) {
-  return Math.sqrt(Math.max(0, 1 - across * across));
+/** Returns the height of the unit semicircle at `unitX`. */
+export function getArcHeight(unitX) {
+  return Math.sqrt(Math.max(0, 1 - unitX * unitX));
 }
 
 function findSurfaceZ(getSkullDistance, x, y) {
@@ -61,9 +61,9 @@ export function createDecalMesh(decal, getSkullDistance, lod) {
 
   const vertices = [];
   for (let columnIndex = 0; columnIndex <= columnCount; columnIndex++) {
-    const across = -Math.cos((columnIndex / columnCount) * Math.PI);
+    const unitX = -Math.cos((columnIndex / columnCount) * Math.PI);
     for (let rowIndex = 0; rowIndex <= rowCount; rowIndex++) {
-      const position = getPosition(getSpan(across, 0), rowIndex);
+      const position = getPosition(getSpan(unitX, 0), rowIndex);
       const vertex = {
         position: position.toArray(),
         normal: new Vector3(position.x * 0.7, 0, position.z).normalize().toArray(),
@@ -72,7 +72,7 @@ export function createDecalMesh(decal, getSkullDistance, lod) {
         ambientOcclusion: rowIndex === rowCount ? upperEdgeOcclusion : 1,
       };
       if (morphName) {
-        vertex[morphName] = getPosition(getSpan(across, 1), rowIndex).sub(position).toArray();
+        vertex[morphName] = getPosition(getSpan(unitX, 1), rowIndex).sub(position).toArray();
       }
       vertices.push(vertex);
     }

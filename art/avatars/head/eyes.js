@@ -1,4 +1,4 @@
-/** Eye and brow decals. `across` is -1 at the inner corner and 1 at the outer corner. */
+/** Eye and brow decals. `unitX` is -1 at the inner corner and 1 at the outer corner. */
 import { PALETTE_INDEX } from '../../../src/components/avatars/avatarPalettes.js';
 import { computeSmoothstep } from '../meshing/interpolation.js';
 import { getArcHeight } from './decal.js';
@@ -8,22 +8,22 @@ const EYE_CENTER_Y = -0.006;
 const EYE_HALF_WIDTH = 0.0255;
 const IRIS_OFFSET_X = -0.0015;
 
-function getEyeX(sideSign, across) {
-  return sideSign * (EYE_CENTER_X + across * EYE_HALF_WIDTH);
+function getEyeX(sideSign, unitX) {
+  return sideSign * (EYE_CENTER_X + unitX * EYE_HALF_WIDTH);
 }
 
 /** Returns the span between the eyelids, which has no height when `blinkWeight` is 1. */
-function getEyelidSpan({ face, sideSign }, across, blinkWeight) {
-  const x = getEyeX(sideSign, across);
-  const axisY = EYE_CENTER_Y + across * face.eyeTilt;
+function getEyelidSpan({ face, sideSign }, unitX, blinkWeight) {
+  const x = getEyeX(sideSign, unitX);
+  const axisY = EYE_CENTER_Y + unitX * face.eyeTilt;
   if (blinkWeight === 1) {
-    const closedY = axisY - 0.006 * (1 - across ** 2);
+    const closedY = axisY - 0.006 * (1 - unitX ** 2);
     return { x, lowerY: closedY, upperY: closedY };
   }
   return {
     x,
-    lowerY: axisY - 0.0112 * face.eyeScale * getArcHeight(across) ** 1.2,
-    upperY: axisY + 0.0212 * face.eyeScale * getArcHeight(across) ** 1.15 * (1 - 0.1 * across),
+    lowerY: axisY - 0.0112 * face.eyeScale * getArcHeight(unitX) ** 1.2,
+    upperY: axisY + 0.0212 * face.eyeScale * getArcHeight(unitX) ** 1.15 * (1 - 0.1 * unitX),
   };
 }
 
@@ -33,17 +33,17 @@ function createSclera(eye) {
     stackIndex: 1,
     upperEdgeOcclusion: 0.55,
     morphName: 'secondaryMorph',
-    getSpan: (across, blinkWeight) => getEyelidSpan(eye, across, blinkWeight),
+    getSpan: (unitX, blinkWeight) => getEyelidSpan(eye, unitX, blinkWeight),
   };
 }
 
 /** Returns an ellipse clipped by both eyelids. `center` is relative to the iris axis. */
 function createEyeDisc(eye, { center: [centerX, centerY], radii: [radiusX, radiusY], ...decal }) {
-  function getSpan(across, blinkWeight) {
-    const eyeAcross = (IRIS_OFFSET_X + centerX + across * radiusX) / EYE_HALF_WIDTH;
-    const eyelidSpan = getEyelidSpan(eye, eyeAcross, blinkWeight);
+  function getSpan(unitX, blinkWeight) {
+    const eyeUnitX = (IRIS_OFFSET_X + centerX + unitX * radiusX) / EYE_HALF_WIDTH;
+    const eyelidSpan = getEyelidSpan(eye, eyeUnitX, blinkWeight);
     if (blinkWeight === 1) return eyelidSpan;
-    const halfHeight = radiusY * getArcHeight(across);
+    const halfHeight = radiusY * getArcHeight(unitX);
     return {
       x: eyelidSpan.x,
       lowerY: Math.max(eyelidSpan.lowerY, EYE_CENTER_Y + centerY - halfHeight),
@@ -99,26 +99,26 @@ function listEyeDiscs(sideSign, lod) {
 function createLashLine(eye) {
   const { hasLashes } = eye.face;
 
-  function getSpan(across, blinkWeight) {
-    const taper = hasLashes && across >= 0 ? 1 : getArcHeight(across) ** 0.5;
-    const thickness = (hasLashes ? 0.0042 + 0.0026 * across : 0.003 + 0.0006 * across) * taper;
-    const extension = hasLashes ? 0.16 * computeSmoothstep(0.6, 1, across) : 0;
-    const x = getEyeX(eye.sideSign, across * 1.03 + extension);
-    const eyelidY = getEyelidSpan(eye, across, blinkWeight).upperY;
+  function getSpan(unitX, blinkWeight) {
+    const taper = hasLashes && unitX >= 0 ? 1 : getArcHeight(unitX) ** 0.5;
+    const thickness = (hasLashes ? 0.0042 + 0.0026 * unitX : 0.003 + 0.0006 * unitX) * taper;
+    const extension = hasLashes ? 0.16 * computeSmoothstep(0.6, 1, unitX) : 0;
+    const x = getEyeX(eye.sideSign, unitX * 1.03 + extension);
+    const eyelidY = getEyelidSpan(eye, unitX, blinkWeight).upperY;
     if (blinkWeight === 1) return { x, lowerY: eyelidY - 0.001, upperY: eyelidY + thickness * 0.7 };
-    const tipRise = extension * 0.02 * computeSmoothstep(0.9, 1, across);
+    const tipRise = extension * 0.02 * computeSmoothstep(0.9, 1, unitX);
     return { x, lowerY: eyelidY - 0.0012 + tipRise, upperY: eyelidY + thickness };
   }
   return { paletteIndex: PALETTE_INDEX.black, stackIndex: 6, morphName: 'secondaryMorph', getSpan };
 }
 
 function createBrow({ face, sideSign }, lod) {
-  function getSpan(across) {
-    const centerY = 0.041 + 0.006 * (1 - (across + 0.05) ** 2) - 0.0028 * across;
-    const taper = lod === 2 ? 1 : getArcHeight(across) ** 0.55;
-    const halfThickness = 0.0048 * face.browScale * taper * (1 - 0.3 * across);
+  function getSpan(unitX) {
+    const centerY = 0.041 + 0.006 * (1 - (unitX + 0.05) ** 2) - 0.0028 * unitX;
+    const taper = lod === 2 ? 1 : getArcHeight(unitX) ** 0.55;
+    const halfThickness = 0.0048 * face.browScale * taper * (1 - 0.3 * unitX);
     return {
-      x: sideSign * (0.057 + across * 0.029),
+      x: sideSign * (0.057 + unitX * 0.029),
       lowerY: centerY - halfThickness,
       upperY: centerY + halfThickness,
     };

@@ -18,6 +18,15 @@ const MAX_EDGE_INSET = 0.08;
 const LEAF_VERTEX_COUNT = 4;
 const MIN_FOLIAGE_VISIBILITY = 0.3;
 
+/** Below 1, it brightens the surfaces that the sun reaches at a grazing angle. */
+const DIFFUSE_EXPONENT = 0.75;
+
+/** Radians. A wide cone softens shadow edges, which would otherwise follow the triangles. */
+const SURFACE_CONE_ANGLE = 0.07;
+
+/** Hits within `minDistance` are ignored, so that foliage does not shadow its own surface. */
+const FOLIAGE_CONE = { rayCount: 3, coneAngle: 0.12, minDistance: 0.5 };
+
 /** Returns, for each vertex, the sum of the vectors to the centroids of its triangles. */
 function sumCentroidOffsets({ positions, indices, shadingModes }) {
   const offsets = shadingModes.map(() => new Vector3());
@@ -44,8 +53,8 @@ function getSampleOrigin(position, normal, centroidOffset) {
 }
 
 function computeSurfaceLight({ environment, lights, quality }, origin, normal) {
-  const diffuse = Math.max(0, normal.dot(environment.sunDirection)) ** 0.75;
-  const cone = { rayCount: quality.vertexSunRayCount, coneAngle: 0.07 };
+  const diffuse = Math.max(0, normal.dot(environment.sunDirection)) ** DIFFUSE_EXPONENT;
+  const cone = { rayCount: quality.vertexSunRayCount, coneAngle: SURFACE_CONE_ANGLE };
   const visibility = diffuse > 0 ? lights.computeSunVisibility(origin, cone) : 0;
   const sunlight = multiplyColor(environment.sunColor, diffuse * visibility);
   return sumColors(sunlight, lights.computePointLight(origin, normal));
@@ -53,12 +62,12 @@ function computeSurfaceLight({ environment, lights, quality }, origin, normal) {
 
 function computeFoliageLight({ environment, lights, occluders }, origin, normal) {
   const diffuse = clampValue(normal.dot(environment.sunDirection) * 0.6 + 0.42);
-  const cone = { castRay: occluders.castCoarseRay, rayCount: 3, coneAngle: 0.12, minDistance: 0.5 };
+  const cone = { ...FOLIAGE_CONE, castRay: occluders.castCoarseRay };
   const visibility =
     MIN_FOLIAGE_VISIBILITY +
     (1 - MIN_FOLIAGE_VISIBILITY) * lights.computeSunVisibility(origin, cone);
   const sunlight = multiplyColor(environment.sunColor, diffuse * visibility);
-  return sumColors(sunlight, lights.computePointLight(origin, normal, true));
+  return sumColors(sunlight, lights.computePointLight(origin, normal, { isWrapped: true }));
 }
 
 /** @returns {VertexSample[]} One sample for each vertex of `layer`. */

@@ -1,13 +1,23 @@
 import { Vector3 } from 'three';
 import { RGB_CHANNELS, mixColors, sumColors } from '../math/colors.js';
 import { createRandom } from '../math/random.js';
-import { clampValue, computeSmoothstep } from '../math/scalars.js';
-import { GOLDEN_ANGLE } from './lightSources.js';
+import { GOLDEN_ANGLE, clampValue, computeSmoothstep } from '../math/scalars.js';
 import { blurTexelMap, createTexelMap, sampleTexelMap } from './texelMap.js';
 import { applyToneMapping } from './toneMapping.js';
 
 const SAMPLE_HEIGHT = 0.02;
 const JITTER_SEED = 1;
+const SUN_CONE_ANGLE = 0.007;
+
+/** Each square block of texels interleaves this many ray patterns, which the blur averages. */
+const PATTERN_BLOCK_SIZE = 3;
+const PATTERN_COUNT = PATTERN_BLOCK_SIZE ** 2;
+
+/** Coprime with `PATTERN_COUNT`, so that adjacent texels get dissimilar patterns. */
+const PATTERN_STRIDE = 4;
+
+/** Radians: about `PATTERN_STRIDE / PATTERN_COUNT` of a turn. */
+const PATTERN_PHASE_STEP = 2.79;
 
 function getWorldPosition({ lightmap }, x, y) {
   return new Vector3(
@@ -21,7 +31,7 @@ function getWorldPosition({ lightmap }, x, y) {
 function traceShadowMap({ environment, lights, quality }) {
   const random = createRandom(JITTER_SEED);
   function traceTexel(x, y, rayCount) {
-    const cone = { rayCount, coneAngle: 0.007, phase: random.getNumber(0, 2 * Math.PI) };
+    const cone = { rayCount, coneAngle: SUN_CONE_ANGLE, phase: random.getNumber(0, 2 * Math.PI) };
     return lights.computeSunVisibility(getWorldPosition(environment, x, y), cone);
   }
 
@@ -36,6 +46,18 @@ function traceShadowMap({ environment, lights, quality }) {
   return blurTexelMap(fineMap);
 }
 
+/** Returns the rotation and the radial offset of the spiral of rays that a texel casts. */
+function getRayPattern(column, row) {
+  const blockColumn = column % PATTERN_BLOCK_SIZE;
+  const blockRow = row % PATTERN_BLOCK_SIZE;
+  const phaseIndex = blockColumn * PATTERN_BLOCK_SIZE + blockRow;
+  const jitterIndex = (blockRow * PATTERN_BLOCK_SIZE + blockColumn) * PATTERN_STRIDE;
+  return {
+    phase: phaseIndex * PATTERN_PHASE_STEP,
+    radialJitter: ((jitterIndex % PATTERN_COUNT) + 0.5) / PATTERN_COUNT,
+  };
+}
+
 /** Traces point lights, sky occlusion and bounce light with cosine-weighted rays. */
 function traceAmbientMap({ environment, lights, occluders, quality }, samples) {
   const { occlusionDistance } = environment;
@@ -43,10 +65,7 @@ function traceAmbientMap({ environment, lights, occluders, quality }, samples) {
   const map = createTexelMap(quality.ambientMapSize, 3, ({ x, y, column, row }) => {
     const origin = getWorldPosition(environment, x, y);
     const irradiance = lights.computePointLight(origin, new Vector3(0, 1, 0));
-
-    // Each 3 by 3 block of texels interleaves 9 ray patterns, which the blur averages.
-    const phase = ((column % 3) * 3 + (row % 3)) * 2.79;
-    const radialJitter = (((((column % 3) + (row % 3) * 3) * 4) % 9) + 0.5) / 9;
+    const { phase, radialJitter } = getRayPattern(column, row);
     for (let rayIndex = 0; rayIndex < rayCount; rayIndex++) {
       const radius = Math.sqrt((rayIndex + radialJitter) / rayCount);
       const angle = rayIndex * GOLDEN_ANGLE + phase;

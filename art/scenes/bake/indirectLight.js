@@ -1,8 +1,7 @@
 import { Vector3 } from 'three';
 import { Shading } from '../builder/styles.js';
 import { RGB_CHANNELS, mixColors, multiplyColor, sumColors } from '../math/colors.js';
-import { clampValue, createRange } from '../math/scalars.js';
-import { GOLDEN_ANGLE } from './lightSources.js';
+import { GOLDEN_ANGLE, clampValue, createRange } from '../math/scalars.js';
 
 const MIN_RAY_COSINE = 0.03;
 
@@ -35,11 +34,12 @@ export function createIndirectLightSampler(context, samples, groundLight) {
       direction,
       Math.min(environment.occlusionDistance, groundDistance),
     );
-    if (hit)
+    if (hit) {
       return multiplyColor(
         samples[hit.face.a].radiance,
         0.4 + 0.4 * clampValue(hit.distance / 1.5),
       );
+    }
     if (direction.y >= 0) return skyLight;
     const { x, z } = origin.clone().addScaledVector(direction, groundDistance);
     return multiplyColor(groundLight.getIrradiance(x, z), environment.groundAlbedo);

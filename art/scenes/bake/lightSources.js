@@ -1,9 +1,7 @@
 import { Vector3 } from 'three';
 import { sampleSkyColor } from '../builder/environment.js';
 import { RGB_CHANNELS, mixColors, multiplyColor } from '../math/colors.js';
-import { computeSmoothstep } from '../math/scalars.js';
-
-export const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
+import { GOLDEN_ANGLE, computeSmoothstep } from '../math/scalars.js';
 
 const SUN_RAY_LENGTH = 150;
 const MIN_POINT_LIGHT_CONTRIBUTION = 0.003;
@@ -43,7 +41,7 @@ export function createLightSources({ environment, pointLights }, occluders) {
   }
 
   /** Returns the irradiance from point lights. `isWrapped` selects unshadowed half-Lambert. */
-  function computePointLight(origin, normal, isWrapped = false) {
+  function computePointLight(origin, normal, { isWrapped = false } = {}) {
     const irradiance = [0, 0, 0];
     for (const { position, color, range, castsShadows, cone } of pointLights) {
       const distance = position.distanceTo(origin);
@@ -55,8 +53,9 @@ export function createLightSources({ environment, pointLights }, occluders) {
       const weight = diffuse * falloff * (cone ? computeConeWeight(cone, direction) : 1);
       if (weight * Math.max(...color) < MIN_POINT_LIGHT_CONTRIBUTION) continue;
       const rayLength = distance - POINT_LIGHT_CLEARANCE;
-      if (castsShadows && !isWrapped && occluders.castOpaqueRay(origin, direction, rayLength))
+      if (castsShadows && !isWrapped && occluders.castOpaqueRay(origin, direction, rayLength)) {
         continue;
+      }
       for (const channel of RGB_CHANNELS) irradiance[channel] += color[channel] * weight;
     }
     return irradiance;

@@ -19,11 +19,3 @@ export function applyToneMapping(color) {
       (1 - PER_CHANNEL_WEIGHT) * color[channel] * peakScale,
   );
 }
-
-export function encodeSrgb(value) {
-  return value <= 0.0031308 ? value * 12.92 : 1.055 * value ** (1 / 2.4) - 0.055;
-}
-
-export function decodeSrgb(value) {
-  return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
-}

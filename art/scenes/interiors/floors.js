@@ -44,6 +44,7 @@ export function addRug(builder, { position, width, depth, bands }) {
 /** Adds a rug of concentric discs. `bands` has `[radius, color]` pairs, outermost first. */
 export function addRoundRug(builder, { position, bands }) {
   const rug = builder.createChild({ position });
-  for (const [outerRadius, color] of bands)
+  for (const [outerRadius, color] of bands) {
     addGroundRing(rug, { outerRadius, segmentCount: 48, color });
+  }
 }

@@ -108,11 +108,12 @@ export function addCoffeeBar(wall, { x, color }) {
   });
   addEspressoMachine(fittings.createChild({ position: [-0.9, BAR_WORKTOP_HEIGHT, 0.48] }));
   addBox(fittings, { position: [0, 1.85, 0.3], size: [3, 0.05, 0.26], color: OAK });
-  for (const mugX of createSteps(-1.3, 0.6, 8))
+  for (const mugX of createSteps(-1.3, 0.6, 8)) {
     addMug(fittings, {
       position: [mugX, 1.9, 0.34],
       color: fittings.random.pickItem(DECOR_COLORS),
     });
+  }
   addSmallPlant(fittings, { position: [1.15, 1.9, 0.32], scale: 1.5 });
   for (const side of SIDES) addSconce(fittings, { position: [side * 2, 2.2, 0.14] });
   addCounter(fittings, { position: [0, 0, 2.3], width: 3.8 });

@@ -1,12 +1,12 @@
 /** Objects on a wall that lies in the XY plane of a builder and faces +Z. */
 
 import { Vector3 } from 'three';
-import { addFrame } from '../../furniture/artwork.js';
 import { BRASS, OAK } from '../../furniture/finishes.js';
 import { BULB_STYLE } from '../../furniture/lamps.js';
 import { Layer, Shading } from '../builder/styles.js';
 import { addArch } from '../kit/architecture.js';
 import { addLeaf } from '../kit/foliage.js';
+import { addFrame } from '../kit/frame.js';
 import { createGrid } from '../kit/geometry.js';
 import { addGlowSprite } from '../kit/glow.js';
 import { FOLIAGE_PALETTES, WARM_LIGHT, WHITE } from '../kit/palette.js';
@@ -17,7 +17,7 @@ import { SIDES } from '../math/points.js';
 import { addFlutedPanel, addWallPanel } from './walls.js';
 
 const DOOR_HEIGHT = 2.7;
-const LEAVES_PER_SQUARE_METRE = 42;
+const LEAVES_PER_SQUARE_METER = 42;
 
 /** Adds a vertical tube of light with a halo on the wall. */
 export function addSconce(builder, { position, height = 0.6, intensity = 0.9 }) {
@@ -104,7 +104,7 @@ export function addPlantWall(builder, { position, width, height }) {
   addFrame(panel, { width, height, barWidth: 0.1, depth: 0.24, color: OAK });
   addWallPanel(panel, { y: -height / 2, z: 0.07, width, height, cellSize: 2, color: '#2a6040' });
   const foliage = panel.createChild({ layer: Layer.PROP });
-  for (let index = 0; index < width * height * LEAVES_PER_SQUARE_METRE; index++) {
+  for (let index = 0; index < width * height * LEAVES_PER_SQUARE_METER; index++) {
     const x = random.getNumber(-0.5, 0.5) * (width - 0.1);
     const y = random.getNumber(-0.5, 0.5) * (height - 0.1);
     const patchWeight = sampleValueNoise(x * 1.1 + y * 0.6 + position[0], y * 1.3);

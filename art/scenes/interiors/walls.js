@@ -12,6 +12,10 @@ import { SIDES } from '../math/points.js';
 import { createRange, createSteps } from '../math/scalars.js';
 
 const WINDOW_BAR_STYLE = { color: GRAPHITE, shading: Shading.PRELIT };
+const GLAZING_BAR_WIDTH = 0.07;
+
+/** At a flute's left edge, its ridge and its right edge. */
+const FLUTE_BRIGHTNESS = [0.45, 1.1, 0.85];
 
 export function addWallPanel(
   builder,
@@ -53,27 +57,30 @@ export function addFlutedPanel(
       z + (column === 1 ? fluteWidth * 0.16 : 0),
     ]);
     builder.addGeometry(geometry, {
-      color: (vertex) => multiplyColor(fluteColor, [0.45, 1.1, 0.85][vertex.index % 3]),
+      color: (vertex) =>
+        multiplyColor(fluteColor, FLUTE_BRIGHTNESS[vertex.index % FLUTE_BRIGHTNESS.length]),
       layer,
     });
   }
 }
 
 /** Adds the frame of a glass wall: `paneCount + 1` mullions, and a rail at each of `railHeights`. */
-export function addGlazingBars(
-  builder,
-  { x = 0, width, height, paneCount, railHeights, barWidth = 0.07, color = GRAPHITE },
-) {
-  for (const offset of createSteps(-width / 2, width / 2, paneCount + 1)) {
+export function addGlazingBars(builder, { width, height, paneCount, railHeights }) {
+  for (const x of createSteps(-width / 2, width / 2, paneCount + 1)) {
     addBox(builder, {
-      position: [x + offset, 0, 0],
-      size: [barWidth, height, 0.18],
+      position: [x, 0, 0],
+      size: [GLAZING_BAR_WIDTH, height, 0.18],
       cellSize: 3,
-      color,
+      color: GRAPHITE,
     });
   }
   for (const y of railHeights) {
-    addBox(builder, { position: [x, y, 0], size: [width, barWidth, 0.1], cellSize: 7, color });
+    addBox(builder, {
+      position: [0, y, 0],
+      size: [width, GLAZING_BAR_WIDTH, 0.1],
+      cellSize: 7,
+      color: GRAPHITE,
+    });
   }
 }
 

@@ -58,7 +58,8 @@ export function addCafeTable(builder, { position, chairColor, parasolStyle }) {
     shape: { type: 'circle', radius: TABLE_RADIUS },
     height: TABLE_HEIGHT,
   });
-  for (const bearing of [0, 120, 240])
+  for (const bearing of [0, 120, 240]) {
     addTubChair(table.createPolarChild(1.15, bearing), { color: chairColor });
+  }
   if (parasolStyle) addParasol(table, parasolStyle);
 }

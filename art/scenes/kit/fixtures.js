@@ -7,18 +7,16 @@ import { addGlowSprite } from './glow.js';
 import { DARK_METAL, WARM_LIGHT, WHITE } from './palette.js';
 import { addRod } from './primitives.js';
 
+const LAMP_POST_HEIGHT = 3.4;
 const LANTERN_HEIGHT = 0.9;
 const BANNER_HEIGHT = 3.2;
 const POLE_SHAPE = { type: 'circle', radius: 0.06 };
 
-/** Adds a lamp post with a halo, and its obstacle. An `intensity` of 0 omits the point light. */
-export function addLampPost(
-  builder,
-  { position, color = WARM_LIGHT, intensity = 0, height = 3.4 },
-) {
+/** Adds a lamp post with a halo, and its obstacle. */
+export function addLampPost(builder, { position }) {
   const lamp = builder.createChild({ position });
-  const lanternBase = [0, height - LANTERN_HEIGHT, 0];
-  const lanternCenter = [0, height - LANTERN_HEIGHT / 2, 0];
+  const lanternBase = [0, LAMP_POST_HEIGHT - LANTERN_HEIGHT, 0];
+  const lanternCenter = [0, LAMP_POST_HEIGHT - LANTERN_HEIGHT / 2, 0];
   addRod(lamp, {
     end: lanternBase,
     radius: 0.06,
@@ -28,17 +26,15 @@ export function addLampPost(
   });
   addRod(lamp, {
     start: lanternBase,
-    end: [0, height, 0],
+    end: [0, LAMP_POST_HEIGHT, 0],
     radius: 0.075,
     sideCount: 5,
-    color: mixColors(color, '#ffffff', 0.6),
+    color: mixColors(WARM_LIGHT, '#ffffff', 0.6),
     ...EMISSIVE_STYLE,
   });
   const halo = lamp.createChild({ position: lanternCenter, scale: [1, 1.7, 1] });
-  addGlowSprite(halo, { radius: 0.7, color, alpha: 0.6, segmentCount: 8 });
-  if (intensity > 0)
-    lamp.addPointLight({ position: [0.2, height - 0.4, 0.2], color, intensity, range: 9 });
-  lamp.layout.addObstacle({ shape: POLE_SHAPE, height });
+  addGlowSprite(halo, { radius: 0.7, color: WARM_LIGHT, alpha: 0.6, segmentCount: 8 });
+  lamp.layout.addObstacle({ shape: POLE_SHAPE, height: LAMP_POST_HEIGHT });
 }
 
 /** Adds a pole with a banner in the accent colour on its +X side, and its obstacle. */

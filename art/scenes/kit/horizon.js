@@ -62,21 +62,26 @@ export function addHills(
 }
 
 /** Adds the three walls of a square block that the origin can see, the most oblique one first. */
-function addBlockWalls(building, { y, width, height, yaw, color }) {
+function addBlockWalls(building, { y, width, height, yaw, getColor }) {
   const visibleSideYaw = yaw > 0 ? -90 : 90;
   for (const wallYaw of [-visibleSideYaw, visibleSideYaw, 0]) {
     const wall = building.createChild({ yaw: wallYaw });
-    addRectangle(wall, { position: [0, y + height / 2, width / 2], width, height, color });
+    addRectangle(wall, {
+      position: [0, y + height / 2, width / 2],
+      width,
+      height,
+      color: getColor,
+    });
   }
 }
 
-function addWindowBands(building, { width, height, color }) {
+function addWindowBands(building, { width, height, getColor }) {
   for (const index of createRange(Math.floor(height / 5) - 1)) {
     addRectangle(building, {
       position: [0, 5 + index * 5, width / 2],
       width: width * 0.84,
       height: 1.6,
-      color: (vertex) => multiplyColor(color(vertex), [0.84, 0.87, 0.94]),
+      color: (vertex) => multiplyColor(getColor(vertex), [0.84, 0.87, 0.94]),
     });
   }
 }
@@ -105,7 +110,7 @@ function addSkylineBuilding(builder, bearing, skyline) {
   const hazeWeight = skyline.hazeWeight + ((radius - minRadius) / (maxRadius - minRadius)) * 0.22;
   const direction = createVector(getPolarPoint(1, bearing, 0.05)).normalize();
   const hazeColor = mixColors(sampleSkyColor(environment, direction), environment.hazeColor, 0.5);
-  const color = ({ position, normal }) =>
+  const getColor = ({ position, normal }) =>
     mixColors(
       applySunlight(environment, skyline.color, normal, 0.55),
       hazeColor,
@@ -125,21 +130,22 @@ function addSkylineBuilding(builder, bearing, skyline) {
         radius: 0.5,
         endRadius: 0.05,
         sideCount: 3,
-        color,
+        color: getColor,
       });
     }
-    if (hasPenthouse)
+    if (hasPenthouse) {
       addBlockWalls(building, {
         y: height,
         width: width * 0.62,
         height: height * 0.13,
         yaw,
-        color,
+        getColor,
       });
-    addBlockWalls(building, { y: 0, width, height, yaw, color });
+    }
+    addBlockWalls(building, { y: 0, width, height, yaw, getColor });
   }
   if (windowColors) addLitWindows(buildings[0], { width, height, windowColors, hazeColor });
-  else addWindowBands(buildings[0], { width, height, color });
+  else addWindowBands(buildings[0], { width, height, getColor });
 }
 
 /**

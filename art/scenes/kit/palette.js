@@ -13,5 +13,4 @@ export const FOLIAGE_PALETTES = {
   violet: ['#7450d8', '#d9b8ff'],
   pink: ['#d56a9c', '#ffd3e0'],
   deep: ['#23533c', '#6c9e4a'],
-  gold: ['#c08a2a', '#f5d862'],
 };

@@ -45,7 +45,7 @@ export function addRoundPlanter(builder, { position, radius, flowerColor, color 
 /** Adds a rectangular planter with a row of bushes along Z, and its obstacle. */
 export function addLongPlanter(
   builder,
-  { position, yaw, width, length, flowerColor, leafCount = 24, color = WHITE, palette },
+  { position, yaw, width, length, flowerColor, leafCount = 24, color = WHITE },
 ) {
   const { random } = builder;
   const planter = builder.createChild({ position, yaw, layer: Layer.PROP });
@@ -60,7 +60,6 @@ export function addLongPlanter(
       position: [random.getNumber(-0.08, 0.08), 0.42, z],
       radius: width * random.getNumber(0.42, 0.52),
       leafCount,
-      palette,
       flowerColor: index % 2 === 1 ? flowerColor : undefined,
     }),
   );

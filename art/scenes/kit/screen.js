@@ -1,8 +1,8 @@
 import { Shading } from '../builder/styles.js';
 import { mixColors } from '../math/colors.js';
-import { SIDES } from '../math/points.js';
+import { addFrame } from './frame.js';
 import { BLUE, NAVY } from './palette.js';
-import { addBox, addRectangle } from './primitives.js';
+import { addRectangle } from './primitives.js';
 
 const ASPECT_RATIO = 16 / 9;
 const BEZEL_COLOR = '#141a3c';
@@ -30,21 +30,15 @@ export function addScreen(
   const height = width / ASPECT_RATIO;
   const outerWidth = width + 2 * bezelWidth;
   const outerHeight = height + 2 * bezelWidth;
-  const bezelStyle = { color: BEZEL_COLOR, cellSize: Infinity };
-  for (const side of SIDES) {
-    const edgeX = (side * (width + bezelWidth)) / 2;
-    const edgeY = (side * (height + bezelWidth) - bezelWidth) / 2;
-    addBox(screen, {
-      position: [edgeX, -height / 2, -depth / 2],
-      size: [bezelWidth, height, depth],
-      ...bezelStyle,
-    });
-    addBox(screen, {
-      position: [0, edgeY, -depth / 2],
-      size: [outerWidth, bezelWidth, depth],
-      ...bezelStyle,
-    });
-  }
+  addFrame(screen, {
+    width,
+    height,
+    barWidth: bezelWidth,
+    depth,
+    backZ: -depth,
+    cellSize: Infinity,
+    color: BEZEL_COLOR,
+  });
   addRectangle(screen, {
     position: [0, 0, -depth / 2],
     width,

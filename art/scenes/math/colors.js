@@ -9,6 +9,16 @@ export function toLinearColor(color) {
   return Array.isArray(color) ? color : new Color(color).toArray();
 }
 
+/** Converts one channel from linear to sRGB. */
+export function encodeSrgb(value) {
+  return value <= 0.0031308 ? value * 12.92 : 1.055 * value ** (1 / 2.4) - 0.055;
+}
+
+/** Converts one channel from sRGB to linear. */
+export function decodeSrgb(value) {
+  return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
+}
+
 /** Interpolates in linear RGB. `weight` is clamped between 0 and 1. */
 export function mixColors(startColor, endColor, weight) {
   const start = toLinearColor(startColor);

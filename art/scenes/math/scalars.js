@@ -1,5 +1,8 @@
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
+/** Radians. Its multiples spread any number of samples evenly around a circle. */
+export const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
+
 export function clampValue(value, minimum = 0, maximum = 1) {
   return Math.max(minimum, Math.min(maximum, value));
 }
@@ -12,7 +15,7 @@ export function computeSmoothstep(lowerEdge, upperEdge, value) {
 
 /** Returns `[0, 1, ..., count - 1]`. */
 export function createRange(count) {
-  return Array.from({ length: count }, (_, index) => index);
+  return Array.from({ length: count }, (_element, index) => index);
 }
 
 /** Returns `count` evenly spaced values from `start` to `end` inclusive, or their midpoint for 1. */

@@ -89,15 +89,17 @@ function addSink(worktop) {
 }
 
 function addOpenShelves(builder) {
-  for (const y of [0, 0.55])
+  for (const y of [0, 0.55]) {
     addBox(builder, {
       position: [0, y - 0.05, 0],
       size: [1.6, 0.05, 0.28],
       cellSize: 0.6,
       color: OAK,
     });
-  for (const x of createSteps(-0.6, 0, 4))
+  }
+  for (const x of createSteps(-0.6, 0, 4)) {
     addMug(builder, { position: [x, 0, 0.04], color: builder.random.pickItem(DECOR_COLORS) });
+  }
   addVase(builder, { position: [0.5, 0, 0], color: MUSTARD });
   addBookRow(builder, { position: [0.4, 0.55, 0], width: 0.45 });
   addSmallPlant(builder, { position: [-0.45, 0.55, 0], scale: 1.4, potColor: TERRACOTTA });

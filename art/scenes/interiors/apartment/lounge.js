@@ -161,11 +161,12 @@ export function addLounge(builder) {
       style: { color: BRASS },
     });
   }
-  for (const side of SIDES)
+  for (const side of SIDES) {
     builder.addPointLight({
       position: [side * 1.1, 3.6, 0.6],
       color: '#ffe6c4',
       intensity: 3.6,
       range: 9,
     });
+  }
 }

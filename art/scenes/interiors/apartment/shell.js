@@ -1,4 +1,5 @@
 import { addPainting, addTilePattern, addWavePattern } from '../../../furniture/artwork.js';
+import { addBookshelf } from '../../../furniture/bookshelf.js';
 import { addSofa } from '../../../furniture/chairs.js';
 import { addBookStack, addSmallPlant, addVase } from '../../../furniture/decor.js';
 import {
@@ -16,7 +17,6 @@ import {
   WALNUT,
 } from '../../../furniture/finishes.js';
 import { BULB_STYLE, addFloorLamp, addGlobeLight } from '../../../furniture/lamps.js';
-import { addBookshelf } from '../../../furniture/partitions.js';
 import { addPottedFig, addPottedPalm } from '../../../furniture/plants.js';
 import { Layer, Shading } from '../../builder/styles.js';
 import { NAVY, WARM_LIGHT } from '../../kit/palette.js';
@@ -31,6 +31,7 @@ import { PLASTER, ROOM } from './dimensions.js';
 
 const SKYLIGHT_HALF_WIDTH = 2.1;
 const SIDEBOARD_HEIGHT = 0.8;
+const BEAM_OFFSETS = createSteps(-7.65, 7.65, 7);
 
 /** Adds a beamed ceiling with a glazed ridge along its centre. */
 export function addCeiling(builder) {
@@ -60,7 +61,7 @@ export function addCeiling(builder) {
       cellSize: Infinity,
       ...BULB_STYLE,
     });
-    for (const z of createSteps(-7.65, 7.65, 7)) {
+    for (const z of BEAM_OFFSETS) {
       addRod(builder, { start: [edgeX, height + 0.25, z], end: [0, ridgeY, z], ...barStyle });
       builder.addPointLight({
         position: [side * 3.2, height - 1.1, z],
@@ -72,7 +73,7 @@ export function addCeiling(builder) {
     }
   }
   addRod(builder, { start: [0, ridgeY, -depth / 2], end: [0, ridgeY, depth / 2], ...barStyle });
-  for (const z of createSteps(-7.65, 7.65, 7)) {
+  for (const z of BEAM_OFFSETS) {
     addBox(builder, {
       position: [0, height - 0.34, z],
       size: [width, 0.28, 0.14],

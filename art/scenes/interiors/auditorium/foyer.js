@@ -39,8 +39,9 @@ function addBackWall(wall) {
     addSconce(wall, { position: [side * 2, 2, 0.04], height: 0.9 });
     addPottedFig(wall, { position: [side * 3, 0, 0.8], scale: 1.3, potColor: BRASS });
   }
-  for (const x of [-6.6, 0, 6.6])
+  for (const x of [-6.6, 0, 6.6]) {
     wall.addPointLight({ position: [x, 4, 3], color: WARM_LIGHT, intensity: 8, range: 10 });
+  }
 }
 
 function addSideLounge(wall, x, color) {

@@ -2,8 +2,10 @@ import { Layer } from '../../builder/styles.js';
 import { DAYLIGHT_SKY_STOPS, addDaylightView } from '../daylightView.js';
 import { addRoomLayout, addSpawnRows, getRoomBounds } from '../room.js';
 import { addBooths } from './booths.js';
-import { addConcourse, addCornerBays, addEntrance, addFloor } from './concourse.js';
+import { addConcourse, addCornerBays } from './concourse.js';
 import { ROOM } from './dimensions.js';
+import { addEntrance } from './entrance.js';
+import { addFloor } from './floor.js';
 import { addKeynoteArea } from './keynoteArea.js';
 import { addEndWall, addSideWall, addVault } from './shell.js';
 

@@ -59,8 +59,9 @@ export function addKeynoteArea(wall) {
   });
   const furniture = wall.createChild({ layer: Layer.PROP });
   for (const z of createSteps(8.8, 15.2, 5)) {
-    for (const x of CHAIR_OFFSETS)
+    for (const x of CHAIR_OFFSETS) {
       addChair(furniture, { position: [x, 0, z], yaw: 180, color: WHITE });
+    }
   }
   for (const side of SIDES) {
     addPottedPalm(furniture, { position: [side * 9.2, 0, 1.8], scale: 2 });

@@ -83,13 +83,14 @@ function addWall(wall, length) {
 export function addSideWall(wall) {
   addWall(wall, ROOM.depth);
   const pierOffsets = createSteps(-ROOM.depth / 2, ROOM.depth / 2, BAY_COUNT + 1);
-  for (const x of pierOffsets)
+  for (const x of pierOffsets) {
     addBox(wall, {
       position: [x, 0, 0],
       size: [0.7, CORNICE_Y, 0.56],
       cellSize: 2.4,
       color: WHITE,
     });
+  }
   for (const x of pierOffsets.slice(1)) {
     for (const offset of [-1.1, 0, 1.1]) {
       addBush(wall, {

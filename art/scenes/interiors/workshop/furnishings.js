@@ -1,6 +1,7 @@
 import { addPainting, addTilePattern } from '../../../furniture/artwork.js';
+import { addBookshelf } from '../../../furniture/bookshelf.js';
+import { addWhiteboard } from '../../../furniture/displayStands.js';
 import { INDIGO, LINEN, OAK, SAGE, TEAL, TERRACOTTA } from '../../../furniture/finishes.js';
-import { addBookshelf, addWhiteboard } from '../../../furniture/partitions.js';
 import { addPlanterBox, addPottedFig } from '../../../furniture/plants.js';
 import { COUNTER_HEIGHT, addLectern, addRoundTable } from '../../../furniture/tables.js';
 import { LOW_STAGE_HEIGHT, addStagePlatform } from '../../../furniture/venueFurniture.js';
@@ -41,8 +42,9 @@ export function addPresentationWall(wall) {
     ...ACCENT_STYLE,
   });
   wall.layout.addSign({ role: 'title', position: [0, 6.27, 0.42], width: 5.6, height: 0.56 });
-  for (const side of SIDES)
+  for (const side of SIDES) {
     addPlantWall(wall, { position: [side * 7.6, 2.9, 0], width: 3.2, height: 4.4 });
+  }
 
   addStagePlatform(wall, { position: [0, 0, 2.2], width: 11.4, depth: 5 });
   const stage = wall.createChild({ position: [0, LOW_STAGE_HEIGHT, 0], layer: Layer.PROP });

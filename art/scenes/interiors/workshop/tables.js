@@ -30,12 +30,12 @@ const REGION_WIDTH = 4;
 const NUMBER_CARD_Y = 0.2;
 const PENDANT_HEIGHT = 5.6;
 
-function addTableNumber(top, number) {
+function addTableNumber(top, tableNumber) {
   addBox(top, { position: [0, NUMBER_CARD_Y, 0], size: [0.26, 0.26, 0.05], color: NAVY });
   addRod(top, { end: [0, NUMBER_CARD_Y, 0], radius: 0.04, endRadius: 0.012, color: NAVY });
   for (const yaw of [0, 180]) {
     addText(top.createChild({ yaw }), {
-      text: String(number),
+      text: String(tableNumber),
       fontSize: 0.2,
       position: [0, NUMBER_CARD_Y + 0.06, 0.035],
       color: '#ffffff',
@@ -47,11 +47,12 @@ function addWorkMaterials(top) {
   const { random } = top;
   addSmallPlant(top, { position: [0, 0, -0.45] });
   for (const bearing of CHAIR_BEARINGS) {
-    const setting = top.createPolarChild(0.68, bearing);
-    if (random.getNumber() < 0.45) addLaptop(setting, { yaw: random.getNumber(170, 190) });
-    else addBookStack(setting, { bookCount: 1 });
-    if (random.getNumber() < 0.4)
-      addMug(setting, { position: [0.26, 0, 0.02], color: random.pickItem(DECOR_COLORS) });
+    const tableSector = top.createPolarChild(0.68, bearing);
+    if (random.getNumber() < 0.45) addLaptop(tableSector, { yaw: random.getNumber(170, 190) });
+    else addBookStack(tableSector, { bookCount: 1 });
+    if (random.getNumber() < 0.4) {
+      addMug(tableSector, { position: [0.26, 0, 0.02], color: random.pickItem(DECOR_COLORS) });
+    }
   }
 }
 
@@ -79,7 +80,7 @@ function addAisle(builder) {
 export function addTables(builder) {
   addAisle(builder);
   TABLES.forEach(([x, z, color], index) => {
-    const number = index + 1;
+    const tableNumber = index + 1;
     const table = builder.createChild({ position: [x, 0, z] });
     const rugColor = mixColors(color, '#ffffff', 0.36);
     const rugRadius = REGION_WIDTH / 2;
@@ -92,7 +93,7 @@ export function addTables(builder) {
     });
     addRoundTableSet(table, { radius: 0.95, chairBearings: CHAIR_BEARINGS, chairColor: color });
     const top = table.createChild({ position: [0, TABLE_HEIGHT, 0] });
-    addTableNumber(top, number);
+    addTableNumber(top, tableNumber);
     addWorkMaterials(top);
     addRingPendant(table, {
       position: [0, PENDANT_HEIGHT, 0],
@@ -110,8 +111,8 @@ export function addTables(builder) {
       coneAngle: 60,
     });
     table.layout.addRegion({
-      id: `table-${number}`,
-      name: `Table ${number}`,
+      id: `table-${tableNumber}`,
+      name: `Table ${tableNumber}`,
       kind: 'table',
       position: [0, -0.5, 0],
       size: [REGION_WIDTH, 3.5, REGION_WIDTH],

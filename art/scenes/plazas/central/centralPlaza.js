@@ -4,7 +4,7 @@ import { addLogoPylon } from '../../kit/logoPylon.js';
 import { addPortalArc } from '../../kit/portal.js';
 import { addSkyDome, addStratusClouds } from '../../kit/sky.js';
 import { ORIGIN } from '../../math/points.js';
-import { addArrivalArea } from '../arrival.js';
+import { addSpawnArea } from '../spawnArea.js';
 import { TERRACE } from './dimensions.js';
 import { addGardens } from './gardens.js';
 import { addPaving } from './paving.js';
@@ -75,7 +75,7 @@ function addContent(builder) {
 
   addPortalArc(builder, { radius: 29, bearings: PORTAL_BEARINGS });
   addLogoPylon(builder, { position: [-7.6, 0, 22.4], yaw: 35 });
-  addArrivalArea(builder, { position: [0, 0, 30.5], landmarkPosition: ORIGIN, guide: GUIDE });
+  addSpawnArea(builder, { position: [0, 0, 30.5], landmarkPosition: ORIGIN, guide: GUIDE });
 }
 
 /** @type {import('../../compileScene.js').SceneDefinition} */

@@ -52,8 +52,9 @@ export function addGardens(builder) {
   for (const bearing of [120, 150, 222, 250, 290, 320]) {
     addCurvedBench(props, { radius: 19.9, startBearing: bearing - 8, endBearing: bearing + 8 });
   }
-  for (const bearing of [45, 135, 225, 315])
+  for (const bearing of [45, 135, 225, 315]) {
     addLampPost(builder, { position: getPolarPoint(18.9, bearing) });
+  }
   for (const bearing of [112, 125, 137, 150, 210, 223, 235, 248, 273, 298]) {
     addBanner(props.createPolarChild(33.7, bearing), { yaw: -90 });
   }

@@ -9,18 +9,14 @@ import { applyAlpha, mixColors } from '../../math/colors.js';
 import { SIDES, getPolarPoint } from '../../math/points.js';
 import { createRange, createSteps } from '../../math/scalars.js';
 import {
-  BRASS,
   CAUSEWAY_WIDTH,
-  DARK_STONE,
   FOUNTAIN_RADIUS,
-  INLAY_BLUE,
-  LIGHT_STONE,
-  PAVING_ALPHA,
   PLAZA_RADIUS,
   POOL_INNER_RADIUS,
   POOL_OUTER_RADIUS,
   TERRACE,
 } from './dimensions.js';
+import { BRASS, DARK_STONE, INLAY_BLUE, LIGHT_STONE, PAVING_ALPHA } from './palette.js';
 
 const SECTOR_COUNT = 96;
 const JOINT_STYLE = { color: '#a8927e', alpha: 0.5 };
@@ -88,7 +84,7 @@ function addPromenade(builder) {
       ...JOINT_STYLE,
     });
     const diamondRadii = jointRadii.filter(
-      (_, index) => index > 0 && (index + sectorIndex) % 2 === 1,
+      (_radius, index) => index > 0 && (index + sectorIndex) % 2 === 1,
     );
     for (const radius of diamondRadii) {
       addGroundDiamond(sector, { z: radius, radius: 0.13, color: INLAY_VIOLET, alpha: 0.9 });

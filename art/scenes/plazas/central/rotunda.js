@@ -7,7 +7,7 @@ import { addLathe, addRectangle, addRod, addSphere, addTube } from '../../kit/pr
 import { sampleGradient } from '../../math/colors.js';
 import { SIDES, getPolarPoint } from '../../math/points.js';
 import { createRange } from '../../math/scalars.js';
-import { SIGN_TEXT_COLOR } from './dimensions.js';
+import { SIGN_TEXT_COLOR } from './palette.js';
 import { addWisteria } from './wisteria.js';
 
 const COLUMN_HEIGHT = 9;
@@ -145,11 +145,11 @@ function addRoofPlants(roof) {
 function addOrb(builder, brassStyle) {
   const lift = 0.18;
   const orb = builder.createChild({ position: [0, 7, 0], layer: Layer.ANIMATED, motion: { lift } });
-  const tint = ({ position }) => sampleGradient(ORB_COLOR_STOPS, position.y);
+  const getTint = ({ position }) => sampleGradient(ORB_COLOR_STOPS, position.y);
   addSphere(orb, {
     radius: ORB_RADIUS,
     detail: 4,
-    ...createGlossyStyle(builder.environment, { tint, reflectivity: 0.15 }),
+    ...createGlossyStyle(builder.environment, { tint: getTint, reflectivity: 0.15 }),
   });
   addGlowSprite(orb, { radius: 2.9, color: '#a884ff', alpha: 0.7, motion: { lift, fade: 0.25 } });
   for (const { pitch, roll, radius, spin } of ORB_RINGS) {

@@ -5,12 +5,12 @@ import { mixColors } from '../../math/colors.js';
 import { createVector } from '../../math/points.js';
 
 const STRAND_COUNT = 5;
-const LEAVES_PER_METRE = 10;
+const LEAVES_PER_METER = 10;
 
 function addStrand(builder, x, length) {
   const { random } = builder;
   const normal = createVector([0, 0.3, 1]).normalize();
-  for (let distance = 0; distance < length; distance += 1 / LEAVES_PER_METRE) {
+  for (let distance = 0; distance < length; distance += 1 / LEAVES_PER_METER) {
     const fraction = distance / length;
     const offsetX = random.getNumber(-0.13, 0.13) * (1.2 - fraction);
     addLeaf(builder, {

@@ -125,13 +125,14 @@ function addEquipment(deck) {
 
 function addTitleSign(builder) {
   const sign = builder.createChild({ position: [0, 15, 3.9], layer: Layer.PROP });
-  for (const side of SIDES)
+  for (const side of SIDES) {
     addRod(sign, {
       start: [side * 4, -1.4, 0],
       end: [side * 4, 0, 0],
       radius: 0.05,
       color: METAL_COLOR,
     });
+  }
   addNeonTube(sign, {
     points: SIDES.map((side) => [side * 8.6, 0, 0]),
     color: PINK,

@@ -2,7 +2,7 @@ import { Layer } from '../../builder/styles.js';
 import { addLogoPylon } from '../../kit/logoPylon.js';
 import { NAVY } from '../../kit/palette.js';
 import { addPortalArc } from '../../kit/portal.js';
-import { addArrivalArea } from '../arrival.js';
+import { addSpawnArea } from '../spawnArea.js';
 import { addBackdrop } from './backdrop.js';
 import { addBackstage } from './backstage.js';
 import { addConcertStage } from './concertStage.js';
@@ -38,7 +38,7 @@ function addContent(builder) {
   addPortalArc(builder, { radius: 31.5, bearings: PORTAL_BEARINGS, frameColor: METAL_COLOR });
   addLogoPylon(builder, { position: [-8.6, 0, 12], yaw: 50 });
   builder.addPointLight({ position: [-7, 2.4, 13.4], color: '#ffffff', intensity: 4.5, range: 5 });
-  addArrivalArea(builder, { position: [0, 0, 19], landmarkPosition: STAGE_POSITION, guide: GUIDE });
+  addSpawnArea(builder, { position: [0, 0, 19], landmarkPosition: STAGE_POSITION, guide: GUIDE });
 }
 
 /** @type {import('../../compileScene.js').SceneDefinition} */

@@ -132,11 +132,13 @@ export function addPromenade(builder) {
         height: builder.random.getNumber(9, 11.5),
       });
     }
-    for (const [x, z] of TABLE_POSITIONS)
+    for (const [x, z] of TABLE_POSITIONS) {
       addCafeTable(props, { position: [side * x, 0, z], chairColor: '#f0c8f0' });
+    }
     const anchors = FESTOON_ANCHORS.map(([x, y, z]) => [side * x, y, z]);
-    for (const index of createRange(anchors.length - 1))
+    for (const index of createRange(anchors.length - 1)) {
       addFestoon(props, anchors[index], anchors[index + 1]);
+    }
   }
   addTreeLine(builder, {
     treeCount: 34,

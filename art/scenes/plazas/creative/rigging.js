@@ -30,8 +30,8 @@ function addTruss(builder, getPoint, segmentCount) {
     const tangent = createVector(getPoint(fraction + 0.001))
       .sub(center)
       .normalize();
-    return TRUSS_CORNERS.map(([across, z]) =>
-      new Vector3(-tangent.y * across, tangent.x * across, z)
+    return TRUSS_CORNERS.map(([normalOffset, z]) =>
+      new Vector3(-tangent.y * normalOffset, tangent.x * normalOffset, z)
         .multiplyScalar(TRUSS_HALF_WIDTH)
         .add(center)
         .toArray(),

@@ -6,7 +6,8 @@ import { PELVIS_INSET, SEAT_HEIGHT, getSeatBearings } from '../../kit/seating.js
 import { addCypress } from '../../kit/trees.js';
 import { SIDES, getPolarPoint } from '../../math/points.js';
 import { createRange } from '../../math/scalars.js';
-import { SANDSTONE, TERRACE_HEIGHT, TIER_COUNT } from './dimensions.js';
+import { TERRACE_HEIGHT, TIER_COUNT } from './dimensions.js';
+import { SANDSTONE } from './palette.js';
 
 const INNER_RADIUS = 7.5;
 const TIER_DEPTH = 1.25;

@@ -5,7 +5,7 @@ import { DECAL_STYLE, EMISSIVE_STYLE } from '../../builder/styles.js';
 import { WHITE } from '../../kit/palette.js';
 import { addBox, addRectangle } from '../../kit/primitives.js';
 import { createRange, createSteps } from '../../math/scalars.js';
-import { INK_BLUE, SANDSTONE } from './dimensions.js';
+import { INK_BLUE, SANDSTONE } from './palette.js';
 import { addDome, addTiledRoof, addWindow } from './roofs.js';
 
 const HALL_WIDTH = 20;
@@ -32,8 +32,9 @@ function addHall(builder) {
     height: 3.4,
   });
   for (const x of createSteps(-8.1, 8.1, 7)) {
-    for (const y of [2.3, 6.3])
+    for (const y of [2.3, 6.3]) {
       addWindow(builder, { position: [x, y, HALL_DEPTH / 2 + 0.06], width: 1.25, height: 2.4 });
+    }
   }
 }
 

@@ -5,9 +5,3 @@ export const FORECOURT = { z: 20, radius: 5.4 };
 export const AMPHITHEATER_POSITION = [0, 0, -4];
 export const TIER_COUNT = 7;
 export const TERRACE_HEIGHT = TIER_COUNT * SEAT_HEIGHT;
-
-export const SANDSTONE = '#f3e6cf';
-export const WALL_COLOR = '#e8c9a0';
-export const TERRACOTTA = '#c9714a';
-export const TEAL = '#089890';
-export const INK_BLUE = '#14305a';

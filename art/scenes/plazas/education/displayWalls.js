@@ -5,7 +5,7 @@ import { addLongPlanter } from '../../kit/planters.js';
 import { addBox } from '../../kit/primitives.js';
 import { addScreen } from '../../kit/screen.js';
 import { createSteps } from '../../math/scalars.js';
-import { SANDSTONE } from './dimensions.js';
+import { SANDSTONE } from './palette.js';
 
 const WALL_WIDTH = 6.7;
 const WALL_HEIGHT = 4.5;

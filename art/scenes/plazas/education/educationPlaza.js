@@ -4,14 +4,15 @@ import { addLogoPylon } from '../../kit/logoPylon.js';
 import { addPortalArc } from '../../kit/portal.js';
 import { addCumulusCloud, addSkyDome } from '../../kit/sky.js';
 import { createSteps } from '../../math/scalars.js';
-import { addArrivalArea } from '../arrival.js';
+import { addSpawnArea } from '../spawnArea.js';
 import { addAmphitheater } from './amphitheater.js';
 import { addColleges } from './colleges.js';
-import { AMPHITHEATER_POSITION, FORECOURT, SANDSTONE, TEAL } from './dimensions.js';
+import { AMPHITHEATER_POSITION, FORECOURT } from './dimensions.js';
 import { addDisplayWalls } from './displayWalls.js';
 import { addGardens } from './gardens.js';
 import { addLab } from './lab.js';
 import { addLibrary } from './library.js';
+import { SANDSTONE, TEAL } from './palette.js';
 import { addPaths } from './paths.js';
 
 const LIBRARY_POSITION = [0, 0, -25];
@@ -81,7 +82,7 @@ function addContent(builder) {
   addGardens(builder.createChild({ seed: 6 }));
   addPortalArc(builder, { radius: 33, bearings: PORTAL_BEARINGS, frameColor: SANDSTONE });
   addLogoPylon(builder, { position: [-9.6, 0, 14], yaw: 30 });
-  addArrivalArea(builder, {
+  addSpawnArea(builder, {
     position: [0, 0, FORECOURT.z],
     landmarkPosition: LIBRARY_POSITION,
     guide: GUIDE,

@@ -8,7 +8,8 @@ import { addCurvedBench } from '../../kit/seating.js';
 import { addTree, addTreeLine } from '../../kit/trees.js';
 import { SIDES, getPolarPoint } from '../../math/points.js';
 import { createSteps } from '../../math/scalars.js';
-import { CAMPUS_RADIUS, FORECOURT, SANDSTONE } from './dimensions.js';
+import { CAMPUS_RADIUS, FORECOURT } from './dimensions.js';
+import { SANDSTONE } from './palette.js';
 
 const { deep, green, lime, pink } = FOLIAGE_PALETTES;
 
@@ -66,8 +67,9 @@ export function addGardens(builder) {
     });
     addCafeTable(builder, { position: [side * 11.5, 0, 22], parasolStyle: ACCENT_STYLE });
     addCafeTable(builder, { position: [side * 20.5, 0, 17.5], parasolStyle: ACCENT_STYLE });
-    for (const x of [20, 26])
+    for (const x of [20, 26]) {
       addBanner(builder, { position: [side * x, 0, 9], yaw: side > 0 ? -30 : 210 });
+    }
   }
 
   addCurvedHedge(builder, { radius: CAMPUS_RADIUS, startBearing: 41, endBearing: 319 });

@@ -11,7 +11,7 @@ import { addText } from '../../kit/text.js';
 import { applyAlpha } from '../../math/colors.js';
 import { getPolarPoint } from '../../math/points.js';
 import { createRange, createSteps } from '../../math/scalars.js';
-import { INK_BLUE, TEAL } from './dimensions.js';
+import { INK_BLUE, TEAL } from './palette.js';
 
 const SIDE_LENGTH = 6.8;
 const COLUMN_HEIGHT = 3.9;

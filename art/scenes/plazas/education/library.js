@@ -7,7 +7,8 @@ import { addBox, addRectangle } from '../../kit/primitives.js';
 import { mixColors, multiplyColor } from '../../math/colors.js';
 import { SIDES } from '../../math/points.js';
 import { computeSmoothstep, createSteps } from '../../math/scalars.js';
-import { SANDSTONE, TERRACE_HEIGHT, WALL_COLOR } from './dimensions.js';
+import { TERRACE_HEIGHT } from './dimensions.js';
+import { SANDSTONE, WALL_COLOR } from './palette.js';
 import { addDome, addTiledRoof } from './roofs.js';
 
 const BASE_HEIGHT = 0.3;
@@ -124,8 +125,9 @@ export function addLibrary(builder) {
     cellSize: 2.5,
     color: WALL_COLOR,
   });
-  for (const x of createSteps(-17.4, 17.4, 13))
+  for (const x of createSteps(-17.4, 17.4, 13)) {
     addBookcase(library.createChild({ position: [x, BASE_HEIGHT, -2.28] }));
+  }
   addColonnade(library);
   addRoofs(library);
 }

@@ -2,7 +2,8 @@ import { addGroundRectangle, addGroundRing, addLawn } from '../../kit/ground.js'
 import { mixColors } from '../../math/colors.js';
 import { SIDES } from '../../math/points.js';
 import { createRange, createSteps } from '../../math/scalars.js';
-import { AMPHITHEATER_POSITION, CAMPUS_RADIUS, FORECOURT, TEAL, TERRACOTTA } from './dimensions.js';
+import { AMPHITHEATER_POSITION, CAMPUS_RADIUS, FORECOURT } from './dimensions.js';
+import { TEAL, TERRACOTTA } from './palette.js';
 
 const MORTAR_COLOR = '#c4ae90';
 const JOINT_WIDTH = 0.02;

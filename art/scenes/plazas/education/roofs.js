@@ -6,7 +6,7 @@ import { addLathe, addRoundedRectangle, addSphere, addTube } from '../../kit/pri
 import { mixColors } from '../../math/colors.js';
 import { SIDES, getPolarPoint } from '../../math/points.js';
 import { createRange, createSteps } from '../../math/scalars.js';
-import { WALL_COLOR } from './dimensions.js';
+import { WALL_COLOR } from './palette.js';
 
 const TILE_WIDTH = 0.5;
 const DRUM_PROFILE = [

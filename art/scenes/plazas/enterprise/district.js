@@ -159,8 +159,9 @@ export function addDistrict(builder) {
   });
 
   for (const tower of REFLECTED_TOWERS) addGlassTower(builder, tower);
-  for (const building of OTHER_BUILDINGS)
+  for (const building of OTHER_BUILDINGS) {
     addGlassTower(builder.createChild({ layer: Layer.PROP }), building);
+  }
 
   const trees = {
     minRadius: 56,

@@ -2,7 +2,7 @@ import { Layer } from '../../builder/styles.js';
 import { addLogoPylon } from '../../kit/logoPylon.js';
 import { NAVY } from '../../kit/palette.js';
 import { addPortalArc } from '../../kit/portal.js';
-import { addArrivalArea } from '../arrival.js';
+import { addSpawnArea } from '../spawnArea.js';
 import { addBooths } from './booths.js';
 import { addDistrict } from './district.js';
 import { addKeynoteStage } from './keynoteStage.js';
@@ -32,7 +32,7 @@ function addContent(builder) {
   addLandscaping(builder.createChild({ seed: 4 }));
   addPortalArc(builder, { radius: 34, bearings: PORTAL_BEARINGS });
   addLogoPylon(builder, { position: [-7.8, 0, 20.6], yaw: 55 });
-  addArrivalArea(builder, { position: [0, 0, 23], landmarkPosition: STAGE_POSITION, guide: GUIDE });
+  addSpawnArea(builder, { position: [0, 0, 23], landmarkPosition: STAGE_POSITION, guide: GUIDE });
 }
 
 /** @type {import('../../compileScene.js').SceneDefinition} */

@@ -110,7 +110,8 @@ export function addKeynoteStage(builder) {
   addBackWall(builder);
   addScreen(builder, { position: [0, 5.1, -2.4], width: 12, lightColor: '#3f8cff' });
   addLectern(builder, { position: [-6, FLOOR_HEIGHT, 3.2], yaw: 10 });
-  for (const x of [4.4, 5.6, 6.8])
+  for (const x of [4.4, 5.6, 6.8]) {
     addTubChair(builder, { position: [x, FLOOR_HEIGHT, 1.6], yaw: -12 });
+  }
   builder.layout.setStage({ position: [0, FLOOR_HEIGHT, 3.2] });
 }

@@ -48,8 +48,9 @@ function addPlazaHalf(builder, side) {
       leafCount: 44,
     });
   }
-  for (const [x, z] of TABLE_POSITIONS)
+  for (const [x, z] of TABLE_POSITIONS) {
     addCafeTable(builder, { position: [side * x, 0, z], parasolStyle: ACCENT_STYLE });
+  }
 
   const fountain = builder.createChild({ position: [side * 27, 0, -15] });
   addGroundRing(fountain, {

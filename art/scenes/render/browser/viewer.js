@@ -49,8 +49,9 @@ async function loadScene({
   const model = createSceneModel(await new GLTFLoader().loadAsync(glbUrl), layout);
   const scene = new Scene().add(model.root);
   scene.fog = model.fog;
-  for (const screen of layout.screens)
+  for (const screen of layout.screens) {
     scene.add(createPictureMesh(screen, drawScreenPicture(screenColors)));
+  }
   for (const sign of layout.signs) {
     const color = sign.textColor ?? DEFAULT_SIGN_TEXT_COLOR;
     if (sign.role === 'title') scene.add(createPictureMesh(sign, await drawTitle(title, color)));

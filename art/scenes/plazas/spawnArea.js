@@ -1,6 +1,6 @@
 import { getYawTowards } from '../math/points.js';
 
-/** `[x, z]` offsets from the centre of the arrival area, in the order that they fill. */
+/** `[x, z]` offsets from the centre of the spawn area, in the order that they fill. */
 const SPAWN_OFFSETS = [
   [0, 0],
   [-1.4, -0.5],
@@ -23,7 +23,7 @@ const SPAWN_OFFSETS = [
 const GUIDE_OFFSET = [-2.2, 0, -7.5];
 
 /** Adds the spawn points around `position`, facing `landmarkPosition`, and the guide ahead of them. */
-export function addArrivalArea(builder, { position, landmarkPosition, guide }) {
+export function addSpawnArea(builder, { position, landmarkPosition, guide }) {
   for (const [offsetX, offsetZ] of SPAWN_OFFSETS) {
     const spawnPosition = [position[0] + offsetX, position[1], position[2] + offsetZ];
     builder.layout.addSpawnPoint({

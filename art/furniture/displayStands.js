@@ -1,92 +1,16 @@
-/** Upright furniture along X that faces +Z. Every function adds its obstacle. */
+/** Displays on two posts, which face +Z. Every function adds its obstacle. */
 
 import { Layer } from '../scenes/builder/styles.js';
+import { addFrame } from '../scenes/kit/frame.js';
 import { WHITE } from '../scenes/kit/palette.js';
 import { addBox, addRectangle, addRod } from '../scenes/kit/primitives.js';
 import { addScreen } from '../scenes/kit/screen.js';
 import { SIDES } from '../scenes/math/points.js';
 import { createRange, createSteps } from '../scenes/math/scalars.js';
-import { addFrame } from './artwork.js';
-import { addBookRow, addBookStack, addSmallPlant, addVase } from './decor.js';
-import { DECOR_COLORS, GRAPHITE, MIDNIGHT, OAK } from './finishes.js';
+import { GRAPHITE, MIDNIGHT, OAK } from './finishes.js';
 import { addCushion } from './roundedShapes.js';
 
-const SHELF_SPACING = 0.48;
-const SHELF_BAY_WIDTH = 0.85;
-const SHELF_DEPTH = 0.36;
-const BOARD_THICKNESS = 0.04;
 const NOTE_COLORS = ['#ffd84d', '#ff9db4', '#7fdcc8', '#a9b6ff'];
-
-function addShelfContents(bay, variantIndex) {
-  const color = bay.random.pickItem(DECOR_COLORS);
-  const variants = [
-    () => addBookRow(bay, { position: [-0.08, 0, 0.03], width: 0.6 }),
-    () => {
-      addVase(bay, { position: [0.2, 0, 0.04], color });
-      addBookStack(bay, { position: [-0.17, 0, 0.04] });
-    },
-    () => addBookRow(bay, { position: [0.15, 0, 0.03], width: 0.45 }),
-    () => addSmallPlant(bay, { position: [0.05, 0, 0.06], potColor: color }),
-    () => {
-      addBookRow(bay, { position: [-0.23, 0, 0.03], width: 0.3 });
-      addVase(bay, { position: [0.18, 0, 0.04], scale: 0.8, color });
-    },
-  ];
-  variants[variantIndex % variants.length]();
-}
-
-/** Adds open shelves that hold books, vases and plants. */
-export function addBookshelf(builder, { position, yaw, bayCount, shelfCount = 4, color = OAK }) {
-  const shelves = builder.createChild({ position, yaw });
-  const width = bayCount * SHELF_BAY_WIDTH;
-  const baseY = 0.08;
-  const height = baseY + shelfCount * SHELF_SPACING + BOARD_THICKNESS;
-  for (const x of createSteps(-width / 2, width / 2, bayCount + 1)) {
-    addBox(shelves, {
-      position: [x, 0, 0],
-      size: [BOARD_THICKNESS, height, SHELF_DEPTH],
-      cellSize: 0.8,
-      color,
-    });
-  }
-  for (const row of createRange(shelfCount + 1)) {
-    for (const column of createRange(bayCount)) {
-      const x = (column + 0.5) * SHELF_BAY_WIDTH - width / 2;
-      const y = baseY + row * SHELF_SPACING;
-      addBox(shelves, {
-        position: [x, y, 0],
-        size: [SHELF_BAY_WIDTH - BOARD_THICKNESS, BOARD_THICKNESS, SHELF_DEPTH],
-        color,
-      });
-      if (row < shelfCount)
-        addShelfContents(
-          shelves.createChild({ position: [x, y + BOARD_THICKNESS, 0] }),
-          row * 2 + column,
-        );
-    }
-  }
-  shelves.layout.addObstacle({ shape: { type: 'box', width, depth: SHELF_DEPTH }, height });
-}
-
-export function addSlatPartition(builder, { position, yaw, width, height = 2.2 }) {
-  const partition = builder.createChild({ position, yaw });
-  const depth = 0.3;
-  addCushion(partition, { size: [width, 0.1, depth], radius: 0.03, color: GRAPHITE });
-  addBox(partition, {
-    position: [0, height - 0.05, 0],
-    size: [width, 0.05, 0.14],
-    color: GRAPHITE,
-  });
-  for (const x of createSteps(0.08 - width / 2, width / 2 - 0.08, Math.round(width / 0.15))) {
-    const slat = partition.createChild({ position: [x, 0.1, 0], yaw: -25 });
-    addBox(slat, {
-      size: [0.1, height - 0.15, 0.035],
-      cellSize: 0.8,
-      color: builder.random.darkenColor(OAK, 0.25),
-    });
-  }
-  partition.layout.addObstacle({ shape: { type: 'box', width, depth }, height });
-}
 
 /** Adds two posts on feet, `width` apart, and the obstacle between them. */
 function addStand(builder, { width, height, radius }) {
@@ -140,7 +64,7 @@ export function addWhiteboard(builder, { position, yaw, width = 1.8 } = {}) {
   const height = 1.15;
   addStand(whiteboard, { width: width + 0.14, height: 2, radius: 0.025 });
   const board = whiteboard.createChild({ position: [0, 1.4, -0.03] });
-  addFrame(board, { width, height, depth: 0.07, color: OAK });
+  addFrame(board, { width, height, barWidth: 0.05, depth: 0.07, color: OAK });
   addBox(board, {
     position: [0, -height / 2, 0.02],
     size: [width, height, 0.03],
