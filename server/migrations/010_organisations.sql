@@ -72,7 +72,7 @@ CREATE TABLE identity_providers (
   issuer text NOT NULL,
   client_id text NOT NULL,
   -- NULL for a public client.
-  client_secret text
+  encrypted_client_secret bytea
 );
 
 CREATE TABLE sso_domains (

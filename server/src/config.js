@@ -90,3 +90,11 @@ export function loadConfig(environment) {
 export function loadDatabaseUrl(environment) {
   return parseSettings(settingsSchema.pick({ DATABASE_URL: true }), environment).databaseUrl;
 }
+
+/** For the operator CLI, which needs `SIGNING_SECRET` only to store a client secret. */
+export function loadAdminConfig(environment) {
+  const schema = settingsSchema
+    .pick({ DATABASE_URL: true, SIGNING_SECRET: true })
+    .partial({ SIGNING_SECRET: true });
+  return parseSettings(schema, environment);
+}

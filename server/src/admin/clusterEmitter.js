@@ -7,7 +7,8 @@ const EVENT_PACKET_TYPE = 2;
 
 /**
  * The sending half of a Socket.IO server, for a process that has no sockets. A real server cannot
- * report when its messages are published, so they would be lost when the process exits.
+ * report when its messages are published, so they would be lost when the process exits. The nodes'
+ * adapter ignores @socket.io/postgres-emitter 0.1, whose messages have no `nsp`.
  */
 export function createClusterEmitter(database) {
   const messages = [];

@@ -2,6 +2,7 @@ import { COMMAND_LINE_ACTOR } from '../auditLog/actors.js';
 import { insertAuditEntry } from '../auditLog/queries.js';
 import { notifyManagers } from '../organisations/notifications.js';
 import { getTimeAfter } from '../platform/clock.js';
+import { encryptSecret } from '../platform/crypto.js';
 import { StartupError } from '../platform/startup.js';
 import { discoverProvider } from '../sso/oidcClient.js';
 import {
@@ -31,16 +32,27 @@ async function verifyIssuer({ issuer, clientId, allowHttp }) {
   }
 }
 
-async function enableSso({ clock, database }, organisation, options) {
-  const { clientId, clientSecret = null, domains } = options;
+function encryptClientSecret(config, clientSecret) {
+  if (!clientSecret) return null;
+  if (!config.signingSecret) {
+    throw new StartupError(
+      "Set SIGNING_SECRET to the nodes' value. It encrypts the client secret.",
+    );
+  }
+  return encryptSecret(config, clientSecret);
+}
+
+async function enableSso({ clock, config, database }, organisation, options) {
+  const { clientId, clientSecret, domains } = options;
   if (!options.issuer || !clientId || !domains) {
     throw new StartupError('--issuer, --client-id and --domains are required without --disable.');
   }
+  const encryptedClientSecret = encryptClientSecret(config, clientSecret);
   const issuer = await verifyIssuer(options);
   const orgId = organisation.id;
   await database.runTransaction(async (transaction) => {
     await deleteProvider(transaction, orgId);
-    await insertProvider(transaction, { orgId, issuer, clientId, clientSecret });
+    await insertProvider(transaction, { orgId, issuer, clientId, encryptedClientSecret });
     for (const domain of domains) {
       if (!(await insertDomain(transaction, orgId, domain))) {
         throw new StartupError(`The domain ${domain} belongs to another organisation.`);

@@ -1,6 +1,6 @@
 import { Option, program } from 'commander';
 import { PLANS, TIERS } from '#protocol/organisations.js';
-import { loadDatabaseUrl } from '../config.js';
+import { loadAdminConfig } from '../config.js';
 import { runEntryPoint } from '../platform/startup.js';
 import {
   addOrganisationMember,
@@ -18,7 +18,7 @@ const TIER_OPTION = ['--tier <tier>', TIERS.join(', '), createChoiceParser(TIERS
 const ORGANISATION_OPTION = ['--organisation <name>', "the organisation's name"];
 
 async function printResult(command, options) {
-  console.log(await runCommand(loadDatabaseUrl(process.env), command, options));
+  console.log(await runCommand(loadAdminConfig(process.env), command, options));
 }
 
 program

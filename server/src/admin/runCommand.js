@@ -22,7 +22,8 @@ function convertError(error) {
  * Runs `command(context, options)` with the part of a context that needs only the database, then
  * sends its notifications to the running nodes. Returns the command's result.
  */
-export async function runCommand(databaseUrl, command, options) {
+export async function runCommand(config, command, options) {
+  const { databaseUrl } = config;
   await (await connectClient(databaseUrl)).end();
   const logger = createLogger({ logLevel: 'error' });
   const database = createDatabase({ databaseUrl, databasePoolSize: 1 }, logger);
@@ -30,7 +31,7 @@ export async function runCommand(databaseUrl, command, options) {
   const changes = createChangeNotifier(emitter);
   const hooks = createHooks(emitter, logger);
   try {
-    const result = await command({ changes, clock: systemClock, database, hooks }, options);
+    const result = await command({ changes, clock: systemClock, config, database, hooks }, options);
     changes.flush();
     await emitter.publishMessages();
     return result;

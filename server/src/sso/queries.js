@@ -25,10 +25,11 @@ export function findProviderByEmail(database, email) {
   );
 }
 
-export function insertProvider(database, { orgId, issuer, clientId, clientSecret }) {
+export function insertProvider(database, { orgId, issuer, clientId, encryptedClientSecret }) {
   return database.query(
-    'INSERT INTO identity_providers (org_id, issuer, client_id, client_secret) VALUES ($1, $2, $3, $4)',
-    [orgId, issuer, clientId, clientSecret],
+    `INSERT INTO identity_providers (org_id, issuer, client_id, encrypted_client_secret)
+     VALUES ($1, $2, $3, $4)`,
+    [orgId, issuer, clientId, encryptedClientSecret],
   );
 }
 

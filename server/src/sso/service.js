@@ -4,7 +4,7 @@ import { SSO_ERROR_MESSAGES, SSO_REDIRECT_URL } from '#protocol/sso.js';
 import { getEmailError, normalizeEmail } from '#protocol/text.js';
 import { issueAccessToken } from '../auth/accessTokens.js';
 import { getTimeAfter } from '../platform/clock.js';
-import { createRandomToken, hashToken } from '../platform/crypto.js';
+import { createRandomToken, decryptSecret, hashToken } from '../platform/crypto.js';
 import { ApiError } from '../platform/errors.js';
 import { parseEmail } from '../platform/validation.js';
 import { formatAuthId, resolveUser } from './accounts.js';
@@ -29,6 +29,18 @@ function assertRedirectUrlAllowed(config, redirectUrl) {
     'invalid_request',
     `redirectUrl must be ${SSO_REDIRECT_URL} or be listed in SSO_REDIRECT_URLS, received ${redirectUrl}`,
   );
+}
+
+function decryptProvider(config, { issuer, clientId, encryptedClientSecret }) {
+  try {
+    const clientSecret = encryptedClientSecret && decryptSecret(config, encryptedClientSecret);
+    return { issuer, clientId, clientSecret };
+  } catch (error) {
+    throw new Error(
+      'The client secret was encrypted with another SIGNING_SECRET. Run configure-sso again.',
+      { cause: error },
+    );
+  }
 }
 
 export async function startSignIn(context, body) {
@@ -60,11 +72,12 @@ export async function startSignIn(context, body) {
 
   try {
     const callbackUrl = config.publicUrl + CALLBACK_PATH;
+    const client = decryptProvider(config, provider);
     return {
-      authorizationUrl: await buildAuthorizationUrl(provider, { ...secrets, callbackUrl, email }),
+      authorizationUrl: await buildAuthorizationUrl(client, { ...secrets, callbackUrl, email }),
     };
   } catch (error) {
-    logger.warn({ err: error, orgId: provider.orgId }, 'OIDC discovery failed');
+    logger.warn({ err: error, orgId: provider.orgId }, 'OIDC authorization request failed');
     throw new ApiError('unavailable', SSO_ERROR_MESSAGES.provider_failed);
   }
 }
@@ -94,7 +107,7 @@ async function finishAttempt(context, attempt, query) {
   const { clock, config, database, logger } = context;
   if (attempt.expiresAt <= clock.now()) return { error: 'expired' };
   try {
-    const provider = await findProvider(database, attempt.orgId);
+    const provider = decryptProvider(config, await findProvider(database, attempt.orgId));
     const responseUrl = new URL(
       `${config.publicUrl}${CALLBACK_PATH}?${new URLSearchParams(query)}`,
     );

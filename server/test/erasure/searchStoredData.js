@@ -1,5 +1,3 @@
-import { readFile, readdir } from 'node:fs/promises';
-import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
 const GZIP_SIGNATURE = Buffer.from([0x1f, 0x8b]);
@@ -27,19 +25,22 @@ async function readTables(database) {
   return records;
 }
 
-/** A file's text includes its path. */
-async function readFiles(storageDirectory) {
-  const entries = await readdir(storageDirectory, { recursive: true, withFileTypes: true });
-  return Array.fromAsync(
-    entries.filter((entry) => entry.isFile()),
-    async ({ parentPath, name }) => {
-      const filePath = path.join(parentPath, name);
-      const bytes = await readFile(filePath);
-      const isCompressed = bytes.subarray(0, GZIP_SIGNATURE.length).equals(GZIP_SIGNATURE);
-      const source = path.relative(storageDirectory, filePath);
-      return { source, text: `${source} ${bytes} ${isCompressed ? gunzipSync(bytes) : ''}` };
-    },
-  );
+async function* listStorageKeys(storage) {
+  let paginationToken;
+  do {
+    const page = await storage.listAll('/', { recursive: true, paginationToken });
+    for (const { key } of page.objects) yield key;
+    ({ paginationToken } = page);
+  } while (paginationToken);
+}
+
+/** A file's text includes its storage key. */
+function readFiles(storage) {
+  return Array.fromAsync(listStorageKeys(storage), async (source) => {
+    const bytes = Buffer.from(await storage.getBytes(source));
+    const isCompressed = bytes.subarray(0, GZIP_SIGNATURE.length).equals(GZIP_SIGNATURE);
+    return { source, text: `${source} ${bytes} ${isCompressed ? gunzipSync(bytes) : ''}` };
+  });
 }
 
 /**
@@ -47,8 +48,8 @@ async function readFiles(storageDirectory) {
  *
  * @returns {Promise<{ source: string, term: string }[]>} `source` is a table name or a storage key.
  */
-export async function searchStoredData({ config, database }, terms) {
-  const records = [...(await readTables(database)), ...(await readFiles(config.storageDirectory))];
+export async function searchStoredData({ database, storage }, terms) {
+  const records = [...(await readTables(database)), ...(await readFiles(storage))];
   return records.flatMap(({ source, text }) =>
     listMatchingTerms(text, terms).map((term) => ({ source, term })),
   );

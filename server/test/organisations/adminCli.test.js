@@ -14,6 +14,7 @@ import { findUserByEmail } from '../../src/users/queries.js';
 import { startIdentityProvider } from '../support/identityProvider.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createStaffedOrganisation } from '../support/testOrganisations.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const CLI_PATH = path.resolve(import.meta.dirname, '../../src/admin/index.js');
 
@@ -32,7 +33,7 @@ function runCli(...commandArguments) {
 }
 
 function runInProcess(command, options) {
-  return runCommand(config.databaseUrl, command, options);
+  return runCommand(config, command, options);
 }
 
 function waitForResourceChange(connection, resource) {
@@ -116,6 +117,16 @@ test("set-tier reaches the user's open socket", async () => {
 
   await waitForResourceChange(connection, 'me');
   assert.equal((await user.get('/me')).body.tier, 'enterprise');
+});
+
+test("set-tier runs the nodes' userChanged hook", async () => {
+  const user = await server.createUser();
+  const { socket } = await user.connect();
+  const { data } = server.context.io.sockets.sockets.get(socket.id);
+
+  await runInProcess(setTier, { email: user.email, tier: 'plus' });
+
+  await waitUntil(() => data.user.tier === 'plus');
 });
 
 test('set-tier says so when the address had no account', async () => {
@@ -207,4 +218,20 @@ test('configure-sso refuses an issuer that is not an OpenID provider', async () 
   };
 
   await assert.rejects(runInProcess(configureSso, options), /discovery failed/);
+});
+
+test('configure-sso refuses a client secret without SIGNING_SECRET', async () => {
+  const { name } = await server.createOrganisation();
+  const options = {
+    organisation: name,
+    issuer: server.url,
+    clientId: 'rotunda',
+    clientSecret: 'teal42',
+    domains: ['c.example'],
+  };
+
+  await assert.rejects(
+    runCommand({ databaseUrl: config.databaseUrl }, configureSso, options),
+    /Set SIGNING_SECRET/,
+  );
 });
