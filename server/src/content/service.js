@@ -1,4 +1,9 @@
-import { STORAGE_QUOTA_BYTES, canManageContent, isNarrowerScope } from '#protocol/content.js';
+import {
+  GIGABYTE,
+  STORAGE_QUOTA_BYTES,
+  canManageContent,
+  isNarrowerScope,
+} from '#protocol/content.js';
 import { DAY_MS, HOUR_MS, TITLE_LENGTH } from '#protocol/limits.js';
 import { loadPage } from '../http/paging.js';
 import { getTimeAfter } from '../platform/clock.js';
@@ -37,6 +42,13 @@ export async function getStorageUsage(database, user) {
     usedBytes: await sumOwnedBytes(database, user.id),
     quotaBytes: STORAGE_QUOTA_BYTES[user.tier],
   };
+}
+
+/** Returns the message for the user when `addedBytes` more would exceed their quota, or null. */
+export async function getQuotaError(database, user, addedBytes) {
+  const { usedBytes, quotaBytes } = await getStorageUsage(database, user);
+  if (usedBytes + addedBytes <= quotaBytes) return null;
+  return `That file doesn't fit in your ${quotaBytes / GIGABYTE} GB of storage. Delete something and try again.`;
 }
 
 export async function createDraft(context, user, { title, type, scope = 'private' }) {

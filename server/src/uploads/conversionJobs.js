@@ -7,7 +7,7 @@ import {
   markItemFailed,
   markItemReady,
 } from '../content/queries.js';
-import { notifyContentLists } from '../content/service.js';
+import { getQuotaError, notifyContentLists } from '../content/service.js';
 import {
   getFileKey,
   getItemPrefix,
@@ -17,7 +17,9 @@ import {
 import { ConversionError } from '../conversion/conversionError.js';
 import { runConverter } from '../conversion/runConverter.js';
 import { copyFromStorage, copyToStorage, withTemporaryDirectory } from '../files/localFiles.js';
+import { lockUser } from '../organisations/queries.js';
 import { getTimeAfter } from '../platform/clock.js';
+import { findUser } from '../users/queries.js';
 
 /** Videos have their own queue, so that a long film never delays an image. */
 const VIDEO_QUEUE = { name: 'convertVideo', timeoutMs: HOUR_MS };
@@ -50,6 +52,25 @@ function convertOriginal(context, item, { format, signal }) {
       sizeBytes += await copyToStorage(context, filePath, getFileKey(item, fileName));
     }
     return { ...result, sizeBytes };
+  });
+}
+
+async function assertQuotaAvailable(transaction, contentId, addedBytes) {
+  // The item can be deleted, or pass to another owner, during its conversion.
+  const item = await findContentItem(transaction, contentId);
+  if (!item) return;
+  await lockUser(transaction, item.ownerId);
+  const owner = await findUser(transaction, item.ownerId);
+  const quotaError = await getQuotaError(transaction, owner, addedBytes);
+  if (quotaError) throw new ConversionError(quotaError);
+}
+
+/** Marks the item as ready. Its upload reserved quota only for the size of the original. */
+function saveConversionResult({ clock, database }, item, result) {
+  return database.runTransaction(async (transaction) => {
+    const addedBytes = result.sizeBytes - item.sizeBytes;
+    if (addedBytes > 0) await assertQuotaAvailable(transaction, item.id, addedBytes);
+    await markItemReady(transaction, item, result, clock.now());
   });
 }
 
@@ -99,7 +120,7 @@ async function runConversionJob(
   try {
     if (item.state === 'processing') {
       const result = await convertOriginal(context, item, { format, signal });
-      await markItemReady(database, item, result, clock.now());
+      await saveConversionResult(context, item, result);
     }
   } catch (error) {
     const isInputError = error instanceof ConversionError;

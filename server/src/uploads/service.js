@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { stat } from 'node:fs/promises';
-import { FILE_TOO_LARGE_MESSAGE, GIGABYTE, MAX_UPLOAD_BYTES } from '#protocol/content.js';
+import { FILE_TOO_LARGE_MESSAGE, MAX_UPLOAD_BYTES } from '#protocol/content.js';
 import { HOUR_MS } from '#protocol/limits.js';
 import { createContentNotFoundError } from '../content/access.js';
 import { findOwnedItemByStorageKey, markItemProcessing } from '../content/queries.js';
-import { getStorageUsage, notifyContentLists } from '../content/service.js';
+import { getQuotaError, notifyContentLists } from '../content/service.js';
 import { getOriginalKey, getUploadPrefix } from '../content/storageKeys.js';
 import { copyToStorage, withTemporaryDirectory } from '../files/localFiles.js';
 import { lockUser } from '../organisations/queries.js';
@@ -27,13 +27,8 @@ function createAlreadyUploadedError() {
 
 async function assertSizeAllowed(database, user, sizeBytes) {
   if (sizeBytes > MAX_UPLOAD_BYTES) throw new ApiError('file_too_large', FILE_TOO_LARGE_MESSAGE);
-  const { usedBytes, quotaBytes } = await getStorageUsage(database, user);
-  if (usedBytes + sizeBytes > quotaBytes) {
-    throw new ApiError(
-      'quota_exceeded',
-      `That file doesn't fit in your ${quotaBytes / GIGABYTE} GB of storage. Delete something and try again.`,
-    );
-  }
+  const quotaError = await getQuotaError(database, user, sizeBytes);
+  if (quotaError) throw new ApiError('quota_exceeded', quotaError);
 }
 
 /** Stores the original and marks the item as processing, or leaves neither change. */

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { readFile } from 'node:fs/promises';
+import { describe, test } from 'node:test';
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { convertImage } from '../../src/conversion/convertImage.js';
@@ -82,4 +83,48 @@ test('refuses an image over the pixel limit from its header', async () => {
     convertBytes(convertImage, 'png', bytes),
     /20000 × 20000 pixels is too large/,
   );
+});
+
+describe('a HEIC photo', async () => {
+  // Written by libheif's heif-enc with what an iPhone adds: a rotation, GPS tags and a Display P3
+  // profile. It stores 96 × 64 pixels whose sRGB value is `EXPECTED_COLOR`.
+  const heic = await readFile(new URL('fixtures/photo.heic', import.meta.url));
+  const EXPECTED_COLOR = [32, 192, 64];
+  const COLOR_TOLERANCE = 12;
+
+  test('becomes an upright JPEG', async () => {
+    const { output } = await convertBytes(convertImage, 'heic', heic);
+
+    assert.partialDeepStrictEqual(await sharp(output).metadata(), {
+      format: 'jpeg',
+      width: 64,
+      height: 96,
+    });
+  });
+
+  test('is converted from Display P3 to sRGB', async () => {
+    const { output } = await convertBytes(convertImage, 'heic', heic);
+
+    const color = (await sharp(output, { ignoreIcc: true }).raw().toBuffer()).subarray(0, 3);
+    assert.ok(
+      color.every((value, index) => Math.abs(value - EXPECTED_COLOR[index]) <= COLOR_TOLERANCE),
+      `expected ${EXPECTED_COLOR}, received ${color.join()}`,
+    );
+  });
+
+  test('loses its GPS tags', async () => {
+    const { output } = await convertBytes(convertImage, 'heic', heic);
+
+    assert.notEqual((await sharp(heic).metadata()).exif, undefined);
+    assert.equal((await sharp(output).metadata()).exif, undefined);
+  });
+
+  test('is refused when its image data is truncated', async () => {
+    const truncatedHeic = heic.subarray(0, heic.indexOf('mdat') + 16);
+
+    await assert.rejects(
+      convertBytes(convertImage, 'heic', truncatedHeic),
+      /image is damaged or incomplete/,
+    );
+  });
 });
