@@ -24,6 +24,8 @@ CREATE TABLE recordings (
   segment_count integer NOT NULL DEFAULT 0,
   attempt_count integer NOT NULL DEFAULT 0,
   size_bytes bigint NOT NULL DEFAULT 0,
+  -- The chat messages that a manager removed, which the chunks must not hold.
+  removed_message_ids uuid[] NOT NULL DEFAULT '{}',
   -- The listing order.
   sequence_number bigint GENERATED ALWAYS AS IDENTITY,
   CHECK ((scope = 'org') = (org_id IS NOT NULL))

@@ -63,6 +63,7 @@ export async function sendMessage(context, participant, rawText) {
 
 /** Deletes a message without a permission check, and removes it from every participant's chat. */
 export async function removeMessage({ database, hooks }, messageId) {
+  await hooks.run('chatMessageRemoving', { messageId });
   const removal = await deleteMessage(database, messageId);
   if (removal) await hooks.notifyAllNodes('chatMessageRemoved', removal);
 }

@@ -46,6 +46,8 @@ const HOOK_NAMES = new Set([
   'userChanged',
   // On all nodes. { userId, sessionId }: the user's connections to other sessions must end.
   'userJoinedSession',
+  // { messageId }. Before a manager deletes the message. Must be idempotent.
+  'chatMessageRemoving',
   // On all nodes. { sessionId, messageId }: a manager deleted the message.
   'chatMessageRemoved',
   // On all nodes. { userIds }: a block between the two users was added or removed.

@@ -7,6 +7,7 @@ import { eraseUserFromRecordings } from './erasure/service.js';
 import { RECORDING_FILE_KIND, findRecordingFileKey } from './playback.js';
 import { registerProcessing } from './processing/jobs.js';
 import { transferOrganisationRecordings } from './queries.js';
+import { registerMessageRemoval } from './removedMessages/register.js';
 import { registerRecordingRoutes } from './routes.js';
 
 async function transferRecordings({ changes }, { transaction, onCommit, ...transfer }) {
@@ -24,6 +25,7 @@ export function registerRecordings(context) {
   );
   registerCapture(context);
   registerProcessing(context);
+  registerMessageRemoval(context);
 
   hooks.add('privateContentAccess', ({ user, item }) => hasContentGrant(database, user, item.id));
   hooks.add('beforeContentRestriction', (restriction) =>

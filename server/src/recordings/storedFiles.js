@@ -37,3 +37,7 @@ export async function writeJsonFile({ storage }, storageKey, value) {
 export async function replaceJsonFile(context, storageKey, value) {
   await replaceStoredFile(context, storageKey, await compressJson(value));
 }
+
+export async function rewriteJsonFile(context, storageKey, transform) {
+  await replaceJsonFile(context, storageKey, transform(await readJsonFile(context, storageKey)));
+}

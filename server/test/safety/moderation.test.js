@@ -1,9 +1,17 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { MINUTE_MS } from '#protocol/limits.js';
 import { getReportThumbnailKey } from '../../src/reports/access.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createReadyContent } from '../support/testContent.js';
 import { createStaffedOrganisation } from '../support/testOrganisations.js';
+import {
+  advanceRecording,
+  downloadRecording,
+  listPayloads,
+  startRecording,
+  stopRecording,
+} from '../support/testRecordings.js';
 import { listTargetReports, resolveReport, sendChat, sendReport } from '../support/testSafety.js';
 import { getSuccessBody, joinSession, startHostedSession } from '../support/testSessions.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -75,6 +83,27 @@ describe('remove', () => {
     await resolveReport(operator, report, 'remove').expect(204);
 
     assert.deepEqual(await listHistoryTexts(session), []);
+  });
+
+  test('deletes the message from every chunk of a ready recording', async () => {
+    const { host, nonHost } = await startHostedSession(server);
+    const recording = await startRecording(host);
+    const message = await sendChat(nonHost, 'Go away');
+    await sendChat(nonHost, 'Sorry');
+    await advanceRecording(server, recording, MINUTE_MS);
+    await stopRecording(host);
+    const report = await queueReport(host.user, 'message', message.id);
+
+    await resolveReport(operator, report, 'remove').expect(204);
+
+    const download = await waitUntil(async () => {
+      const currentDownload = await downloadRecording(host.user, recording);
+      return !JSON.stringify(currentDownload).includes('Go away') && currentDownload;
+    });
+    assert.deepEqual(
+      listPayloads(download, 'chat:message').map(({ text }) => text),
+      ['Sorry'],
+    );
   });
 
   test("closes the message's other reports", async () => {

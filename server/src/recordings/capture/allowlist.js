@@ -45,7 +45,8 @@ export function toStoredParticipant(participant, registry) {
 function toStoredMessage({ id, senderId, senderName, senderAvatar, text, sentAt }, registry) {
   const sender = { userId: senderId, displayName: senderName, avatar: senderAvatar };
   return {
-    messageIndex: registry.addMessage(id),
+    messageId: id,
+    messageIndex: registry.addMessage(),
     ...registry.addProfile(sender),
     text,
     sentAt,

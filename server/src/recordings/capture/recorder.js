@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '#protocol/limits.js';
 import { canManageLocation } from '#protocol/permissions.js';
-import { SAFETY_SERVER_EVENTS } from '#protocol/safety.js';
 import { getPresentingSnapshot } from '../../presenting/liveState.js';
 import { subscribeToVoicePackets } from '../../voice/packetCapture.js';
 import { insertPeople } from '../erasure/queries.js';
@@ -56,7 +55,6 @@ export function startRecorder(context, liveSession, { recording, host, onFailure
 
   function handleBroadcast(eventName, payload) {
     updateLocationOrgId();
-    if (eventName === SAFETY_SERVER_EVENTS.chatRemoved) registry.removeMessage(payload.messageId);
     capture.handleBroadcast(eventName, payload);
   }
 

@@ -5,8 +5,7 @@ import { toStoredLocation } from './allowlist.js';
 export function createRegistry() {
   const people = [];
   const locations = [];
-  const messageIds = [];
-  const removedMessageIndexes = [];
+  let messageCount = 0;
   let changeCount = 0;
 
   /** Returns the index of the first match, after appending `entry` if there is none. */
@@ -41,21 +40,13 @@ export function createRegistry() {
     );
   }
 
-  function removeMessage(messageId) {
-    if (!messageIds.includes(messageId)) return;
-    removedMessageIndexes.push(messageIds.indexOf(messageId));
-    changeCount += 1;
-  }
-
   return {
     people,
     locations,
-    removedMessageIndexes,
     addPerson,
     addProfile,
     addLocation,
-    addMessage: (messageId) => messageIds.push(messageId) - 1,
-    removeMessage,
+    addMessage: () => messageCount++,
     getChangeCount: () => changeCount,
   };
 }

@@ -50,7 +50,6 @@ export function createSegmentWriter(context, recording, { registry, getLocationO
       people: [...registry.people],
       locations: [...registry.locations],
       tracks: [],
-      removedMessageIndexes: [...registry.removedMessageIndexes],
     };
   }
 

@@ -8,20 +8,18 @@ import {
   lockRecording,
   updateDetails,
 } from '../queries.js';
-import { getStorageKeys, readJsonFile, replaceJsonFile } from '../storedFiles.js';
+import { getStorageKeys, readJsonFile, replaceJsonFile, rewriteJsonFile } from '../storedFiles.js';
 import { eraseFromChunk, eraseFromManifest, eraseFromSegment } from './filters.js';
 import { findPerson, findRecordingIdsByPerson, markPersonErased } from './queries.js';
-
-async function rewriteFile(context, storageKey, transform) {
-  await replaceJsonFile(context, storageKey, transform(await readJsonFile(context, storageKey)));
-}
 
 async function eraseFromChunks(context, keys, chunkCount, person) {
   // A node that was killed after processing can have left the segments.
   await context.storage.deleteAll(keys.segmentPrefix);
   await context.storage.delete(keys.getTrackKey(person.personIndex));
   for (let index = 0; index < chunkCount; index += 1) {
-    await rewriteFile(context, keys.getChunkKey(index), (chunk) => eraseFromChunk(chunk, person));
+    await rewriteJsonFile(context, keys.getChunkKey(index), (chunk) =>
+      eraseFromChunk(chunk, person),
+    );
   }
 }
 
@@ -31,7 +29,7 @@ async function eraseFromSegments(context, keys, segmentCount, person) {
   await context.storage.deleteAll(keys.trackPrefix);
   await context.storage.delete(keys.getSegmentKey(segmentCount));
   for (let index = 0; index < segmentCount; index += 1) {
-    await rewriteFile(context, keys.getSegmentKey(index), (segment) =>
+    await rewriteJsonFile(context, keys.getSegmentKey(index), (segment) =>
       eraseFromSegment(segment, person),
     );
   }

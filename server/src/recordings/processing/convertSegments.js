@@ -1,7 +1,7 @@
 import path from 'node:path';
-import { SERVER_EVENTS } from '#protocol/socketEvents.js';
 import { copyToStorage, withTemporaryDirectory } from '../../files/localFiles.js';
 import { getImageKey } from '../../locationImages/storage.js';
+import { omitMessageRecords } from '../removedMessages/filters.js';
 import { getStorageKeys, readJsonFile, replaceJsonFile, writeJsonFile } from '../storedFiles.js';
 import { createChunkBuilder } from './chunkBuilder.js';
 import { getPacketDurationMs } from './opusPackets.js';
@@ -17,14 +17,6 @@ function groupPacketsByPerson({ voicePackets }) {
     }))
     .filter(({ payload }) => getPacketDurationMs(payload) > 0);
   return Map.groupBy(packets, ({ personIndex }) => personIndex);
-}
-
-function omitMessages(segment, messageIndexes) {
-  const records = segment.records.filter(
-    ([, eventName, payload]) =>
-      eventName !== SERVER_EVENTS.chatMessage || !messageIndexes.includes(payload.messageIndex),
-  );
-  return { ...segment, records };
 }
 
 /** A location's own files are deleted with it, so the recording keeps a copy of each logo. */
@@ -75,7 +67,7 @@ export function convertSegments(context, recording, { signal }) {
     for (let segmentIndex = 0; segmentIndex < recording.segmentCount; segmentIndex += 1) {
       signal.throwIfAborted();
       const segment = await readJsonFile(context, keys.getSegmentKey(segmentIndex));
-      await chunkBuilder.addSegment(omitMessages(segment, partialManifest.removedMessageIndexes));
+      await chunkBuilder.addSegment(omitMessageRecords(segment, recording.removedMessageIds));
       await addVoicePackets(segment, directory);
     }
     await chunkBuilder.closeChunk();
