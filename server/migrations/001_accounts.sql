@@ -31,7 +31,7 @@ CREATE TABLE avatars (
   outfit_color text NOT NULL
 );
 
--- Returns the API's Avatar object for a user, or NULL before the user has saved one.
+-- Returns the API's AvatarAppearance object for a user, or NULL before the user has saved one.
 CREATE FUNCTION get_avatar(avatar_user_id uuid) RETURNS jsonb LANGUAGE sql STABLE AS $$
   SELECT jsonb_build_object(
     'bodyPreset', body_preset, 'skinTone', skin_tone, 'hairColor', hair_color,

@@ -42,7 +42,7 @@ paths:
                       properties:
                         userId: { $ref: '#/components/schemas/Id' }
                         displayName: { type: string }
-                        avatar: { $ref: '#/components/schemas/Avatar' }
+                        avatar: { $ref: '#/components/schemas/AvatarAppearance' }
                         createdAt: { $ref: '#/components/schemas/Timestamp' }
                   nextCursor: { $ref: '#/components/schemas/NextCursor' }
         default: { $ref: '#/components/responses/Error' }

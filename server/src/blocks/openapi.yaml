@@ -43,5 +43,5 @@ components:
       properties:
         userId: { $ref: '#/components/schemas/Id' }
         displayName: { type: string }
-        avatar: { $ref: '#/components/schemas/Avatar' }
+        avatar: { $ref: '#/components/schemas/AvatarAppearance' }
         createdAt: { $ref: '#/components/schemas/Timestamp' }

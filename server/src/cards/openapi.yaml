@@ -67,7 +67,7 @@ components:
       properties:
         userId: { $ref: '#/components/schemas/Id' }
         displayName: { type: string }
-        avatar: { $ref: '#/components/schemas/Avatar' }
+        avatar: { $ref: '#/components/schemas/AvatarAppearance' }
         jobTitle: { type: string }
         organisationName: { type: string }
         isOrganisationVerified:

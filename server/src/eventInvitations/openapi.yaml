@@ -95,4 +95,4 @@ components:
         email: { type: string }
         isGoing: { type: boolean }
         displayName: { type: string, nullable: true }
-        avatar: { $ref: '#/components/schemas/Avatar' }
+        avatar: { $ref: '#/components/schemas/AvatarAppearance' }

@@ -54,7 +54,7 @@ components:
       properties:
         id: { $ref: '#/components/schemas/Id' }
         displayName: { type: string }
-        avatar: { $ref: '#/components/schemas/Avatar' }
+        avatar: { $ref: '#/components/schemas/AvatarAppearance' }
         email: { type: string, nullable: true, description: Null for an erased person. }
         isHost: { type: boolean }
         minuteCount: { type: integer, description: Summed over all connections. }
@@ -89,7 +89,7 @@ components:
         id: { $ref: '#/components/schemas/Id' }
         authorId: { $ref: '#/components/schemas/Id' }
         authorName: { type: string }
-        authorAvatar: { $ref: '#/components/schemas/Avatar' }
+        authorAvatar: { $ref: '#/components/schemas/AvatarAppearance' }
         text: { type: string }
         createdAt: { $ref: '#/components/schemas/Timestamp' }
         isAnswered: { type: boolean }

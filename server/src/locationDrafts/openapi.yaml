@@ -205,7 +205,7 @@ components:
               - $ref: '#/components/schemas/DraftCharacterItem'
     CharacterAvatar:
       allOf:
-        - $ref: '#/components/schemas/Avatar'
+        - $ref: '#/components/schemas/AvatarAppearance'
         - type: object
     DraftSpawnItem:
       type: object

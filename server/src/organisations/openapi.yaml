@@ -94,7 +94,7 @@ components:
         email: { type: string }
         displayName: { type: string }
         tier: { $ref: '#/components/schemas/Tier' }
-        avatar: { $ref: '#/components/schemas/Avatar' }
+        avatar: { $ref: '#/components/schemas/AvatarAppearance' }
     OrganisationMember:
       type: object
       required: [id, email, displayName, tier, avatar, isOrgAdmin, isSuspended, isDeletionPending]
@@ -104,7 +104,7 @@ components:
         email: { type: string }
         displayName: { type: string }
         tier: { $ref: '#/components/schemas/Tier' }
-        avatar: { $ref: '#/components/schemas/Avatar' }
+        avatar: { $ref: '#/components/schemas/AvatarAppearance' }
         isOrgAdmin: { type: boolean }
         isSuspended: { type: boolean }
         isDeletionPending: { type: boolean }

@@ -20,6 +20,8 @@ paths:
               required: [displayName, bodyPreset, skinTone, outfitId]
               additionalProperties: false
               properties:
+                id: { type: string, description: 'Ignored, so that an Avatar can be sent back.' }
+                userId: { type: string, description: 'Ignored, like id.' }
                 displayName: { type: string, maxLength: 200, description: 2 to 32 characters. }
                 bodyPreset: { $ref: '#/components/schemas/BodyPreset' }
                 skinTone: { $ref: '#/components/schemas/SkinTone' }
@@ -49,6 +51,20 @@ components:
       type: object
       nullable: true
       description: Null until the user has saved an avatar.
+      required: [id, userId, bodyPreset, skinTone, hairColor, outfitId, outfitColor]
+      additionalProperties: false
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        userId: { $ref: '#/components/schemas/Id' }
+        bodyPreset: { $ref: '#/components/schemas/BodyPreset' }
+        skinTone: { $ref: '#/components/schemas/SkinTone' }
+        hairColor: { $ref: '#/components/schemas/HairColor' }
+        outfitId: { $ref: '#/components/schemas/OutfitId' }
+        outfitColor: { $ref: '#/components/schemas/OutfitColor' }
+    AvatarAppearance:
+      type: object
+      nullable: true
+      description: What others see of an avatar. Null until its user has saved one.
       required: [bodyPreset, skinTone, hairColor, outfitId, outfitColor]
       additionalProperties: false
       properties:

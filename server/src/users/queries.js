@@ -2,7 +2,9 @@
 export const USER_COLUMNS = `
   users.id, users.auth_id, users.email, users.display_name, users.org_id, users.tier,
   users.is_org_admin, users.is_operator, users.is_suspended, users.is_deletion_pending,
-  users.created_at, get_avatar(users.id) AS avatar,
+  users.created_at,
+  (SELECT get_avatar(user_id) || jsonb_build_object('id', id, 'userId', user_id)
+   FROM avatars WHERE user_id = users.id) AS avatar,
   (SELECT jsonb_build_object('id', id, 'name', name, 'plan', plan)
    FROM organisations WHERE id = users.org_id) AS organisation`;
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { DEFAULT_AVATAR } from '#protocol/avatarOptions.js';
 import * as fastCheck from 'fast-check';
 import { getCardErrors, normalizeCard } from '#protocol/cards.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
@@ -34,7 +35,7 @@ describe('cards', () => {
     assert.deepEqual(await getCard(viewer, owner), {
       userId: owner.id,
       displayName: 'Tom B',
-      avatar: owner.avatar,
+      avatar: DEFAULT_AVATAR,
       jobTitle: 'Learning lead',
       organisationName: 'Alder College',
       isOrganisationVerified: false,

@@ -21,6 +21,14 @@ describe('PUT /me/avatar', () => {
     assert.partialDeepStrictEqual(body, { displayName: 'Ana K', avatar: { bodyPreset: 'bob' } });
   });
 
+  test("keeps the avatar's id and userId when the body has another avatar's", async () => {
+    const otherUser = await server.createUser();
+
+    const { body } = await saveAvatar(otherUser.avatar);
+
+    assert.partialDeepStrictEqual(body.avatar, { id: user.avatar.id, userId: user.id });
+  });
+
   test('accepts a name of 32 code points outside the Basic Multilingual Plane', async () => {
     assert.equal((await saveAvatar({ displayName: '𠮷'.repeat(32) })).status, 200);
   });
