@@ -171,7 +171,7 @@ paths:
                         displayName:
                           type: string
                         avatar:
-                          $ref: "#/components/schemas/Avatar"
+                          $ref: "#/components/schemas/AvatarAppearance"
                         createdAt:
                           $ref: "#/components/schemas/Timestamp"
                   nextCursor:
@@ -2825,6 +2825,12 @@ paths:
                 - outfitId
               additionalProperties: false
               properties:
+                id:
+                  type: string
+                  description: Ignored, so that an Avatar can be sent back.
+                userId:
+                  type: string
+                  description: Ignored, like id.
                 displayName:
                   type: string
                   maxLength: 200
@@ -3145,7 +3151,7 @@ components:
         displayName:
           type: string
         avatar:
-          $ref: "#/components/schemas/Avatar"
+          $ref: "#/components/schemas/AvatarAppearance"
         createdAt:
           $ref: "#/components/schemas/Timestamp"
     CardFields:
@@ -3184,7 +3190,7 @@ components:
         displayName:
           type: string
         avatar:
-          $ref: "#/components/schemas/Avatar"
+          $ref: "#/components/schemas/AvatarAppearance"
         jobTitle:
           type: string
         organisationName:
@@ -3389,7 +3395,7 @@ components:
           type: string
           nullable: true
         avatar:
-          $ref: "#/components/schemas/Avatar"
+          $ref: "#/components/schemas/AvatarAppearance"
     EventRecording:
       type: object
       required:
@@ -3473,7 +3479,7 @@ components:
         displayName:
           type: string
         avatar:
-          $ref: "#/components/schemas/Avatar"
+          $ref: "#/components/schemas/AvatarAppearance"
         email:
           type: string
           nullable: true
@@ -3536,7 +3542,7 @@ components:
         authorName:
           type: string
         authorAvatar:
-          $ref: "#/components/schemas/Avatar"
+          $ref: "#/components/schemas/AvatarAppearance"
         text:
           type: string
         createdAt:
@@ -3747,7 +3753,7 @@ components:
               - $ref: "#/components/schemas/DraftCharacterItem"
     CharacterAvatar:
       allOf:
-        - $ref: "#/components/schemas/Avatar"
+        - $ref: "#/components/schemas/AvatarAppearance"
         - type: object
     DraftSpawnItem:
       type: object
@@ -4271,7 +4277,7 @@ components:
         tier:
           $ref: "#/components/schemas/Tier"
         avatar:
-          $ref: "#/components/schemas/Avatar"
+          $ref: "#/components/schemas/AvatarAppearance"
     OrganisationMember:
       type: object
       required:
@@ -4294,7 +4300,7 @@ components:
         tier:
           $ref: "#/components/schemas/Tier"
         avatar:
-          $ref: "#/components/schemas/Avatar"
+          $ref: "#/components/schemas/AvatarAppearance"
         isOrgAdmin:
           type: boolean
         isSuspended:
@@ -4780,6 +4786,34 @@ components:
       type: object
       nullable: true
       description: Null until the user has saved an avatar.
+      required:
+        - id
+        - userId
+        - bodyPreset
+        - skinTone
+        - hairColor
+        - outfitId
+        - outfitColor
+      additionalProperties: false
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        userId:
+          $ref: "#/components/schemas/Id"
+        bodyPreset:
+          $ref: "#/components/schemas/BodyPreset"
+        skinTone:
+          $ref: "#/components/schemas/SkinTone"
+        hairColor:
+          $ref: "#/components/schemas/HairColor"
+        outfitId:
+          $ref: "#/components/schemas/OutfitId"
+        outfitColor:
+          $ref: "#/components/schemas/OutfitColor"
+    AvatarAppearance:
+      type: object
+      nullable: true
+      description: What others see of an avatar. Null until its user has saved one.
       required:
         - bodyPreset
         - skinTone
