@@ -8,6 +8,15 @@ const listSchema = z
   .string()
   .default('')
   .transform((text) => text.split(/[\s,]+/).filter(Boolean));
+/** Socket.IO would read the path of a node's URL as a namespace. */
+const originSchema = httpUrlSchema.refine(
+  (url) => new URL(url).pathname === '/',
+  'must have no path',
+);
+const proxySchema = z.union(
+  [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must list addresses, subnets or loopback',
+);
 
 /** Environment variables. The config object has the same names in camelCase. */
 const settingsSchema = z.object({
@@ -15,8 +24,8 @@ const settingsSchema = z.object({
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
-  PUBLIC_URL: httpUrlSchema,
-  NODE_URL: httpUrlSchema.optional(),
+  PUBLIC_URL: originSchema,
+  NODE_URL: originSchema.optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
   SIGNING_SECRET: z.string().min(32),
@@ -38,7 +47,7 @@ const settingsSchema = z.object({
   STREAM_TRUSTED_HOSTS: listSchema,
   SSO_REDIRECT_URLS: listSchema,
   CORS_ORIGINS: listSchema,
-  TRUSTED_PROXIES: listSchema,
+  TRUSTED_PROXIES: listSchema.pipe(z.array(proxySchema)),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   VALIDATE_RESPONSES: z.stringbool().default(false),
 });

@@ -7,12 +7,13 @@ import { FEATURES } from './features.js';
 import { configureApp } from './http/configureApp.js';
 import { releaseAllLiveSessions } from './liveSessions/lifecycle.js';
 import { systemClock } from './platform/clock.js';
-import { connectClient, createDatabase } from './platform/database.js';
+import { createDatabase } from './platform/database.js';
 import { createHooks } from './platform/hooks.js';
 import { createJobs } from './platform/jobs.js';
 import { createLogger } from './platform/logger.js';
+import { assertMigrationsApplied } from './platform/migrations.js';
 import { listenOnPort } from './platform/startup.js';
-import { createStorage } from './platform/storage.js';
+import { assertStorageWritable, createStorage } from './platform/storage.js';
 import { createSweeps } from './platform/sweeps.js';
 import { createChangeNotifier } from './realtime/changeNotifier.js';
 import { acceptConnections } from './realtime/connections.js';
@@ -83,7 +84,8 @@ export function createServer({ config, mailer, replyProvider, clock = systemCloc
   acceptConnections(context);
 
   async function start() {
-    await (await connectClient(config.databaseUrl)).end();
+    await assertMigrationsApplied(config.databaseUrl);
+    await assertStorageWritable(context);
     await joinCluster(context);
     await context.jobs.start();
     await context.hooks.run('serverStarting');

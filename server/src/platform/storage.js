@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import { Disk } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
+import { StartupError } from './startup.js';
 
 /** The SDK has no timeout by default, and a stopping recording holds its session's mutex. */
 const S3_TIMEOUTS_MS = { connectionTimeout: 10_000, socketTimeout: 60_000 };
@@ -31,4 +32,18 @@ function createS3Driver(config) {
 export function createStorage(config) {
   if (config.s3Endpoint) return new Disk(createS3Driver(config));
   return new Disk(new FSDriver({ location: config.storageDirectory, visibility: 'private' }));
+}
+
+/** Without this check, a wrong setting would show only at the first upload or recording. */
+export async function assertStorageWritable({ config, node, storage }) {
+  const storageKey = `write-check-${node.id}`;
+  try {
+    await storage.put(storageKey, node.id);
+    await storage.delete(storageKey);
+  } catch ({ cause }) {
+    const target = config.s3Endpoint
+      ? `S3_BUCKET ${config.s3Bucket} at S3_ENDPOINT ${config.s3Endpoint}`
+      : `STORAGE_DIRECTORY ${config.storageDirectory}`;
+    throw new StartupError(`Cannot write to ${target} (${cause.code ?? cause.name}).`);
+  }
 }
