@@ -64,13 +64,14 @@ function addParticipant(
   socket,
   { participantIndex, role, joinedAt, position, seatId },
 ) {
-  const { user } = socket.data;
+  const { user, positionChannel } = socket.data;
   const participant = {
     liveSession,
     socket,
+    positionChannel,
+    hasSnapshot: false,
     joinedAt,
     pose: null,
-    pendingPose: null,
     state: {
       participantIndex,
       userId: user.id,

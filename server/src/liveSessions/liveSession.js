@@ -23,8 +23,9 @@ import { SERVER_EVENTS } from '#protocol/socketEvents.js';
  * @property {LiveSession} liveSession
  * @property {Date} joinedAt
  * @property {import('socket.io').Socket} socket `socket.data.user` is the current user.
+ * @property {import('../realtime/positionChannel.js').PositionChannel} positionChannel
+ * @property {boolean} hasSnapshot Position frames are sent only after the snapshot.
  * @property {import('#protocol/layout.js').Pose} pose
- * @property {import('#protocol/layout.js').Pose | null} pendingPose Applied by the next tick.
  * @property {Set<string>} [voiceBlockedUserIds] Set by `setVoiceBlocks`.
  * @property {Set<string>} blockedUserIds Whom the user has blocked. Set in `participantJoined`.
  * @property {Set<string>} blockRelatedUserIds Those, and who has blocked the user. Never sent.

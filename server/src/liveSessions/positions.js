@@ -1,10 +1,8 @@
 import { containsPoint, findActiveRegion } from '#protocol/layout.js';
 import { encodePositions, writePose } from '#protocol/positions.js';
 import { SERVER_EVENTS } from '#protocol/socketEvents.js';
-import { broadcastEvent, updateParticipant } from './liveSession.js';
-
-/** A client with this many unsent packets is disconnected, because a delta frame cannot be dropped. */
-const MAX_BUFFERED_PACKETS = 500;
+import { encodeFramePacket } from '../realtime/positionChannel.js';
+import { updateParticipant } from './liveSession.js';
 
 function isFinitePose(pose) {
   return (
@@ -15,12 +13,10 @@ function isFinitePose(pose) {
   );
 }
 
-/** Keeps only the latest valid pose, so at most one is applied in each tick. */
-export function receivePosition(socket, pose) {
-  const { participant } = socket.data;
-  if (!participant || participant.state.seatId !== null) return;
-  if (!isFinitePose(pose) || !containsPoint(participant.liveSession.layout.bounds, pose)) return;
-  participant.pendingPose = { x: pose.x, y: pose.y, z: pose.z, yaw: pose.yaw };
+function canMoveTo({ liveSession, state }, pose) {
+  return (
+    isFinitePose(pose) && state.seatId === null && containsPoint(liveSession.layout.bounds, pose)
+  );
 }
 
 function applyRegions(participant) {
@@ -33,17 +29,24 @@ function applyRegions(participant) {
   }
 }
 
-function storePose(participant, pose) {
-  participant.pose = pose;
-  participant.pendingPose = null;
-  writePose(participant.liveSession.positions, participant.state.participantIndex, pose);
+function storePose(participant, { x, y, z, yaw }) {
+  participant.pose = { x, y, z, yaw };
+  writePose(
+    participant.liveSession.positions,
+    participant.state.participantIndex,
+    participant.pose,
+  );
 }
 
 function broadcastPositions(liveSession) {
   const frame = encodePositions(liveSession.broadcastPositions, liveSession.positions);
   if (frame === '') return;
   liveSession.broadcastPositions.set(liveSession.positions);
-  broadcastEvent(liveSession, SERVER_EVENTS.positions, frame);
+  const packet = encodeFramePacket(frame);
+  for (const { hasSnapshot, positionChannel } of liveSession.participants.values()) {
+    if (hasSnapshot) positionChannel.sendFrame(frame, packet);
+  }
+  liveSession.events.emit('broadcast', SERVER_EVENTS.positions, frame);
 }
 
 /**
@@ -53,7 +56,8 @@ function broadcastPositions(liveSession) {
  */
 export function setPoses(liveSession, assignments) {
   for (const { participant, pose } of assignments) {
-    storePose(participant, { x: pose.x, y: pose.y, z: pose.z, yaw: pose.yaw });
+    participant.positionChannel.discardPose();
+    storePose(participant, pose);
   }
   broadcastPositions(liveSession);
   for (const { participant } of assignments) applyRegions(participant);
@@ -69,10 +73,10 @@ export function teleportParticipants(liveSession, assignments) {
 
 export function runTick(liveSession) {
   for (const participant of liveSession.participants.values()) {
-    const { conn: connection } = participant.socket;
-    if (connection.writeBuffer.length > MAX_BUFFERED_PACKETS) connection.close(true);
-    if (participant.pendingPose === null) continue;
-    storePose(participant, participant.pendingPose);
+    participant.positionChannel.closeIfStalled();
+    const pose = participant.positionChannel.takePose();
+    if (!canMoveTo(participant, pose)) continue;
+    storePose(participant, pose);
     applyRegions(participant);
   }
   broadcastPositions(liveSession);

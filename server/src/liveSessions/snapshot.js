@@ -42,6 +42,7 @@ export async function sendSnapshot(context, participant, send) {
     participant,
   });
   if (socket.connected) socket.join([liveSession.roomName, PARTICIPANTS_ROOM]);
+  participant.hasSnapshot = true;
   send(
     Object.assign(
       createSharedSnapshot(context, liveSession),

@@ -1,32 +1,18 @@
 import { CLIENT_EVENTS } from '#protocol/socketEvents.js';
 import { authenticateSocket } from '../auth/socketAuthentication.js';
 import { leaveSession } from '../liveSessions/leaveSession.js';
-import { receivePosition } from '../liveSessions/positions.js';
 import { ApiError, toApiError } from '../platform/errors.js';
+import { createConnectionLimits, createFloodDetector } from './connectionLimits.js';
+import { PositionChannel } from './positionChannel.js';
 import { getUserRoom } from './rooms.js';
-
-/** A socket that exceeds this rate is disconnected. A walking avatar sends 100 events in the window. */
-const FLOOD_LIMIT = { eventCount: 1000, windowMs: 10_000 };
 
 /** Bounds the work that one socket can queue on a session's mutex. */
 const MAX_PENDING_EVENTS = 20;
 
-/** Reads the time only once for each `eventCount` events, because it runs for every position. */
-function createFloodDetector() {
-  let batchStartTime = performance.now();
-  let eventCount = 0;
-  return function countEvent() {
-    eventCount += 1;
-    if (eventCount <= FLOOD_LIMIT.eventCount) return false;
-    if (performance.now() - batchStartTime < FLOOD_LIMIT.windowMs) return true;
-    batchStartTime = performance.now();
-    eventCount = 0;
-    return false;
-  };
-}
-
-function listenForEvents(context, socket) {
-  const isFlooding = createFloodDetector();
+function listenForEvents(context, socket, handleFlood) {
+  const countEvent = createFloodDetector(handleFlood);
+  const positionChannel = new PositionChannel(socket, countEvent);
+  socket.data.positionChannel = positionChannel;
   let pendingEventCount = 0;
 
   async function dispatchEvent(eventName, eventArguments) {
@@ -51,16 +37,20 @@ function listenForEvents(context, socket) {
   }
 
   socket.onAny((eventName, ...eventArguments) => {
-    if (isFlooding()) socket.disconnect(true);
-    else if (eventName === CLIENT_EVENTS.position) receivePosition(socket, eventArguments[0]);
+    countEvent();
+    if (socket.disconnected) return;
+    if (eventName === CLIENT_EVENTS.position) positionChannel.receivePose(eventArguments[0]);
     else dispatchEvent(eventName, eventArguments);
   });
 }
 
 export function acceptConnections(context) {
+  const { assertCanConnect, disconnectFloodingSocket } = createConnectionLimits(context);
+
   context.io.use(async (socket, next) => {
     try {
       await authenticateSocket(context, socket);
+      assertCanConnect(socket.data.user);
       next();
     } catch (error) {
       const apiError = toApiError(error, context.logger);
@@ -70,7 +60,7 @@ export function acceptConnections(context) {
 
   context.io.on('connection', (socket) => {
     socket.join(getUserRoom(socket.data.user.id));
-    listenForEvents(context, socket);
+    listenForEvents(context, socket, () => disconnectFloodingSocket(socket));
     socket.on('disconnect', () => leaveSession(context, socket, 'disconnected'));
   });
 }

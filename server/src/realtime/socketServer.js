@@ -1,6 +1,7 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
 import { Server } from 'socket.io';
+import { InterceptingWebSocketServer } from './webSocketServer.js';
 
 const MAX_MESSAGE_BYTES = 64 * 1024;
 const PING_INTERVAL_MS = 5000;
@@ -34,6 +35,7 @@ export function createSocketServer(httpServer, config, logger) {
   const io = new Server(httpServer, {
     adapter: createAdapter(pool, { payloadThreshold: MAX_NOTIFY_BYTES, errorHandler: logError }),
     serveClient: false,
+    wsEngine: InterceptingWebSocketServer,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     pingInterval: PING_INTERVAL_MS,
     pingTimeout: PING_TIMEOUT_MS,
