@@ -41,22 +41,22 @@ async function startNonHostPresentation() {
   return { session, host, presenter: nonHost };
 }
 
-async function getLatecomerStreams(session) {
+async function getLateJoinerStreams(session) {
   return (await joinSession(await server.createUser(), session)).snapshot.streams;
 }
 
-async function getLatecomerPosition(session) {
-  const [stream] = await getLatecomerStreams(session);
+async function getLateJoinerPosition(session) {
+  const [stream] = await getLateJoinerStreams(session);
   return getStreamPosition(stream, clock.now().getTime());
 }
 
 describe('the shared clock', () => {
-  test('starts a latecomer at the current position', async () => {
+  test('starts a late joiner at the current position', async () => {
     const { session } = await startSessionWithStream('video');
 
     clock.advance(12 * SECOND_MS);
 
-    assert.equal(await getLatecomerPosition(session), 12);
+    assert.equal(await getLateJoinerPosition(session), 12);
   });
 
   test('does not advance while paused', async () => {
@@ -66,7 +66,7 @@ describe('the shared clock', () => {
     await setPlayback(host, { isPlaying: false });
     clock.advance(20 * SECOND_MS);
 
-    assert.equal(await getLatecomerPosition(session), 5);
+    assert.equal(await getLateJoinerPosition(session), 5);
   });
 
   test('continues from a seek', async () => {
@@ -75,7 +75,7 @@ describe('the shared clock', () => {
     await setPlayback(host, { positionSec: 40 });
     clock.advance(2 * SECOND_MS);
 
-    assert.equal(await getLatecomerPosition(session), 42);
+    assert.equal(await getLateJoinerPosition(session), 42);
   });
 
   test('stops at the duration of the video', async () => {
@@ -83,7 +83,7 @@ describe('the shared clock', () => {
 
     clock.advance((item.durationSec + 5) * SECOND_MS);
 
-    assert.equal(await getLatecomerPosition(session), item.durationSec);
+    assert.equal(await getLateJoinerPosition(session), item.durationSec);
   });
 
   test('pauses when everyone has left a persistent session', async () => {
@@ -94,7 +94,7 @@ describe('the shared clock', () => {
     await releaseEmptySessions(server.context);
     clock.advance(20 * SECOND_MS);
 
-    assert.equal(await getLatecomerPosition(session), 7);
+    assert.equal(await getLateJoinerPosition(session), 7);
   });
 
   test('refuses a playback change from a non-host', async () => {
@@ -130,7 +130,7 @@ describe('starting and stopping', () => {
       .patch(`/sessions/${session.id}`)
       .send({ locationId: PLAZA_LOCATION_IDS.creative });
 
-    assert.deepEqual(await getLatecomerStreams(session), []);
+    assert.deepEqual(await getLateJoinerStreams(session), []);
   });
 
   for (const [type, expectedScreenIds] of [
@@ -144,7 +144,7 @@ describe('starting and stopping', () => {
 
       await streamContent(host, await createItem(host, type), { screenObjectId: 'path' });
 
-      const streams = await getLatecomerStreams(session);
+      const streams = await getLateJoinerStreams(session);
       assert.deepEqual(
         streams.map(({ screenObjectId }) => screenObjectId),
         expectedScreenIds,
@@ -245,12 +245,12 @@ describe('slides', () => {
     );
   });
 
-  test("gives a latecomer the presenter's page", async () => {
+  test("gives a late joiner the presenter's page", async () => {
     const { session, presenter } = await startNonHostPresentation();
 
     await setPage(presenter, 2);
 
-    assert.equal((await getLatecomerStreams(session))[0].pageIndex, 2);
+    assert.equal((await getLateJoinerStreams(session))[0].pageIndex, 2);
   });
 
   test('refuses a page change from a host who is not the presenter', async () => {
@@ -265,7 +265,7 @@ describe('slides', () => {
 
     await setPage(host, 1);
 
-    assert.equal((await getLatecomerStreams(session))[0].pageIndex, 1);
+    assert.equal((await getLateJoinerStreams(session))[0].pageIndex, 1);
   });
 
   test('refuses a page index past the last page', async () => {

@@ -138,7 +138,7 @@ describe('createHeaderRewriter', () => {
 describe('createPacketQueue', () => {
   test('drops the oldest packet when it is full', () => {
     const queue = createPacketQueue();
-    const packets = Array.from({ length: MAX_QUEUED_PACKETS + 1 }, (_, index) =>
+    const packets = Array.from({ length: MAX_QUEUED_PACKETS + 1 }, (_packet, index) =>
       buildPacket(index),
     );
 
@@ -149,8 +149,9 @@ describe('createPacketQueue', () => {
 
   test('drops packets above the rate limit until the next second', () => {
     const queue = createPacketQueue();
-    for (let index = 0; index < MAX_PACKETS_PER_SECOND; index += 1)
+    for (let index = 0; index < MAX_PACKETS_PER_SECOND; index += 1) {
       queue.addPacket(buildPacket(index), 0);
+    }
     queue.takePackets();
 
     queue.addPacket(buildPacket(999), 999);
