@@ -34,6 +34,9 @@ export function leaveCluster({ database, node }) {
  * @returns {Promise<{ nodeId: string, nodeUrl: string, epoch: number }>}
  */
 export async function acquireLease({ database, node }, sessionId) {
+  const [existingLease] = await findLeases(database, [sessionId]);
+  if (existingLease?.nodeId) return existingLease;
+
   await upsertLease(database, sessionId, node.id);
   const [lease] = await findLeases(database, [sessionId]);
   return lease;

@@ -3,11 +3,12 @@ import { z } from 'zod';
 import { CLIENT_EVENTS } from '#protocol/socketEvents.js';
 import { handleSocketEvent } from '../realtime/socketEvents.js';
 import { claimReservation } from './claimReservation.js';
+import { createJoinQueue } from './joinQueue.js';
 import { leaveSession } from './leaveSession.js';
 import { setSeat } from './seats.js';
 import { handleSessionEvent } from './sessionEvents.js';
 
-const joinSchema = z.object({ sessionId: z.guid() });
+const joinSchema = z.object({ sessionId: z.guid().toLowerCase() });
 const seatSchema = z.object({ seatId: z.string().max(200).nullable() });
 
 /** The joins and leaves of one socket run in the order in which it sent them. */
@@ -17,13 +18,15 @@ function runInSocketOrder(socket, callback) {
 }
 
 export function registerSessionSocketHandlers(context) {
+  const joinQueue = createJoinQueue(context);
+
   handleSocketEvent(
     context,
     CLIENT_EVENTS.sessionJoin,
     joinSchema,
     ({ socket, payload, acknowledge }) =>
       runInSocketOrder(socket, () =>
-        claimReservation(context, socket, payload.sessionId, acknowledge),
+        claimReservation(context, joinQueue, { socket, sessionId: payload.sessionId, acknowledge }),
       ),
   );
 

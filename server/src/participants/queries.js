@@ -48,13 +48,30 @@ export function findParticipantAccess(database, sessionId) {
   );
 }
 
-export function markConnected(database, { sessionId, userId, nodeId, participantIndex, now }) {
+/** Each of `connections` has a `userId` and a `participantIndex`. */
+export function markConnected(database, { sessionId, nodeId, connections, now }) {
   return database.query(
     `UPDATE participants
-     SET node_id = $3, reservation_expires_at = NULL, participant_index = $4,
-       joined_at = coalesce(joined_at, $5)
-     WHERE session_id = $1 AND user_id = $2`,
-    [sessionId, userId, nodeId, participantIndex, now],
+     SET node_id = $2, reservation_expires_at = NULL, participant_index = connection.participant_index,
+       joined_at = coalesce(joined_at, $3)
+     FROM unnest($4::uuid[], $5::integer[]) AS connection (user_id, participant_index)
+     WHERE session_id = $1 AND participants.user_id = connection.user_id`,
+    [
+      sessionId,
+      nodeId,
+      now,
+      connections.map(({ userId }) => userId),
+      connections.map(({ participantIndex }) => participantIndex),
+    ],
+  );
+}
+
+export function insertConnectedMembers(database, sessionId, connections) {
+  return database.query(
+    `INSERT INTO session_members (session_id, user_id)
+     SELECT session_id, user_id FROM participants WHERE session_id = $1 AND user_id = ANY ($2)
+     ON CONFLICT DO NOTHING`,
+    [sessionId, connections.map(({ userId }) => userId)],
   );
 }
 

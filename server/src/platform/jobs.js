@@ -3,6 +3,9 @@ import { PgBoss } from 'pg-boss';
 const POOL_SIZE = 3;
 const STOP_TIMEOUT_MS = 10_000;
 
+/** No job depends on another, so the polling of job flows finds nothing. */
+const FLOW_INTERVAL_SECONDS = 3600;
+
 /** Polling finds only retries and other nodes' jobs: `enqueue` wakes this node's worker at once. */
 const WORKER_OPTIONS = { includeMetadata: true, pollingIntervalSeconds: 10 };
 
@@ -16,6 +19,7 @@ export function createJobs(config, logger) {
     connectionString: config.databaseUrl,
     max: POOL_SIZE,
     schedule: false,
+    flowIntervalSeconds: FLOW_INTERVAL_SECONDS,
   });
   boss.on('error', (error) => logger.warn({ err: error }, 'Job queue failed'));
   const queues = new Map();
