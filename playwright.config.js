@@ -9,7 +9,8 @@ export default defineConfig({
   testDir: 'e2e',
   testIgnore: '**/screenshots/**',
   globalSetup: path.join(import.meta.dirname, 'e2e/support/exportPreview.js'),
-  workers: 1,
+  // A worker runs a server and a browser, so it uses two cores.
+  workers: '50%',
   retries: 0,
   forbidOnly: true,
   reporter: 'list',

@@ -81,7 +81,7 @@ async function getOwnOutfitOverride(page) {
   return participants.find((entry) => entry.participantIndex === participantIndex).outfitOverrideId;
 }
 
-test('a branded location is built, used by a colleague and opened to an invited outsider', async ({
+test('a branded location is built, used by a colleague and opened to an invited outsider @core', async ({
   openApp,
   server,
 }) => {

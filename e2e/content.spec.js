@@ -77,7 +77,7 @@ test('acceptance 11: a video with scope org is hidden from another organisation'
   }
 });
 
-test('a failed upload survives a restart as a draft and can be retried', async ({
+test('a failed upload survives a restart as a draft and can be retried @core', async ({
   openApp,
   server,
 }) => {

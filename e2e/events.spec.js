@@ -17,7 +17,7 @@ import { getWorldState, openMenu, waitForWorld } from './support/worldActions.js
 
 const NEXT_YEAR = new Date().getFullYear() + 1;
 
-test('a free outside guest is invited to a private event, RSVPs and joins', async ({
+test('a free outside guest is invited to a private event, RSVPs and joins @core', async ({
   openApp,
   server,
 }) => {

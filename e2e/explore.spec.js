@@ -14,7 +14,7 @@ test("updates a plaza's count when someone joins it", async ({ openApp, server }
   await expect(page.getByLabel('Central Plaza, 1 person here')).toBeVisible();
 });
 
-test('shows the banner and greyed cached plazas after an offline cold start', async ({
+test('shows the banner and greyed cached plazas after an offline cold start @core', async ({
   openApp,
   server,
 }) => {

@@ -40,7 +40,7 @@ async function waitUntilEmpty(server, event) {
 test.describe('with a frozen clock', () => {
   test.use({ serverOptions: { clock: createTestClock({ isFrozen: true }) } });
 
-  test('a training day runs from the first join to the CSV', async ({ openApp, server }) => {
+  test('a training day runs from the first join to the CSV @core', async ({ openApp, server }) => {
     const { host, event } = await scheduleEvent(server, {
       title: 'Lab safety',
       kind: 'training',

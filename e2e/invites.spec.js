@@ -49,7 +49,7 @@ test('offers a free user an upgrade in place of the apartment', async ({ openApp
   await expect(getButton(page, 'Request an upgrade')).toBeVisible();
 });
 
-test('an invite link survives a cold start and sign-in', async ({ openApp, server }) => {
+test('an invite link survives a cold start and sign-in @core', async ({ openApp, server }) => {
   const { host, session } = await startLiveSession(server, { visibility: 'private' });
   const { token } = await createInvite(host, session);
   const guest = await createGuest(server);

@@ -22,7 +22,7 @@ import {
 import { closeSheet, joinPlaza, openChat, waitForWorld } from './support/worldActions.js';
 import { TINY_CANVAS, drawFrame } from './support/worldCanvas.js';
 
-test('opens with a screen reader, without a scene download or a GL context', async ({
+test('opens with a screen reader, without a scene download or a GL context @core', async ({
   openApp,
   server,
 }) => {
@@ -116,7 +116,7 @@ test('travels through a portal', async ({ openApp, server }) => {
   await expect(page.getByLabel('Your position: Creative Plaza')).toBeVisible();
 });
 
-test('takes over when the GL context is lost', async ({ openApp, server }) => {
+test('takes over when the GL context is lost @core', async ({ openApp, server }) => {
   const page = await openApp(await server.createUser(), TINY_CANVAS);
   await joinPlaza(page);
   await drawFrame(page);

@@ -6,7 +6,7 @@ function getRow(page, name) {
   return page.getByRole('button', { name });
 }
 
-test('an admin invites pasted addresses, and the invitee accepts in Profile', async ({
+test('an admin invites pasted addresses, and the invitee accepts in Profile @core', async ({
   openApp,
   server,
 }) => {
@@ -55,7 +55,7 @@ test("an approved upgrade and a removal reach the member's open app", async ({
   await expect(memberPage.getByText('FREE', { exact: true })).toBeVisible();
 });
 
-test('a deletion request signs the user out, and signing in again lets them cancel it', async ({
+test('a deletion request signs the user out, and signing in again lets them cancel it @core', async ({
   openApp,
   server,
 }) => {

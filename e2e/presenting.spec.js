@@ -51,7 +51,10 @@ async function performGesture(page, fingers) {
   await liftFingers();
 }
 
-test('two people watch an uploaded film together in an apartment', async ({ openApp, server }) => {
+test('two people watch an uploaded film together in an apartment @core', async ({
+  openApp,
+  server,
+}) => {
   const host = await createHost(server);
   await uploadContent(host, await createVideo(FILM_OPTIONS), { type: 'video', title: 'Film' });
   const hostPage = await openApp(host);
@@ -149,7 +152,7 @@ test('the host arranges a placed item by touch, and a latecomer sees it', async 
   });
 });
 
-test('only the presenter turns slides', async ({ openApp, server }) => {
+test('only the presenter turns slides @core', async ({ openApp, server }) => {
   const { page, host, guestParticipant } = await openHostedSession(
     { openApp, server },
     { allowNonHostContent: true },

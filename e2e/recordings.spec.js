@@ -111,7 +111,7 @@ test('the host is warned at 55 minutes and starts the next part at 60', async ({
   await expect(getRecordingBadge(page)).toBeVisible();
 });
 
-test('a voice plays during its speaking interval, and its player is released afterwards', async ({
+test('a voice plays during its speaking interval, and its player is released afterwards @core', async ({
   openApp,
   server,
 }) => {

@@ -31,7 +31,7 @@ test('the community rules open before sign-in', async ({ openApp }) => {
   await expect(page.getByText('Treat people as colleagues')).toBeVisible();
 });
 
-test('blocking a sender hides their messages and marks them under People', async ({
+test('blocking a sender hides their messages and marks them under People @core', async ({
   openApp,
   server,
 }) => {
@@ -59,7 +59,7 @@ test('Profile lists a blocked person and unblocks them', async ({ openApp, serve
   await expect(page.getByText("You haven't blocked anyone")).toBeVisible();
 });
 
-test('a reported message leaves the chat when an operator removes it', async ({
+test('a reported message leaves the chat when an operator removes it @core', async ({
   openApp,
   server,
 }) => {

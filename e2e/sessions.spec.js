@@ -1,4 +1,5 @@
 import { PASSWORD_LOCKOUT_MS, SECOND_MS } from '@rotunda/protocol/limits.js';
+import { createTestClock } from '../server/test/support/testClock.js';
 import { createPublishedLocation } from '../server/test/support/testLocations.js';
 import { createSession, joinLocation, joinSession } from '../server/test/support/testSessions.js';
 import { getButton } from './support/appActions.js';
@@ -15,7 +16,7 @@ import {
 } from './support/sessionActions.js';
 import { closeSheet, joinPlaza, teleportTo, waitForWorld } from './support/worldActions.js';
 
-const DELISTING_TIMEOUT_MS = 5 * SECOND_MS;
+const MAX_DELISTING_DELAY_MS = 5 * SECOND_MS;
 
 test('acceptance 3: three wrong passwords disable Join for 60 s, then the right one enters', async ({
   openApp,
@@ -55,35 +56,41 @@ test('acceptance 3: three wrong passwords disable Join for 60 s, then the right 
   await expect(hostPage.getByText('2 people here')).toBeVisible();
 });
 
-test('acceptance 4: a session is gone from Explore within 5 s after both users leave', async ({
-  openApp,
-  server,
-}) => {
-  const { hostParticipant } = await startLiveSession(server);
-  const guestPage = await openApp(await createGuest(server));
-  await joinListedSession(guestPage);
-  const observerPage = await openApp(await server.createUser());
-  await expect(observerPage.getByText('Central Plaza · 2 of 100')).toBeVisible();
+test.describe('with a frozen clock', () => {
+  test.use({ serverOptions: { clock: createTestClock({ isFrozen: true }) } });
 
-  await hostParticipant.leave();
-  await getButton(guestPage, 'Leave').click();
+  test('acceptance 4: a session is gone from Explore within 5 s after both users leave', async ({
+    openApp,
+    server,
+  }) => {
+    const { hostParticipant } = await startLiveSession(server);
+    const guestPage = await openApp(await createGuest(server));
+    await joinListedSession(guestPage);
+    const observerPage = await openApp(await server.createUser());
+    await expect(observerPage.getByText('Central Plaza · 2 of 100')).toBeVisible();
 
-  await expect(observerPage.getByText('No live sessions', { exact: true })).toBeVisible({
-    timeout: DELISTING_TIMEOUT_MS,
+    await hostParticipant.leave();
+    await getButton(guestPage, 'Leave').click();
+    await server.advanceTime(MAX_DELISTING_DELAY_MS);
+
+    await expect(observerPage.getByText('No live sessions', { exact: true })).toBeVisible();
   });
 });
 
-test('shows a free user the upgrade prompt without a server call', async ({ openApp, server }) => {
+test('shows a free user the upgrade prompt without a server call @core', async ({
+  openApp,
+  server,
+}) => {
   const page = await openApp(await server.createUser());
   await expect(page.getByText('No live sessions', { exact: true })).toBeVisible();
-  await page.waitForLoadState('networkidle');
-  const requestUrls = [];
-  page.on('request', (request) => requestUrls.push(request.url()));
+  // Explore can still be loading. No request gets a response, so the prompt cannot depend on one.
+  const pendingMethods = [];
+  await page.route(`${server.url}/**`, (route) => pendingMethods.push(route.request().method()));
 
   await getButton(page, 'Start a session').click();
 
   await expect(page.getByText('Hosting a session needs Plus or Enterprise.')).toBeVisible();
-  expect(requestUrls.filter((url) => url.startsWith(server.url))).toEqual([]);
+  expect(pendingMethods.filter((method) => method !== 'GET')).toEqual([]);
 });
 
 test('shows "Session full" until a participant leaves', async ({ openApp, server }) => {

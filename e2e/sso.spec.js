@@ -30,7 +30,7 @@ async function startSso(page, email = EMAIL) {
   await getButton(page, 'Continue with your organisation').click();
 }
 
-test('signs in through the identity provider and joins the organisation', async ({
+test('signs in through the identity provider and joins the organisation @core', async ({
   signInPage: page,
 }) => {
   await startSso(page);

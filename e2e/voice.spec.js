@@ -57,7 +57,7 @@ test('acceptance 9: with the microphone denied, a user joins a plaza muted, sees
   await expectTone(page);
 });
 
-test('a participant whom the host mutes is no longer heard', async ({ server, openApp }) => {
+test('a participant whom the host mutes is no longer heard @core', async ({ server, openApp }) => {
   const { hostPage, guestPage } = await startConversation({ server, openApp });
 
   await chooseGuestAction(hostPage, 'Mute for everyone');
@@ -66,7 +66,7 @@ test('a participant whom the host mutes is no longer heard', async ({ server, op
   await expectSilence(hostPage);
 });
 
-test('a distant participant is heard only after becoming a speaker', async ({
+test('a distant participant is heard only after becoming a speaker @core', async ({
   server,
   openApp,
 }) => {
@@ -83,7 +83,7 @@ test('a distant participant is heard only after becoming a speaker', async ({
   await expect(guestPage.getByText('Everyone can hear you', { exact: true })).toBeVisible();
 });
 
-test('a kicked user hears nothing, on the old connection or in another session', async ({
+test('a kicked user hears nothing, on the old connection or in another session @core', async ({
   server,
   openApp,
 }) => {
@@ -106,7 +106,7 @@ test('a kicked user hears nothing, on the old connection or in another session',
   await expectSilence(guestPage);
 });
 
-test('audio returns after the SFU process is killed', async ({ server, openApp }) => {
+test('audio returns after the SFU process is killed @core', async ({ server, openApp }) => {
   const { session, hostPage } = await startConversation({ server, openApp });
   const { voice } = server.context.liveSessions.get(session.id);
   const { pid } = voice.sfuProcess;

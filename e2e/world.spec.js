@@ -32,7 +32,7 @@ async function expectWalkToBeSeen(walkerPage, walker, observerPage) {
   await expect(getNameTag(observerPage, walker.displayName)).toHaveCSS('opacity', '1');
 }
 
-test('two users meet in Central Plaza, see each other move and exchange messages', async ({
+test('two users meet in Central Plaza, see each other move and exchange messages @core', async ({
   openApp,
   server,
 }) => {
@@ -98,7 +98,7 @@ test('explains that another device took over the session', async ({ openApp, ser
   await expect(getButton(page, 'Join Central Plaza')).toBeVisible();
 });
 
-test('a reconnect leaves no duplicate avatar', async ({ openApp, server }) => {
+test('a reconnect leaves no duplicate avatar @core', async ({ openApp, server }) => {
   const ana = await server.createUser({ displayName: 'Ana K' });
   const anaPage = await openApp(ana);
   const tomPage = await openApp(await server.createUser({ displayName: 'Tom B' }));
@@ -116,7 +116,10 @@ test('a reconnect leaves no duplicate avatar', async ({ openApp, server }) => {
   await expect(anaPage.getByText('2 people here')).toBeVisible();
 });
 
-test('exits to Explore after three failed reconnect attempts', async ({ openApp, server }) => {
+test('exits to Explore after three failed reconnect attempts @core', async ({
+  openApp,
+  server,
+}) => {
   const page = await openApp(await server.createUser(), {
     beforeLoad: (newPage) => newPage.clock.install(),
   });

@@ -47,7 +47,7 @@ async function walkIntoEducationPortal() {
   return page.getByRole('dialog', { name: `Go to ${portal.label}?` });
 }
 
-test('walks with one finger while another turns the camera', async () => {
+test('walks with one finger while another turns the camera @core', async () => {
   const startPose = await getOwnPose(page);
   const { yaw: startYaw } = await getCameraOrbit(page);
 

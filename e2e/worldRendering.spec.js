@@ -65,7 +65,7 @@ test('requests a scene only on the first visit', async ({ openApp, server }) => 
   expect(requestedPaths.filter((path) => path === CENTRAL_SCENE_PATH)).toHaveLength(1);
 });
 
-test('30 location changes leave the geometry and texture counts unchanged', async ({
+test('30 location changes leave the geometry and texture counts unchanged @core', async ({
   openApp,
   server,
 }) => {
