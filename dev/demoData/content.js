@@ -7,7 +7,7 @@ import { createDraft, sendFile } from '../../server/test/support/testContent.js'
 import { signInAs } from './accounts.js';
 import { createTurbineGlb } from './turbineModel.js';
 
-const FILM_DURATION_SEC = 20;
+const VIDEO_DURATION_SEC = 20;
 const SLIDE_HEADINGS_BY_SCENE_ID = {
   enterprise: 'Welcome to Kestrel Labs',
   education: 'Your first week of training',
@@ -19,21 +19,21 @@ function getCoverPath(sceneId) {
 }
 
 /** A slow pan across a scene's cover. */
-function createFilm() {
-  const filters = `scale=960:-2,format=yuv420p,loop=-1:1,crop=640:360:320*t/${FILM_DURATION_SEC}`;
+function createVideo() {
+  const filters = `scale=960:-2,format=yuv420p,loop=-1:1,crop=640:360:320*t/${VIDEO_DURATION_SEC}`;
   return encodeMedia('mp4', [
     '-i',
     getCoverPath('central'),
     '-vf',
     filters,
     '-t',
-    String(FILM_DURATION_SEC),
+    String(VIDEO_DURATION_SEC),
     '-preset',
     'ultrafast',
   ]);
 }
 
-async function createDeck() {
+async function createSlidesPdf() {
   const slides = Object.entries(SLIDE_HEADINGS_BY_SCENE_ID).map(async ([sceneId, heading]) => ({
     heading,
     jpeg: await readFile(getCoverPath(sceneId)),
@@ -61,7 +61,7 @@ export const DEMO_CONTENT = [
     title: 'Onboarding deck',
     type: 'slides',
     scope: 'org',
-    createFile: createDeck,
+    createFile: createSlidesPdf,
   },
   {
     email: 'ana@kestrel.example',
@@ -75,7 +75,7 @@ export const DEMO_CONTENT = [
     title: 'Welcome film',
     type: 'video',
     scope: 'public',
-    createFile: createFilm,
+    createFile: createVideo,
   },
 ];
 

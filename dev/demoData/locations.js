@@ -11,8 +11,8 @@ export function createLogo({ brandColor, logoPath }) {
   return sharp(Buffer.from(svg)).png().toBuffer();
 }
 
-function buildProp(propId, x, z, yaw = 0) {
-  return buildItem('prop', { propId, x, z, yaw });
+function buildProp(propId, x, z) {
+  return buildItem('prop', { propId, x, z });
 }
 
 export const DEMO_LOCATIONS = [

@@ -35,7 +35,7 @@ function createBlade(bladeIndex) {
 }
 
 function addRotation(document, node) {
-  const quaternions = QUARTER_TURN_TIMES_SEC.flatMap((_, index) => [
+  const quaternions = QUARTER_TURN_TIMES_SEC.flatMap((_timeSec, index) => [
     0,
     0,
     Math.sin((index * Math.PI) / 4),
@@ -66,7 +66,9 @@ export async function createTurbineGlb() {
       color: WHITE,
     },
   ]);
-  const blades = Array.from({ length: BLADE_COUNT }, (_, bladeIndex) => createBlade(bladeIndex));
+  const blades = Array.from({ length: BLADE_COUNT }, (_blade, bladeIndex) =>
+    createBlade(bladeIndex),
+  );
   const rotor = createMeshNode(document, blades).setTranslation([0, HUB_HEIGHT, 0.2]);
   document.createScene().addChild(tower).addChild(rotor);
   addRotation(document, rotor);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getShapeDistance } from '@rotunda/protocol/shapes.js';
-import * as fc from 'fast-check';
+import * as fastCheck from 'fast-check';
 import { addSolidBox } from '../kit/blocks.js';
 import { addCurvedBench } from '../kit/seating.js';
 import { createRange } from '../math/scalars.js';
@@ -10,12 +10,12 @@ import { createSceneBuilder } from './sceneBuilder.js';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 25 };
 
-const coordinates = fc.integer({ min: -30, max: 30 });
-const degrees = fc.integer({ min: -360, max: 360 });
-const frames = fc.record({
-  position: fc.tuple(coordinates, coordinates, coordinates),
+const coordinates = fastCheck.integer({ min: -30, max: 30 });
+const degrees = fastCheck.integer({ min: -360, max: 360 });
+const frames = fastCheck.record({
+  position: fastCheck.tuple(coordinates, coordinates, coordinates),
   yaw: degrees,
-  scale: fc.constantFrom(0.5, 1, 2),
+  scale: fastCheck.constantFrom(0.5, 1, 2),
 });
 
 function getLayout(builder) {
@@ -68,21 +68,21 @@ test('throws for an unknown shape type', () => {
 });
 
 test("a box's obstacle contains its geometry in any frame", () => {
-  const property = fc.property(frames, (frame) => {
+  const property = fastCheck.property(frames, (frame) => {
     const builder = createSceneBuilder().createChild(frame);
     addSolidBox(builder, { position: [3, 0, -1], size: [4, 1, 0.5], color: '#ffffff' });
     return isGeometryInsideObstacle(builder);
   });
 
-  fc.assert(property, PROPERTY_OPTIONS);
+  fastCheck.assert(property, PROPERTY_OPTIONS);
 });
 
 test("a curved bench's obstacle contains its geometry in any frame", () => {
-  const property = fc.property(frames, degrees, (frame, startBearing) => {
+  const property = fastCheck.property(frames, degrees, (frame, startBearing) => {
     const builder = createSceneBuilder().createChild(frame);
     addCurvedBench(builder, { radius: 6, startBearing, endBearing: startBearing + 40 });
     return isGeometryInsideObstacle(builder);
   });
 
-  fc.assert(property, PROPERTY_OPTIONS);
+  fastCheck.assert(property, PROPERTY_OPTIONS);
 });

@@ -24,6 +24,8 @@ export async function drawTitle(title, color) {
     font: TITLE_FONT,
     letterSpacing: `${TITLE_LETTER_SPACING}px`,
     fillStyle: color,
+    // Disables font hinting, whose default differs between Chromium and its headless shell.
+    textRendering: 'geometricPrecision',
   };
   const { width, actualBoundingBoxAscent } = Object.assign(
     createContext(1, 1),
