@@ -35,6 +35,7 @@ export const colors = {
   worldControl: 'rgba(1, 13, 55, 0.88)',
   worldLabel: 'rgba(1, 13, 55, 0.68)',
   onWorldSecondary: '#D5D9EA',
+  onWorldDisabled: '#6B7391',
   onWorldError: '#FF6B6B',
   backdrop: 'rgba(1, 13, 55, 0.45)',
 };
@@ -48,7 +49,7 @@ export const tones = {
   error: { foreground: colors.error, background: colors.errorTint },
   neutral: { foreground: colors.secondary, background: colors.track },
   live: { foreground: colors.white, background: colors.error },
-  world: { foreground: colors.white, background: colors.worldLabel },
+  world: { foreground: colors.white, background: colors.worldControl },
 };
 
 /** The names of the colours that the world editor offers. White text is readable on each. */

@@ -6,22 +6,29 @@ import { colors } from '../global/theme.js';
 
 const Stack = createStackNavigator();
 
+function hasSceneBelow(route, routes, screens) {
+  const sceneNames = screens.filter(({ isScene }) => isScene).map(({ name }) => name);
+  const routeIndex = routes.findIndex(({ key }) => key === route.key);
+  return routes.slice(0, routeIndex).some(({ name }) => sceneNames.includes(name));
+}
+
 /** A stack of `screens`, which are entries as in stackScreens.js. It starts on the first. */
 export function StackNavigator({ screens }) {
   const { orientation } = useServices();
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
-      {screens.map(({ name, component, isScene = false, options }) => (
+      {screens.map(({ name, component, isScene = false }) => (
         <Stack.Screen
           key={name}
           name={name}
           component={component}
-          options={{
+          options={({ navigation, route }) => ({
+            // Android destroys the GL context of a detached screen.
+            detachPreviousScreen: !hasSceneBelow(route, navigation.getState().routes, screens),
             ...(isScene && { gestureEnabled: false }),
-            ...options,
             ...(isMotionReduced && { animation: 'none' }),
-          }}
+          })}
           listeners={{ focus: () => orientation.setRotationAllowed(isScene) }}
         />
       ))}

@@ -10,12 +10,7 @@ export const SESSION_SCREENS = [
   { name: 'Apartment', component: ApartmentScreen },
   { name: 'Invite', component: InviteScreen, path: 'invite/:token' },
   { name: 'Search', component: SearchScreen },
-  {
-    name: 'SessionSettings',
-    component: SessionSettingsScreen,
-    // It opens over World view, whose GL context Android destroys when the screen is detached.
-    options: { detachPreviousScreen: false },
-  },
+  { name: 'SessionSettings', component: SessionSettingsScreen },
   { name: 'StartSession', component: StartSessionScreen },
   { name: 'UserSessions', component: UserSessionsScreen },
 ];

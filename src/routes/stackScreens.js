@@ -26,7 +26,6 @@ import { SESSION_SCREENS } from './sessionScreens.js';
  *   path?: string,
  *   isScene?: boolean,
  *   isPublic?: boolean,
- *   options?: import('@react-navigation/stack').StackNavigationOptions,
  * }[]}
  * `path` is a deep link pattern such as `events/:eventId`. `isScene` marks a 3D screen, which may
  * rotate and has no swipe-back gesture. An `isPublic` screen also opens before sign-in.
@@ -37,13 +36,7 @@ export const STACK_SCREENS = [
   { name: 'CommunityRules', component: CommunityRulesScreen, isPublic: true },
   { name: 'Contacts', component: ContactsScreen },
   { name: 'ContentItem', component: ContentItemScreen, path: 'content/:contentId' },
-  {
-    name: 'ContentViewer',
-    component: ContentViewerScreen,
-    isScene: true,
-    // It opens over World view, whose GL context Android destroys when the screen is detached.
-    options: { detachPreviousScreen: false },
-  },
+  { name: 'ContentViewer', component: ContentViewerScreen, isScene: true },
   { name: 'EditAvatar', component: AvatarSetupScreen },
   { name: 'NewWorld', component: NewWorldScreen },
   { name: 'EventReport', component: EventReportScreen, path: 'event/:eventId/report' },

@@ -10,7 +10,7 @@ export function DuplicateEventScreen({ route }) {
   const query = useNextOccurrenceQuery(event.id);
   return (
     <StackScreen title="Duplicate event" subtitle="The guest list starts empty" scroll={false}>
-      <QueryState query={query} skeleton={<DetailSkeleton />}>
+      <QueryState query={query} skeleton={<DetailSkeleton />} errorTitle="The event didn't load">
         {(period) => <EventForm initialValues={getFormValues({ ...event, ...period })} />}
       </QueryState>
     </StackScreen>

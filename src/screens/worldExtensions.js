@@ -12,7 +12,6 @@ import { CharacterTiles } from '../components/characters/CharacterTiles.js';
 import { ParticipantOccupation } from '../components/contacts/CardOccupation.js';
 import { ContactAction } from '../components/contacts/ContactAction.js';
 import { ContactRequestBanner } from '../components/contacts/ContactRequestBanner.js';
-import { AttendanceNotice } from '../components/eventReports/AttendanceNotice.js';
 import { FACILITATION_ACTIVITY_SOURCES } from '../components/facilitation/activitySources.js';
 import { FACILITATION_DRAWER_TABS } from '../components/facilitation/drawerTabs.js';
 import { HandButton } from '../components/hands/HandButton.js';
@@ -28,7 +27,7 @@ import { StreamPreview } from '../components/presenting/listView/StreamPreview.j
 import { ObjectPanel } from '../components/presenting/objects/ObjectPanel.js';
 import { ObjectTouchLayer } from '../components/presenting/objects/ObjectTouchLayer.js';
 import { SelectionMarker } from '../components/presenting/objects/SelectionMarker.js';
-import { PresentingTiles } from '../components/presenting/PresentingTiles.js';
+import { PlacedObjectsTile, PresentingTiles } from '../components/presenting/PresentingTiles.js';
 import { PlacedObjectsLayer } from '../components/presenting/scene/PlacedObjectsLayer.js';
 import { StreamScreensLayer } from '../components/presenting/scene/StreamScreensLayer.js';
 import { SessionStreamViewer } from '../components/presenting/streams/SessionStreamViewer.js';
@@ -101,7 +100,6 @@ export const WORLD_EXTENSIONS = {
   /** Below the top bar. */
   banners: [
     RecordingBanner,
-    AttendanceNotice,
     GraphicsFailureBanner,
     VoiceBanner,
     StreamBanner,
@@ -118,13 +116,14 @@ export const WORLD_EXTENSIONS = {
   primaryActions: [MuteButton],
 
   /** 48-point buttons above the primary action, or beside it in landscape. */
-  secondaryActions: [QuestionsButton, HandButton, ReactionButton],
+  secondaryActions: [ReactionButton, QuestionsButton, HandButton],
 
   /** The main tools of the menu. Each renders a MenuTile. */
   menuTiles: [RecordTile, PresentingTiles, LocationTile, InviteTile, SettingsTile],
 
   /** MenuTiles after `menuTiles`, which a host sees as pills. */
   menuShortcuts: [
+    PlacedObjectsTile,
     PollTile,
     AudienceTile,
     BanListTile,

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SheetHost } from '../ui/SheetHost.js';
+import { useIsLandscape } from '../ui/useIsLandscape.js';
 import { useCameraGesture } from '../world/controls/useCameraGesture.js';
 import { WorldRenderer } from '../world/renderer/WorldRenderer.js';
 import { WorldContext } from '../world/worldContext.js';
@@ -34,13 +35,12 @@ export function Editor({ sources }) {
 
 function EditorView({ isWalking, onWalkingChange }) {
   const { positionedItems, selectedItem, resources } = useEditor();
-  const { width, height } = useWindowDimensions();
   const [isSnapping, setIsSnapping] = useState(true);
   const steps = isSnapping ? SNAP_STEPS : FINE_STEPS;
   const editorGesture = useEditorGesture(steps);
   const cameraGesture = useCameraGesture();
   const coverCamera = useRef(null);
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
 
   return (
     <View style={[StyleSheet.absoluteFill, isLandscape && styles.landscape]}>

@@ -6,7 +6,14 @@ import { useToast } from '../ui/useToast.js';
 import { useJoinSession } from '../world/useJoinSession.js';
 import { EVENTS_RESOURCE } from './api.js';
 
-export function JoinEventButton({ event, inviteToken, label = 'Join', ...buttonProps }) {
+/** With `confirmJoin`, it joins only when that function resolves to true. */
+export function JoinEventButton({
+  event,
+  inviteToken,
+  confirmJoin,
+  label = 'Join',
+  ...buttonProps
+}) {
   const { joinSession, joiningPath } = useJoinSession();
   const { showError } = useToast();
   const [isFull, setIsFull] = useState(false);
@@ -23,13 +30,17 @@ export function JoinEventButton({ event, inviteToken, label = 'Join', ...buttonP
     }
   }
 
+  async function confirmAndJoin() {
+    if (!confirmJoin || (await confirmJoin(event))) await joinEvent();
+  }
+
   return (
     <>
       <Button
         label={label}
         accessibilityLabel={`${label} ${event.title}`}
         loading={isJoining}
-        onPress={joinEvent}
+        onPress={confirmAndJoin}
         {...buttonProps}
       />
       <SessionFullSheet

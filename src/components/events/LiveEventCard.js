@@ -7,10 +7,12 @@ import { Badge } from '../ui/Badge.js';
 import { CoverCard } from '../ui/CoverCard.js';
 import { formatLiveSummary } from './eventText.js';
 import { JoinEventButton } from './JoinEventButton.js';
+import { useConfirmWalkIn } from './useConfirmWalkIn.js';
 
 export function LiveEventCard({ event }) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const confirmWalkIn = useConfirmWalkIn();
   return (
     <CoverCard
       large
@@ -27,7 +29,15 @@ export function LiveEventCard({ event }) {
           />
         </View>
       }
-      action={<JoinEventButton pill variant="onBrand" event={event} disabled={isOffline} />}
+      action={
+        <JoinEventButton
+          pill
+          variant="onBrand"
+          event={event}
+          confirmJoin={confirmWalkIn}
+          disabled={isOffline}
+        />
+      }
       onPress={() => navigation.navigate('Event', { eventId: event.id })}
     />
   );

@@ -9,7 +9,7 @@ export const KIND_LABELS = {
   concert: 'Concert',
 };
 
-export const GUEST_PRIVACY_NOTICE = 'The organiser sees your name, email and how long you attend.';
+export const GUEST_PRIVACY_NOTICE = 'The organiser sees your name, email and attendance.';
 
 export function getOrganiserName({ orgName, hostName }) {
   return orgName || hostName || 'The organiser';

@@ -59,7 +59,7 @@ function NoLiveSessions() {
     <EmptyState
       icon="account-group-outline"
       title="No live sessions — start one"
-      actionLabel="Host a session"
+      actionLabel="Start a session"
       onAction={openStartSession}
     />
   );

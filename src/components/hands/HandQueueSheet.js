@@ -2,7 +2,7 @@ import { FACILITATION_CLIENT_EVENTS } from '@rotunda/protocol/facilitation.js';
 import { ROLE_CLIENT_EVENTS } from '@rotunda/protocol/roles.js';
 import { StyleSheet, View } from 'react-native';
 import { formatTime } from '../../global/formatters.js';
-import { sizes, spacing } from '../../global/theme.js';
+import { sizes } from '../../global/theme.js';
 import { AvatarPortrait } from '../avatars/AvatarPortrait.js';
 import { selectHandQueue } from '../facilitation/selectors.js';
 import { Button } from '../ui/Button.js';
@@ -31,10 +31,8 @@ const selectSpeakers = (state) => state.participants.filter(({ role }) => role =
 export function HandQueueSheet(sheetProps) {
   return (
     <Sheet title="Raised hands" subtitle="Invite someone to speak to everyone." {...sheetProps}>
-      <View style={styles.sections}>
-        <SpeakerSection />
-        <QueueSection />
-      </View>
+      <SpeakerSection />
+      <QueueSection />
     </Sheet>
   );
 }
@@ -122,6 +120,5 @@ function QueueSection() {
 }
 
 const styles = StyleSheet.create({
-  sections: { gap: spacing.large, marginTop: spacing.small },
   actions: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -1,6 +1,5 @@
 import { POLL_OPTION_COUNT, POLL_QUESTION_LENGTH } from '@rotunda/protocol/facilitation.js';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../global/theme.js';
 import { selectOpenPoll } from '../facilitation/selectors.js';
 import { POLLS_TAB_ID } from '../facilitation/tabIds.js';
 import { Button } from '../ui/Button.js';
@@ -36,7 +35,6 @@ export function NewPollSheet({ visible, onClose }) {
         label="Question"
         placeholder="What do you want to ask?"
         maxCharacters={POLL_QUESTION_LENGTH.max}
-        style={styles.question}
         {...form.getFieldProps('question')}
       />
       <Section title="Options">
@@ -65,6 +63,5 @@ export function NewPollSheet({ visible, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  question: { marginTop: spacing.small },
   addButton: { alignSelf: 'flex-start' },
 });

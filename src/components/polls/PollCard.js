@@ -20,7 +20,7 @@ export function PollCard({ poll, areResultsHidden = false, onVote, action }) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Text role="heading" variant="bodyStrong" style={styles.fill}>
+        <Text isUserText role="heading" variant="bodyStrong" style={styles.fill}>
           {poll.question}
         </Text>
         {onVote && <Badge tone="live" label="LIVE" />}

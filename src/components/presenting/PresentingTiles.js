@@ -9,13 +9,12 @@ import { StreamSheet } from './streams/StreamSheet.js';
 const selectHasScreens = (state) => state.layout?.screens.length > 0;
 const selectHasObjects = (state) => state.placedObjects.length > 0;
 
-/** The menu tiles for streaming, loading content and listing what is placed. */
+/** The menu tiles for streaming and loading content. */
 export function PresentingTiles() {
   const { openSheet } = useWorldSheet();
   const canLoadContent = useWorldSelector(selectCanLoadContent);
   const canPlayVideo = useWorldSelector(selectCanControlPlayback);
   const hasScreens = useWorldSelector(selectHasScreens);
-  const hasObjects = useWorldSelector(selectHasObjects);
   return (
     <>
       {canLoadContent && hasScreens && (
@@ -32,13 +31,18 @@ export function PresentingTiles() {
           onPress={() => openSheet(LoadContentSheet)}
         />
       )}
-      {hasObjects && (
-        <MenuTile
-          icon="shape-outline"
-          label="Placed items"
-          onPress={() => openSheet(PlacedObjectsSheet)}
-        />
-      )}
     </>
+  );
+}
+
+export function PlacedObjectsTile() {
+  const { openSheet } = useWorldSheet();
+  if (!useWorldSelector(selectHasObjects)) return null;
+  return (
+    <MenuTile
+      icon="shape-outline"
+      label="Placed items"
+      onPress={() => openSheet(PlacedObjectsSheet)}
+    />
   );
 }

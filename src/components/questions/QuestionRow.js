@@ -33,7 +33,9 @@ export const QuestionRow = memo(function QuestionRow({ question, isOwn, isHost }
           </Text>
           <Text variant="metadata">{formatTime(question.createdAt)}</Text>
         </View>
-        <Text color={isAnswered ? colors.secondary : colors.body}>{text}</Text>
+        <Text isUserText color={isAnswered ? colors.secondary : colors.body}>
+          {text}
+        </Text>
         {isAnswered && <Badge tone="success" icon="check" label="Answered" style={styles.badge} />}
       </View>
       <View style={styles.actions}>

@@ -39,7 +39,7 @@ export function QuestionSheet({ question, isHost, ...sheetProps }) {
 
   return (
     <ActionSheet title={`${question.authorName} asked`} actions={actions} {...sheetProps}>
-      <Text>{question.text}</Text>
+      <Text isUserText>{question.text}</Text>
     </ActionSheet>
   );
 }

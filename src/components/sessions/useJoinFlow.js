@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useConfirmWalkIn } from '../events/useConfirmWalkIn.js';
 import { useToast } from '../ui/useToast.js';
 import { useJoinSession } from '../world/useJoinSession.js';
 import { getSessionJoinPath } from './api.js';
@@ -16,6 +17,7 @@ const SHEET_ERROR_CODES = ['wrong_password', 'session_full'];
 export function useJoinFlow({ inviteToken, replace } = {}) {
   const { joinSession, joiningPath } = useJoinSession();
   const { showError } = useToast();
+  const confirmWalkIn = useConfirmWalkIn();
   const [refusedSession, setRefusedSession] = useState(null);
   const [errorCode, setErrorCode] = useState(null);
 
@@ -27,7 +29,7 @@ export function useJoinFlow({ inviteToken, replace } = {}) {
     closeSheet();
   }
 
-  async function startJoin(session) {
+  async function joinOrShowRefusal(session) {
     try {
       await requestJoin(session);
     } catch (error) {
@@ -35,6 +37,11 @@ export function useJoinFlow({ inviteToken, replace } = {}) {
       setErrorCode(error.code);
       if (!SHEET_ERROR_CODES.includes(error.code)) showError(error);
     }
+  }
+
+  async function startJoin(session) {
+    if (session.kind !== 'event' || (await confirmWalkIn(session)))
+      await joinOrShowRefusal(session);
   }
 
   const sheets = refusedSession && (
@@ -49,7 +56,7 @@ export function useJoinFlow({ inviteToken, replace } = {}) {
         visible={errorCode === 'session_full'}
         session={refusedSession}
         isRetrying={isJoining(refusedSession)}
-        onRetry={() => startJoin(refusedSession)}
+        onRetry={() => joinOrShowRefusal(refusedSession)}
         onClose={closeSheet}
       />
     </>

@@ -41,7 +41,12 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: spacing.tiny, padding: spacing.extraLarge },
+  container: {
+    alignItems: 'center',
+    gap: spacing.tiny,
+    paddingVertical: spacing.extraLarge,
+    paddingHorizontal: spacing.large,
+  },
   icon: { marginBottom: spacing.small, borderRadius: radii.panel },
   action: { marginTop: spacing.small },
 });

@@ -33,6 +33,9 @@ export function IconButton({
   ...touchableProps
 }) {
   const { foreground, background, badge = colors.action } = VARIANTS[variant];
+  // A translucent button is lost on a busy scene, so only its icon dims.
+  const isOverScene = variant === 'world';
+  const iconColor = disabled && isOverScene ? colors.onWorldDisabled : (color ?? foreground);
   return (
     <Touchable
       aria-label={label}
@@ -42,7 +45,7 @@ export function IconButton({
       style={[
         styles.button,
         { width: size, height: size, backgroundColor: background },
-        disabled && styles.disabled,
+        disabled && !isOverScene && styles.disabled,
         style,
       ]}
       {...touchableProps}
@@ -50,7 +53,7 @@ export function IconButton({
       {loading ? (
         <ActivityIndicator aria-hidden color={foreground} />
       ) : (
-        <Icon name={icon} size={iconSize} color={color ?? foreground} />
+        <Icon name={icon} size={iconSize} color={iconColor} />
       )}
       {badgeCount > 0 && (
         <View style={[styles.badge, { backgroundColor: badge }]}>

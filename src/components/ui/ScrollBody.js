@@ -1,6 +1,7 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, spacing } from '../../global/theme.js';
+import { colors, sizes, spacing } from '../../global/theme.js';
 import { BottomInsetContext } from './contentInset.js';
 import { useFocusedInputScroll } from './useFocusedInputScroll.js';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible.js';
@@ -11,11 +12,14 @@ export function ScrollBody({ scroll = true, footer, onRefresh, contentStyle, chi
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const scrollViewRef = useFocusedInputScroll();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
   const safeBottom = Math.max(
     useIsKeyboardVisible() ? 0 : insets.bottom + spacing.tiny,
     sizes.screenPadding,
   );
   const bottomInset = footer ? spacing.small : safeBottom;
+  const isOverflowing = contentHeight - bottomInset > viewportHeight;
 
   return (
     <BottomInsetContext value={bottomInset}>
@@ -23,6 +27,8 @@ export function ScrollBody({ scroll = true, footer, onRefresh, contentStyle, chi
         <ScrollView
           ref={scrollViewRef}
           refreshControl={refreshControl}
+          onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: bottomInset }, contentStyle]}
         >
@@ -31,7 +37,17 @@ export function ScrollBody({ scroll = true, footer, onRefresh, contentStyle, chi
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer && <View style={[styles.footer, { paddingBottom: safeBottom }]}>{footer}</View>}
+      {footer && (
+        <View
+          style={[
+            styles.footer,
+            isOverflowing && styles.dividedFooter,
+            { paddingBottom: safeBottom },
+          ]}
+        >
+          {footer}
+        </View>
+      )}
     </BottomInsetContext>
   );
 }
@@ -39,5 +55,12 @@ export function ScrollBody({ scroll = true, footer, onRefresh, contentStyle, chi
 const styles = StyleSheet.create({
   content: { gap: spacing.large, padding: sizes.screenPadding },
   fill: { flex: 1 },
-  footer: { gap: spacing.small, paddingTop: spacing.small, paddingHorizontal: sizes.screenPadding },
+  footer: {
+    gap: spacing.small,
+    paddingTop: spacing.small,
+    paddingHorizontal: sizes.screenPadding,
+    borderTopWidth: 1,
+    borderTopColor: colors.transparent,
+  },
+  dividedFooter: { borderTopColor: colors.border },
 });

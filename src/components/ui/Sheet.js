@@ -18,8 +18,9 @@ import { SheetPanel } from './SheetPanel.js';
  * @param {string} [props.title] Without a title, name the sheet with `accessibilityLabel`.
  * @param {import('react').ReactNode} [props.footer] Stays below the content and above the keyboard.
  * @param {boolean} [props.scroll] False gives the children a fixed, unpadded area for their own list.
- * @param {number | string} [props.height] By default the content's, or 75% when `scroll` is false.
- * @param {boolean} [props.dimmed] False leaves the backdrop clear.
+ * @param {number | string} [props.height] By default the content's, or a fixed one without `scroll`.
+ * @param {boolean} [props.dimmed] False leaves the backdrop clear, and in landscape moves the
+ *   sheet to the side, so that the scene stays visible.
  */
 export function Sheet({ visible, ...panelProps }) {
   const navigation = useContext(NavigationContext);

@@ -7,9 +7,11 @@ import { ScrollBody } from './ScrollBody.js';
 import { useIsSheetCovered } from './SheetHost.js';
 import { Text } from './Text.js';
 import { useBackButton } from './useBackButton.js';
+import { useIsLandscape } from './useIsLandscape.js';
 import { useSheetMotion } from './useSheetMotion.js';
 
-const LIST_SHEET_HEIGHT = '75%';
+const LIST_SHEET_HEIGHTS = { portrait: '75%', landscape: '100%' };
+const SIDE_PANEL_WIDTH = 340;
 
 /** The part of a Sheet that its SheetHost draws. */
 export function SheetPanel({
@@ -19,7 +21,7 @@ export function SheetPanel({
   subtitle,
   accessibilityLabel = title,
   scroll = true,
-  height = scroll ? undefined : LIST_SHEET_HEIGHT,
+  height,
   dimmed = true,
   footer,
   children,
@@ -27,6 +29,11 @@ export function SheetPanel({
   const isCovered = useIsSheetCovered(isOpen);
   const { dragGesture, backdropStyle, panelStyle, measurePanel } = useSheetMotion(isOpen, onClose);
   const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
+  const listHeight = LIST_SHEET_HEIGHTS[isLandscape ? 'landscape' : 'portrait'];
+  const panelHeight = height ?? (scroll ? undefined : listHeight);
+  const isSidePanel = isLandscape && !dimmed;
+  const sidePanelStyle = [styles.sidePanel, { marginEnd: Math.max(insets.right, spacing.medium) }];
   useBackButton(isOpen, onClose);
 
   return (
@@ -46,7 +53,7 @@ export function SheetPanel({
           aria-label={accessibilityLabel}
           onAccessibilityEscape={onClose}
           onLayout={measurePanel}
-          style={[styles.panel, { height }, panelStyle]}
+          style={[styles.panel, { height: panelHeight }, isSidePanel && sidePanelStyle, panelStyle]}
         >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} style={styles.header}>
@@ -56,7 +63,11 @@ export function SheetPanel({
                   {title}
                 </Text>
               )}
-              {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+              {Boolean(subtitle) && (
+                <Text variant="caption" style={scroll && styles.subtitle}>
+                  {subtitle}
+                </Text>
+              )}
             </View>
           </GestureDetector>
           <ScrollBody scroll={scroll} footer={footer} contentStyle={styles.content}>
@@ -88,6 +99,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.panel,
     backgroundColor: colors.surface,
   },
+  sidePanel: { alignSelf: 'flex-end', maxWidth: SIDE_PANEL_WIDTH },
   header: { paddingHorizontal: sizes.screenPadding },
   handle: {
     alignSelf: 'center',
@@ -98,5 +110,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.borderStrong,
   },
+  subtitle: { marginBottom: spacing.small },
   content: { paddingTop: spacing.small },
 });

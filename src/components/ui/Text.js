@@ -1,13 +1,27 @@
 import { Text as NativeText } from 'react-native';
+import { isolateRightToLeftRuns } from '../../global/textDirection.js';
 import { maxFontScales, typography } from '../../global/theme.js';
 
-/** Text in one of the theme's `typography` variants. */
-export function Text({ variant = 'body', color, align, style, ...textProps }) {
+/**
+ * Text in one of the theme's `typography` variants. English text reads from left to right, also
+ * after an Arabic name. `isUserText` is for a message, which keeps the direction of its language.
+ */
+export function Text({
+  variant = 'body',
+  color,
+  align = 'left',
+  isUserText = false,
+  style,
+  children,
+  ...textProps
+}) {
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScales.text}
-      style={[typography[variant], color && { color }, align && { textAlign: align }, style]}
+      style={[typography[variant], color && { color }, { textAlign: align }, style]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' && !isUserText ? isolateRightToLeftRuns(children) : children}
+    </NativeText>
   );
 }

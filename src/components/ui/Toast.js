@@ -17,7 +17,7 @@ export function Toast({ message, tone }) {
   const insets = useSafeAreaInsets();
   useAnnouncement(message);
   return (
-    <View style={[styles.container, { top: insets.top + spacing.small }]}>
+    <View style={[styles.container, { top: insets.top + spacing.tiny }]}>
       <Animated.View
         role="status"
         entering={FadeInUp.duration(durationsMs.slide)}
@@ -35,8 +35,8 @@ export function Toast({ message, tone }) {
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: sizes.screenPadding,
-    right: sizes.screenPadding,
+    left: spacing.medium,
+    right: spacing.medium,
     alignItems: 'center',
     pointerEvents: 'none',
   },
@@ -45,9 +45,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.small,
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    minHeight: sizes.row,
     paddingHorizontal: spacing.large,
-    paddingVertical: spacing.medium,
+    paddingVertical: spacing.small,
     borderRadius: radii.panel,
     backgroundColor: colors.surface,
   },

@@ -32,17 +32,17 @@ export function ModelViewer({ item }) {
   if (graphicsError) {
     return (
       <EmptyState
-        icon="video-3d-off"
+        icon="cube-off-outline"
         title="This phone couldn't draw the model"
         actionLabel="Try again"
         onAction={() => setGraphicsError(null)}
-        style={styles.viewer}
+        style={[styles.viewer, styles.failed]}
       />
     );
   }
   if (!model) {
     return (
-      <View style={styles.viewer}>
+      <View style={[styles.viewer, error && styles.failed]}>
         {error ? (
           <ErrorState error={error} title="The model didn't load" onRetry={retry} />
         ) : (
@@ -73,5 +73,6 @@ export function ModelViewer({ item }) {
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, justifyContent: 'center', backgroundColor: colors.actionTint },
+  failed: { backgroundColor: colors.sunken },
   hint: { position: 'absolute', left: spacing.medium, top: spacing.small },
 });

@@ -16,6 +16,8 @@ import { EditorTopBar } from './EditorTopBar.js';
 import { SaveNotice } from './SaveNotice.js';
 
 const VIEW_TURN_ANGLE = Math.PI / 4;
+const PORTRAIT_INSETS = { bottom: radii.panel };
+const LANDSCAPE_INSETS = { right: radii.panel + spacing.medium };
 const TOOL_PROPS = { variant: 'world', size: sizes.touchTarget };
 
 /** The controls over the scene. The panel covers its bottom edge, or in landscape its right edge. */
@@ -79,7 +81,9 @@ export function EditingControls({
 
   return (
     <>
-      <SafeAreaInsetsContext value={{ ...insets, [isLandscape ? 'right' : 'bottom']: radii.panel }}>
+      <SafeAreaInsetsContext
+        value={{ ...insets, ...(isLandscape ? LANDSCAPE_INSETS : PORTRAIT_INSETS) }}
+      >
         <ControlsFrame
           top={
             <>

@@ -5,7 +5,9 @@ export function EventDescription({ event }) {
   if (event.description === '') return null;
   return (
     <Section title="About">
-      <Text selectable>{event.description}</Text>
+      <Text isUserText selectable>
+        {event.description}
+      </Text>
     </Section>
   );
 }

@@ -28,7 +28,8 @@ function StreamPicture({ stream }) {
   const label = isSlide ? `${title}. ${formatSlidePosition(stream, item)}` : title;
   const hasPicture = !(status in STATUS_MESSAGES);
   useAnnouncement(hasPicture ? `On screen: ${label}` : null);
-  if (!hasPicture) return null;
+  const isVideoLoading = stream.type === 'video' && status === 'loading';
+  if (!hasPicture && !isVideoLoading) return null;
 
   return (
     <Touchable

@@ -78,7 +78,7 @@ export function ObjectPanel() {
 }
 
 const styles = StyleSheet.create({
-  // One line in landscape, and two in portrait.
+  // One line on a tablet, and two on a phone.
   panel: { flexWrap: 'wrap' },
   header: {
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../ui/IconButton.js';
 import { Touchable } from '../../ui/Touchable.js';
 import { WorldCard, WorldCardLabel } from '../../world/controls/WorldCard.js';
@@ -11,9 +11,6 @@ import { ScreensSheet } from './ScreensSheet.js';
 import { SlideControls, formatSlidePosition } from './SlideControls.js';
 import { useStreamDetails } from './useStreamDetails.js';
 import { PlayButton, VideoProgressText, VideoSoundButton } from './VideoControls.js';
-
-/** A full-width banner would cover the screen that the viewer faces. */
-const LANDSCAPE_WIDTH = 280;
 
 /** The panel of an edited object hides the banner. */
 function selectBannerStream(state) {
@@ -29,14 +26,13 @@ function getSubtitle(stream, { item, status, screenName }) {
 function StreamCard({ stream }) {
   const world = useWorld();
   const { openSheet } = useWorldSheet();
-  const { width, height } = useWindowDimensions();
   const streamCount = useWorldSelector(selectStreams).length;
   const details = useStreamDetails(stream);
   const isShowing = !(details.status in STATUS_MESSAGES);
   const openStream = () => setOpenStream(world, stream.id);
 
   return (
-    <WorldCard role="toolbar" aria-label="On screen" style={width > height && styles.landscape}>
+    <WorldCard role="toolbar" aria-label="On screen">
       <Touchable onPress={openStream} style={styles.label}>
         <WorldCardLabel
           icon={details.icon}
@@ -79,6 +75,5 @@ export function StreamBanner() {
 }
 
 const styles = StyleSheet.create({
-  landscape: { alignSelf: 'flex-end', width: LANDSCAPE_WIDTH },
   label: { flex: 1, flexDirection: 'row' },
 });

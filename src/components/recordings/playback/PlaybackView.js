@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { UNREACHABLE } from '../../../data/apiError.js';
-import { sizes, spacing } from '../../../global/theme.js';
 import { selectOpenStream } from '../../presenting/selectors.js';
 import { StreamViewer } from '../../presenting/streams/StreamViewer.js';
 import { Banner } from '../../ui/Banner.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { SessionDrawer } from '../../world/chat/SessionDrawer.js';
+import { BannerStack } from '../../world/controls/BannerStack.js';
 import { ControlsFrame } from '../../world/controls/ControlsFrame.js';
 import { Joystick } from '../../world/controls/Joystick.js';
 import { useCameraGesture } from '../../world/controls/useCameraGesture.js';
@@ -64,10 +64,9 @@ function TopControls({ title }) {
           onPress={() => openSheet(PeopleSheet)}
         />
       </PlaybackTopBar>
-      <View style={styles.banners}>
+      <BannerStack>
         <ChunkErrorBanner />
-        <ExtensionPoint name="banners" />
-      </View>
+      </BannerStack>
     </>
   );
 }
@@ -87,13 +86,3 @@ function ChunkErrorBanner() {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  banners: {
-    alignSelf: 'center',
-    gap: spacing.small,
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    pointerEvents: 'box-none',
-  },
-});

@@ -1,10 +1,11 @@
 import { SECOND_MS } from '@rotunda/protocol/limits.js';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, maxFontScales, radii, sizes, spacing } from '../../../global/theme.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { SeekBar } from '../../ui/SeekBar.js';
 import { Text } from '../../ui/Text.js';
 import { Touchable } from '../../ui/Touchable.js';
+import { useIsLandscape } from '../../ui/useIsLandscape.js';
 import { CHAT_TAB_ID, useDrawer } from '../../world/chat/DrawerProvider.js';
 import { usePlayback, usePlaybackState } from './playbackContext.js';
 import { PlayPauseButton } from './PlayPauseButton.js';
@@ -19,8 +20,7 @@ export function TransportBar() {
   const playback = usePlayback();
   const { positionSec, durationSec } = usePlaybackState();
   const { openDrawer } = useDrawer();
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
 
   return (
     <View role="toolbar" aria-label="Playback" style={[styles.bar, isLandscape && styles.wideBar]}>

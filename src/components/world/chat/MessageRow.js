@@ -20,7 +20,7 @@ export const MessageRow = memo(function MessageRow({ message, isOwn, isReadOnly 
           </Text>
           <Text variant="metadata">{formatTime(message.sentAt)}</Text>
         </View>
-        <Text>{message.text}</Text>
+        <Text isUserText>{message.text}</Text>
       </View>
     </>
   );

@@ -6,7 +6,7 @@ import { ExtensionPoint } from '../ExtensionPoint.js';
 export function MessageSheet({ message, visible, onClose }) {
   return (
     <Sheet visible={visible} title={`Message from ${message.senderName}`} onClose={onClose}>
-      <Text>{message.text}</Text>
+      <Text isUserText>{message.text}</Text>
       <ListGroup>
         <ExtensionPoint name="messageActions" message={message} onClose={onClose} />
       </ListGroup>

@@ -6,16 +6,21 @@ import { ExtensionPoint } from '../ExtensionPoint.js';
 
 const MAX_HEIGHT_FRACTION = 0.43;
 
+/** In landscape, wider or centred banners would cover the screen that the viewer faces. */
+const SIDE_COLUMN_WIDTH = 320;
+
 /**
  * The banners below the top bar. They scroll when they would cover the controls.
  * Until then, touches between them reach the scene.
  */
-export function BannerStack() {
+export function BannerStack({ isOverScene = true, children }) {
   const [contentHeight, setContentHeight] = useState(0);
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+  const { width, height } = useWindowDimensions();
+  const isSideColumn = width > height && isOverScene;
+  const maxHeight = height * MAX_HEIGHT_FRACTION;
   const isOverflowing = contentHeight > maxHeight;
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, isSideColumn && styles.sideColumn]}>
       <ScrollView
         scrollEnabled={isOverflowing}
         persistentScrollbar
@@ -23,6 +28,7 @@ export function BannerStack() {
         style={[styles.stack, { maxHeight }, !isOverflowing && styles.passThrough]}
         contentContainerStyle={[styles.content, !isOverflowing && styles.passThrough]}
       >
+        {children}
         <ExtensionPoint name="banners" />
       </ScrollView>
       {isOverflowing && (
@@ -45,6 +51,7 @@ const styles = StyleSheet.create({
     maxWidth: sizes.maxContentWidth,
     pointerEvents: 'box-none',
   },
+  sideColumn: { alignSelf: 'flex-end', maxWidth: SIDE_COLUMN_WIDTH },
   // The negative margins cancel the padding, which keeps the banners' shadows from being clipped.
   stack: {
     flexGrow: 0,

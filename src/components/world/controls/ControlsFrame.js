@@ -1,6 +1,12 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { createContext, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../../global/theme.js';
+import { IsGestureHeldContext } from '../../ui/Touchable.js';
+import { useIsLandscape } from '../../ui/useIsLandscape.js';
+
+/** A Joystick calls this setter, so that the other thumb can press the frame's buttons. */
+export const SetIsJoystickHeldContext = createContext(null);
 
 /**
  * Lays controls out over a scene inside the safe area. Touches between them reach the scene.
@@ -8,8 +14,8 @@ import { spacing } from '../../../global/theme.js';
  */
 export function ControlsFrame({ top, panel, bottomStart, bottomEnd, footer }) {
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  const panelStyles = width > height ? landscapePanelStyles : portraitPanelStyles;
+  const [isJoystickHeld, setIsJoystickHeld] = useState(false);
+  const panelStyles = useIsLandscape() ? landscapePanelStyles : portraitPanelStyles;
   const padding = {
     paddingTop: Math.max(insets.top + spacing.tiny, spacing.medium),
     paddingBottom: insets.bottom + spacing.medium,
@@ -17,15 +23,21 @@ export function ControlsFrame({ top, panel, bottomStart, bottomEnd, footer }) {
     paddingRight: Math.max(insets.right, spacing.medium),
   };
   return (
-    <View style={[StyleSheet.absoluteFill, styles.frame, padding]}>
-      <View style={styles.area}>
-        <View style={[styles.top, panel && panelStyles.top]}>{top}</View>
-        {panel && <View style={panelStyles.panel}>{panel}</View>}
-        <View style={styles.bottomStart}>{bottomStart}</View>
-        <View style={panel ? panelStyles.bottomEnd : styles.bottomEnd}>{bottomEnd}</View>
+    <IsGestureHeldContext value={isJoystickHeld}>
+      <View style={[StyleSheet.absoluteFill, styles.frame, padding]}>
+        <View style={styles.area}>
+          <View style={[styles.top, panel && panelStyles.top]}>{top}</View>
+          {panel && <View style={panelStyles.panel}>{panel}</View>}
+          <View style={styles.bottomStart}>
+            <SetIsJoystickHeldContext value={setIsJoystickHeld}>
+              {bottomStart}
+            </SetIsJoystickHeldContext>
+          </View>
+          <View style={panel ? panelStyles.bottomEnd : styles.bottomEnd}>{bottomEnd}</View>
+        </View>
+        {footer}
       </View>
-      {footer}
-    </View>
+    </IsGestureHeldContext>
   );
 }
 

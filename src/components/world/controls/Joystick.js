@@ -1,10 +1,11 @@
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors, radii, shadows } from '../../../global/theme.js';
 import { useWorld } from '../worldContext.js';
+import { SetIsJoystickHeldContext } from './ControlsFrame.js';
 
 const BASE_SIZE = 120;
 const KNOB_SIZE = 54;
@@ -14,8 +15,10 @@ const BASE_OPACITY = 0.55;
 /** Walks the viewer while it is held. `cameraGesture` stays usable with another finger. */
 export function Joystick({ cameraGesture }) {
   const { setJoystick } = useWorld().movement;
+  const setIsHeld = useContext(SetIsJoystickHeldContext);
   const knobOffset = useSharedValue({ x: 0, y: 0 });
   useEffect(() => () => setJoystick(0, 0), [setJoystick]);
+  useEffect(() => () => setIsHeld(false), [setIsHeld]);
 
   function moveKnob(touch) {
     'worklet';
@@ -28,16 +31,23 @@ export function Joystick({ cameraGesture }) {
     scheduleOnRN(setJoystick, right, forward);
   }
 
+  function holdKnob(touch) {
+    'worklet';
+    moveKnob(touch);
+    scheduleOnRN(setIsHeld, true);
+  }
+
   function releaseKnob() {
     'worklet';
     knobOffset.set({ x: 0, y: 0 });
     scheduleOnRN(setJoystick, 0, 0);
+    scheduleOnRN(setIsHeld, false);
   }
 
   const gesture = usePanGesture({
     minDistance: 0,
     simultaneousWith: cameraGesture,
-    onBegin: moveKnob,
+    onBegin: holdKnob,
     onUpdate: moveKnob,
     onFinalize: releaseKnob,
   });

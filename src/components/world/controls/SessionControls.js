@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatPeople } from '../../../global/formatters.js';
 import { spacing } from '../../../global/theme.js';
 import { selectIsRecording } from '../../recordings/live/recordingSlice.js';
 import { IconButton } from '../../ui/IconButton.js';
+import { useIsLandscape } from '../../ui/useIsLandscape.js';
 import { ChatControl } from '../chat/ChatControl.js';
 import { ExtensionPoint } from '../ExtensionPoint.js';
 import { MenuSheet } from '../menu/MenuSheet.js';
@@ -25,7 +26,7 @@ export function SessionControls({ cameraGesture, panel }) {
       top={
         <>
           <SessionTopBar />
-          <BannerStack />
+          <BannerStack isOverScene={!panel} />
         </>
       }
       panel={panel}
@@ -84,22 +85,18 @@ function SessionTopBar() {
 }
 
 function ActionButtons() {
-  const { width, height } = useWindowDimensions();
   const { isListView } = useViewMode();
-  const isRow = isListView || width > height;
+  const isRow = useIsLandscape() || isListView;
+  const secondaryActions = <ExtensionPoint name="secondaryActions" />;
   return (
     <View
       style={[styles.group, isRow ? styles.row : styles.column, isListView && styles.wrappingRow]}
     >
-      <View
-        style={[
-          styles.group,
-          isRow ? styles.row : styles.secondaryColumn,
-          isListView && styles.wrappingRow,
-        ]}
-      >
-        <ExtensionPoint name="secondaryActions" />
-      </View>
+      {isRow ? (
+        secondaryActions
+      ) : (
+        <View style={[styles.group, styles.secondaryColumn]}>{secondaryActions}</View>
+      )}
       <View style={[styles.group, styles.row]}>
         <ChatControl />
         <ExtensionPoint name="primaryActions" />

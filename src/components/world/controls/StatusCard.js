@@ -5,10 +5,11 @@ import { Text } from '../../ui/Text.js';
 
 const CARD_WIDTH = 300;
 
-/** Dims the scene behind a centred card. `children` go below the message. */
+/** Dims the scene behind a card. `children` go below the message. */
 export function StatusCard({ icon, title, message, children }) {
   return (
     <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+      <View style={styles.spaceAbove} />
       <View style={styles.card}>
         <View style={styles.texts}>
           {icon && <Icon name={icon} size={sizes.iconTile} color={colors.white} />}
@@ -21,12 +22,16 @@ export function StatusCard({ icon, title, message, children }) {
         </View>
         {children}
       </View>
+      <View style={styles.spaceBelow} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.backdrop },
+  backdrop: { alignItems: 'center', backgroundColor: colors.backdrop },
+  // Above the centre, the card clears the joystick and the playback controls.
+  spaceAbove: { flex: 2 },
+  spaceBelow: { flex: 3 },
   card: {
     gap: spacing.large,
     width: CARD_WIDTH,

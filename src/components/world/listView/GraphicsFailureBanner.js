@@ -7,7 +7,7 @@ export function GraphicsFailureBanner() {
   if (!hasGraphicsFailed) return null;
   return (
     <Banner
-      icon="video-3d-off"
+      icon="cube-off-outline"
       message="3D isn't working on this phone right now. You can do everything from this list."
       actionLabel="OK"
       onAction={() => setIsListView(true)}

@@ -4,7 +4,7 @@ import { StatusCard } from '../controls/StatusCard.js';
 export function GraphicsErrorCard({ onRetry }) {
   return (
     <StatusCard
-      icon="video-3d-off"
+      icon="cube-off-outline"
       title="3D isn't working"
       message="This phone couldn't draw the scene. Closing other apps can help."
     >

@@ -11,7 +11,7 @@ export function SpeechBubble({ text, numberOfLines, ...anchorProps }) {
   return (
     <WorldAnchor gap={NAME_TAG_CLEARANCE} {...anchorProps}>
       <View style={styles.bubble}>
-        <Text variant="caption" color={colors.body} numberOfLines={numberOfLines}>
+        <Text isUserText variant="caption" color={colors.body} numberOfLines={numberOfLines}>
           {text}
         </Text>
       </View>
