@@ -174,6 +174,7 @@ test('a branded location is built, used by a colleague and opened to an invited 
     await requestInvitations(owner, event, outsider.email);
     await openTab(outsiderPage, 'Events');
     await getButton(outsiderPage, `Join ${event.title}`).click();
+    await getButton(outsiderPage, 'Join event').click();
     await waitForWorld(outsiderPage, WORLD_NAME);
   });
 });

@@ -23,7 +23,7 @@ test('acceptance 3: three wrong passwords disable Join for 60 s, then the right 
   server,
 }) => {
   const hostPage = await openApp(await createHost(server));
-  await getButton(hostPage, 'Start a session').click();
+  await getButton(hostPage, 'Start a session').first().click();
   await hostPage.getByRole('textbox', { name: 'Title' }).fill('Design review');
   await getButton(hostPage, 'Change location').click();
   await hostPage.getByRole('radio', { name: 'Enterprise Plaza' }).click();
@@ -87,7 +87,7 @@ test('shows a free user the upgrade prompt without a server call @core', async (
   const pendingMethods = [];
   await page.route(`${server.url}/**`, (route) => pendingMethods.push(route.request().method()));
 
-  await getButton(page, 'Start a session').click();
+  await getButton(page, 'Start a session').first().click();
 
   await expect(page.getByText('Hosting a session needs Plus or Enterprise.')).toBeVisible();
   expect(pendingMethods.filter((method) => method !== 'GET')).toEqual([]);
