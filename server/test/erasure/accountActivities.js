@@ -1,5 +1,5 @@
 import { DEFAULT_AVATAR } from '#protocol/avatarOptions.js';
-import { obtainDeepLink, signInWithSso } from '../organisations/ssoFlow.js';
+import { obtainDeepLink, signInWithSso } from '../sso/ssoFlow.js';
 import { startIdentityProvider } from '../support/identityProvider.js';
 import { createStaffedOrganisation } from '../support/testOrganisations.js';
 import { getSuccessBody } from '../support/testSessions.js';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_AVATAR } from '#protocol/avatarOptions.js';
-import { authorize, createCodeVerifier, obtainDeepLink } from '../../organisations/ssoFlow.js';
+import { authorize, createCodeVerifier, obtainDeepLink } from '../../sso/ssoFlow.js';
 import { startIdentityProvider } from '../../support/identityProvider.js';
 import { requestSignInCode, signInWithCode } from '../../support/testSignIn.js';
 import { EVERYONE, HIDDEN_FROM_OTHERS, SIGNED_IN } from '../outcomes.js';
