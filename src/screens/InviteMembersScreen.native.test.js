@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { buildUser } from '../testing/buildUser.js';
 import { NETWORK_FAILURE, mockApi } from '../testing/mockApi.js';
+import { pressButton } from '../testing/pressButton.js';
 import { renderWithProviders } from '../testing/renderWithProviders.js';
 import { InviteMembersScreen } from './InviteMembersScreen.js';
 
@@ -8,10 +9,6 @@ const ADMIN = buildUser({ isOrgAdmin: true, organisation: { name: 'Harbour Arts'
 
 function getEmailsField() {
   return screen.getByLabelText('Email addresses');
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 async function renderWithText(text) {

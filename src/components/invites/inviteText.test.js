@@ -1,5 +1,5 @@
 import { INVITE_TOKEN_BYTE_COUNT } from '@rotunda/protocol/invites.js';
-import * as fc from 'fast-check';
+import * as fastCheck from 'fast-check';
 import { formatInviteMessage, getInviteTextError, parseInviteToken } from './inviteText.js';
 
 const TOKEN = '-q3ZkT9x_LmA0bVw7YcD1eF_';
@@ -23,15 +23,20 @@ test.each([
 });
 
 test('parseInviteToken returns the token of any shared message', () => {
-  const tokenArbitrary = fc
+  const tokenArbitrary = fastCheck
     .uint8Array({ minLength: INVITE_TOKEN_BYTE_COUNT, maxLength: INVITE_TOKEN_BYTE_COUNT })
     .map((bytes) => Buffer.from(bytes).toString('base64url'));
 
-  fc.assert(
-    fc.property(tokenArbitrary, fc.string(), fc.string(), (token, title, suffix) => {
-      const message = formatInviteMessage({ title }, `https://rotunda.example/invite/${token}`);
-      expect(parseInviteToken(message + suffix)).toBe(token);
-    }),
+  fastCheck.assert(
+    fastCheck.property(
+      tokenArbitrary,
+      fastCheck.string(),
+      fastCheck.string(),
+      (token, title, suffix) => {
+        const message = formatInviteMessage({ title }, `https://rotunda.example/invite/${token}`);
+        expect(parseInviteToken(message + suffix)).toBe(token);
+      },
+    ),
     { seed: 1 },
   );
 });

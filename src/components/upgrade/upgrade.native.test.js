@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildUser } from '../../testing/buildUser.js';
 import { NETWORK_FAILURE, mockApi } from '../../testing/mockApi.js';
+import { pressButton } from '../../testing/pressButton.js';
 import { renderWithProviders } from '../../testing/renderWithProviders.js';
 import { Button } from '../ui/Button.js';
 import { UpgradeCard } from './UpgradeCard.js';
@@ -14,10 +15,6 @@ function GatedButton({ action }) {
       {upgradeSheet}
     </>
   );
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 test('the gate runs the action for a plus user', async () => {

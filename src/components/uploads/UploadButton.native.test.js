@@ -1,6 +1,7 @@
 import { GIGABYTE, MAX_UPLOAD_BYTES, MEGABYTE } from '@rotunda/protocol/content.js';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { mockApi } from '../../testing/mockApi.js';
+import { pressButton } from '../../testing/pressButton.js';
 import { renderWithProviders } from '../../testing/renderWithProviders.js';
 import { UploadButton } from './UploadButton.js';
 
@@ -13,10 +14,6 @@ async function openUploadSheet({ sizeBytes = MEGABYTE, usedBytes = 0 } = {}) {
   await renderWithProviders(<UploadButton />, { services: { uploadFiles } });
   await pressButton('Upload');
   return uploadFiles;
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('suggests a title from the file name', async () => {

@@ -1,8 +1,9 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { requestEvent } from '../../data/socketClient.js';
 import { createTestVoice, createTestVoiceEngine } from '../../testing/createTestVoice.js';
 import { joinMockSession } from '../../testing/joinMockSession.js';
+import { pressButton } from '../../testing/pressButton.js';
 import { renderWithProviders } from '../../testing/renderWithProviders.js';
 import { buildParticipant } from '../../testing/worldFixtures.js';
 import { RoleActions } from '../roles/RoleActions.js';
@@ -41,10 +42,6 @@ async function renderVoice({ permission = 'granted', ownParticipant, ...override
     { services: { voice } },
   );
   return { voice, engine, receiveEvent };
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 test('asks for the microphone at the first join', async () => {

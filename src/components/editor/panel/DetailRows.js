@@ -8,17 +8,12 @@ import { useSheetState } from '../sheets/useSheetState.js';
 
 // Each row opens a sheet, and calls `onChange` with the changed fields of `item`.
 
-export function TextRow({ item, onChange }) {
+function FormSheetRow({ FormSheet, item, onChange, ...rowProps }) {
   const sheet = useSheetState();
   return (
     <>
-      <ListRow
-        icon="format-text"
-        title={item.kind === 'text' ? 'Text' : 'Name'}
-        subtitle={item.text ?? item.name}
-        onPress={sheet.open}
-      />
-      <ItemTextSheet
+      <ListRow {...rowProps} onPress={sheet.open} />
+      <FormSheet
         key={sheet.key}
         item={item}
         submitLabel="Save"
@@ -29,24 +24,29 @@ export function TextRow({ item, onChange }) {
   );
 }
 
-export function CharacterRow({ item, onChange }) {
-  const sheet = useSheetState();
+export function TextRow({ item, onChange }) {
   return (
-    <>
-      <ListRow
-        leading={<ItemPicture item={item} />}
-        title={item.name}
-        subtitle="Name, persona, notes and look"
-        onPress={sheet.open}
-      />
-      <CharacterSheet
-        key={sheet.key}
-        item={item}
-        submitLabel="Save"
-        onSubmit={onChange}
-        {...sheet.props}
-      />
-    </>
+    <FormSheetRow
+      FormSheet={ItemTextSheet}
+      item={item}
+      onChange={onChange}
+      icon="format-text"
+      title={item.kind === 'text' ? 'Text' : 'Name'}
+      subtitle={item.text ?? item.name}
+    />
+  );
+}
+
+export function CharacterRow({ item, onChange }) {
+  return (
+    <FormSheetRow
+      FormSheet={CharacterSheet}
+      item={item}
+      onChange={onChange}
+      leading={<ItemPicture item={item} />}
+      title={item.name}
+      subtitle="Name, persona, notes and look"
+    />
   );
 }
 

@@ -1,4 +1,4 @@
-import * as fc from 'fast-check';
+import * as fastCheck from 'fast-check';
 import { Vector2 } from 'three';
 import { createTestWorld } from '../../../testing/worldFixtures.js';
 import { TILT_RADIANS, getScreenProjection, projectScreenPoint } from './screenProjection.js';
@@ -27,11 +27,11 @@ function transformCorner(projection, right, down) {
 
 test("maps each corner of the view to the camera's projection of the screen's corner", () => {
   const { cameraRig, movement } = createTestWorld();
-  const createAngle = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
-  const orbits = fc.record({ yaw: createAngle(0.6), pitch: createAngle(0.45) });
-  const signs = fc.constantFrom(-1, 1);
+  const createAngle = (limit) => fastCheck.double({ min: -limit, max: limit, noNaN: true });
+  const orbits = fastCheck.record({ yaw: createAngle(0.6), pitch: createAngle(0.45) });
+  const signs = fastCheck.constantFrom(-1, 1);
 
-  const property = fc.property(
+  const property = fastCheck.property(
     orbits,
     createAngle(1.1),
     signs,
@@ -50,7 +50,7 @@ test("maps each corner of the view to the camera's projection of the screen's co
     },
   );
 
-  fc.assert(property, { seed: 1 });
+  fastCheck.assert(property, { seed: 1 });
 });
 
 test.each([

@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCurrentUser } from '../../../data/currentUser.js';
-import { ContentFormSheet } from '../../content/ContentFormSheet.js';
-import { SCOPES, formatSize } from '../../content/contentLabels.js';
+import {
+  DeleteRow,
+  EditDetailsSheet,
+  RenameRow,
+  ScopeRow,
+} from '../../content/ManagementControls.js';
+import { formatSize } from '../../content/contentLabels.js';
 import { ListGroup } from '../../ui/ListGroup.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { useCloseScreen } from '../../ui/useCloseScreen.js';
@@ -15,7 +20,6 @@ export function RecordingActions({ recording }) {
   const closeScreen = useCloseScreen();
   const actions = useRecordingActions(recording, closeScreen);
   const canShare = useCurrentUser().id === recording.hostId && recording.state === 'ready';
-  const scope = SCOPES[recording.scope];
   const openSharing = () => navigation.navigate('ShareRecording', { recordingId: recording.id });
 
   return (
@@ -24,32 +28,14 @@ export function RecordingActions({ recording }) {
         {canShare && (
           <ListRow icon="account-plus-outline" title="Share with people" onPress={openSharing} />
         )}
-        {canShare && (
-          <ListRow
-            icon={scope.icon}
-            title="Who can see it"
-            value={scope.label}
-            onPress={actions.startEditing}
-          />
-        )}
-        <ListRow icon="pencil-outline" title="Rename" onPress={actions.startEditing} />
+        {canShare && <ScopeRow actions={actions} scope={recording.scope} />}
+        <RenameRow actions={actions} />
         {['ready', 'failed'].includes(recording.state) && (
-          <ListRow
-            destructive
-            icon="trash-can-outline"
-            title="Delete"
-            value={formatSize(recording.sizeBytes)}
-            disabled={actions.isDeleting}
-            onPress={actions.confirmDeletion}
-          />
+          <DeleteRow actions={actions} value={formatSize(recording.sizeBytes)} />
         )}
       </ListGroup>
-      <ContentFormSheet
-        visible={actions.isEditing}
-        onClose={actions.stopEditing}
-        title="Edit details"
-        submitLabel="Save"
-        form={actions.form}
+      <EditDetailsSheet
+        actions={actions}
         canChangeScope={canShare}
         scopeDescriptions={SCOPE_DESCRIPTIONS}
       />

@@ -1,5 +1,5 @@
 import { AVATAR_RADIUS } from '@rotunda/protocol/walkableArea.js';
-import * as fc from 'fast-check';
+import * as fastCheck from 'fast-check';
 import {
   advanceWorld,
   buildBox,
@@ -78,9 +78,13 @@ describe('joystick', () => {
   });
 
   test('never ends a frame inside an obstacle, at any frame rate', () => {
-    const axis = fc.double({ min: -1, max: 1, noNaN: true });
-    const frame = fc.tuple(axis, axis, fc.double({ min: 0.001, max: 1, noNaN: true }));
-    const property = fc.property(fc.array(frame, { minLength: 20 }), (frames) => {
+    const axis = fastCheck.double({ min: -1, max: 1, noNaN: true });
+    const frame = fastCheck.tuple(
+      axis,
+      axis,
+      fastCheck.double({ min: 0.001, max: 1, noNaN: true }),
+    );
+    const property = fastCheck.property(fastCheck.array(frame, { minLength: 20 }), (frames) => {
       const world = createWorldWithWall();
       const { pose } = world.movement;
       return frames.every(([right, forward, deltaSeconds]) => {
@@ -90,7 +94,7 @@ describe('joystick', () => {
       });
     });
 
-    fc.assert(property, { seed: 1, numRuns: 20 });
+    fastCheck.assert(property, { seed: 1, numRuns: 20 });
   });
 });
 

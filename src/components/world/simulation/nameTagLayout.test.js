@@ -1,4 +1,4 @@
-import * as fc from 'fast-check';
+import * as fastCheck from 'fast-check';
 import { createTestWorld } from '../../../testing/worldFixtures.js';
 import { MAX_TAG_DISTANCE, MAX_VISIBLE_TAG_COUNT, createNameTagLayout } from './nameTagLayout.js';
 
@@ -39,16 +39,18 @@ test('shows only the nearest MAX_VISIBLE_TAG_COUNT tags', () => {
 });
 
 test('never shows two overlapping tags', () => {
-  const coordinate = fc.integer({ min: -30, max: 30 }).map((value) => value / 10);
-  const posesArbitrary = fc.array(fc.record({ x: coordinate, z: coordinate }), { minLength: 20 });
+  const coordinate = fastCheck.integer({ min: -30, max: 30 }).map((value) => value / 10);
+  const posesArbitrary = fastCheck.array(fastCheck.record({ x: coordinate, z: coordinate }), {
+    minLength: 20,
+  });
   const isOverlapping = (first, second) =>
     first !== second &&
     Math.abs(first.left - second.left) < TAG_SIZE.width &&
     Math.abs(first.top - second.top) < TAG_SIZE.height;
-  const property = fc.property(posesArbitrary, (poses) => {
+  const property = fastCheck.property(posesArbitrary, (poses) => {
     const tags = listShownTags(poses);
     return !tags.some((first) => tags.some((second) => isOverlapping(first, second)));
   });
 
-  fc.assert(property, { seed: 1, numRuns: 30 });
+  fastCheck.assert(property, { seed: 1, numRuns: 30 });
 });

@@ -1,15 +1,18 @@
-import * as fc from 'fast-check';
+import * as fastCheck from 'fast-check';
 import { createPriorityQueue } from './priorityQueue.js';
 
 test('pops any items in order of priority', () => {
-  const property = fc.property(fc.array(fc.integer(), { maxLength: 50 }), (priorities) => {
-    const queue = createPriorityQueue();
-    priorities.forEach((priority) => queue.push({ priority }));
+  const property = fastCheck.property(
+    fastCheck.array(fastCheck.integer(), { maxLength: 50 }),
+    (priorities) => {
+      const queue = createPriorityQueue();
+      priorities.forEach((priority) => queue.push({ priority }));
 
-    const poppedPriorities = priorities.map(() => queue.pop().priority);
+      const poppedPriorities = priorities.map(() => queue.pop().priority);
 
-    expect(poppedPriorities).toEqual(priorities.toSorted((first, second) => first - second));
-  });
+      expect(poppedPriorities).toEqual(priorities.toSorted((first, second) => first - second));
+    },
+  );
 
-  fc.assert(property, { seed: 1 });
+  fastCheck.assert(property, { seed: 1 });
 });
