@@ -9,12 +9,11 @@ export const BANS_RESOURCE = 'bans';
  * Queries each {@link BanPage} of a session.
  * Refetches on each use, because the server does not announce another host's changes.
  */
-export function useBansQuery(sessionId, queryOptions) {
+export function useBansQuery(sessionId) {
   return usePagedQuery({
     queryKey: [BANS_RESOURCE, sessionId],
     path: `/sessions/${sessionId}/bans`,
     staleTime: 0,
-    ...queryOptions,
   });
 }
 

@@ -1,15 +1,15 @@
 import { FACILITATION_CLIENT_EVENTS } from '@rotunda/protocol/facilitation.js';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount, formatTime } from '../../global/formatters.js';
+import { formatCount } from '../../global/formatters.js';
 import { colors, sizes, spacing } from '../../global/theme.js';
-import { AvatarPortrait } from '../avatars/AvatarPortrait.js';
 import { Badge } from '../ui/Badge.js';
 import { Button } from '../ui/Button.js';
 import { playHaptic } from '../ui/haptics.js';
 import { IconButton } from '../ui/IconButton.js';
 import { Text } from '../ui/Text.js';
 import { useWorldSheet } from '../world/WorldSheetProvider.js';
+import { AuthoredText } from '../world/chat/AuthoredText.js';
 import { useSessionRequest } from '../world/useSessionRequest.js';
 import { QuestionSheet } from './QuestionSheet.js';
 
@@ -25,19 +25,16 @@ export const QuestionRow = memo(function QuestionRow({ question, isOwn, isHost }
 
   return (
     <View role="listitem" style={styles.row}>
-      <AvatarPortrait avatar={question.authorAvatar} size={sizes.portrait} />
-      <View style={styles.texts}>
-        <View style={styles.byline}>
-          <Text variant="label" numberOfLines={1} style={styles.name}>
-            {isOwn ? 'You' : question.authorName}
-          </Text>
-          <Text variant="metadata">{formatTime(question.createdAt)}</Text>
-        </View>
+      <AuthoredText
+        avatar={question.authorAvatar}
+        authorName={isOwn ? 'You' : question.authorName}
+        sentAt={question.createdAt}
+      >
         <Text isUserText color={isAnswered ? colors.secondary : colors.body}>
           {text}
         </Text>
         {isAnswered && <Badge tone="success" icon="check" label="Answered" style={styles.badge} />}
-      </View>
+      </AuthoredText>
       <View style={styles.actions}>
         <Button
           pill
@@ -69,9 +66,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.screenPadding,
     paddingVertical: spacing.small,
   },
-  texts: { flex: 1 },
-  byline: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.tiny },
-  name: { flexShrink: 1 },
   badge: { marginTop: spacing.tiny },
   actions: { flexDirection: 'row' },
   options: { marginEnd: -spacing.medium },

@@ -9,10 +9,10 @@ const MIN_FRAME_INTERVAL_MS = 10;
 /** Every third frame of a 60 Hz display, which keeps breathing and talking fluid. */
 const IDLE_FRAME_INTERVAL_MS = 45;
 
-/** Returns `advanceWorld(timeMs)`, which updates `world` by the time since its previous call. */
-export function createWorldAdvancer(world) {
+/** Returns `updateWorld(timeMs)`, which updates `world` by the time since its previous call. */
+export function createWorldUpdater(world) {
   let previousTimeMs = null;
-  return function advanceWorld(timeMs) {
+  return function updateWorld(timeMs) {
     const deltaSeconds = (timeMs - (previousTimeMs ?? timeMs)) / SECOND_MS;
     previousTimeMs = timeMs;
     world.update(Math.min(deltaSeconds, MAX_FRAME_SECONDS));
@@ -29,7 +29,7 @@ export function createWorldAdvancer(world) {
  *   frame to the next animation frame, which the idle rate does not affect.
  */
 export function startFrameLoop(world, { drawFrame, onFrameTime }) {
-  const advanceWorld = createWorldAdvancer(world);
+  const updateWorld = createWorldUpdater(world);
   let drawTimeMs = -Infinity;
   let isFrameDrawn = false;
   let requestId = requestAnimationFrame(runFrame);
@@ -42,7 +42,7 @@ export function startFrameLoop(world, { drawFrame, onFrameTime }) {
     if (!isFrameDrawn) return;
 
     drawTimeMs = timeMs;
-    advanceWorld(timeMs);
+    updateWorld(timeMs);
     drawFrame(timeMs);
   }
 

@@ -1,6 +1,6 @@
 import { POSITION_TICK_MS } from '@rotunda/protocol/limits.js';
 import { useEffect, useEffectEvent } from 'react';
-import { createWorldAdvancer, startFrameLoop } from './frameLoop.js';
+import { createWorldUpdater, startFrameLoop } from './frameLoop.js';
 
 /** Runs `startFrameLoop` while `isRunning`. */
 export function useFrameLoop(world, isRunning, callbacks) {
@@ -16,8 +16,8 @@ export function useFrameLoop(world, isRunning, callbacks) {
 export function useSimulationTimer(world, isRunning) {
   useEffect(() => {
     if (!isRunning) return undefined;
-    const advanceWorld = createWorldAdvancer(world);
-    const timer = setInterval(() => advanceWorld(performance.now()), POSITION_TICK_MS);
+    const updateWorld = createWorldUpdater(world);
+    const timer = setInterval(() => updateWorld(performance.now()), POSITION_TICK_MS);
     return () => clearInterval(timer);
   }, [world, isRunning]);
 }
