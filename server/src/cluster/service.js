@@ -1,4 +1,3 @@
-import { StartupError } from '../platform/startup.js';
 import {
   deleteNode,
   deleteOtherNodesAtUrl,
@@ -7,20 +6,13 @@ import {
   upsertLease,
 } from './queries.js';
 
-const UNDEFINED_TABLE_SQLSTATE = '42P01';
-
 export function sendHeartbeat({ config, database, node }) {
   return upsertHeartbeat(database, node.id, config.nodeUrl);
 }
 
 /** An earlier row with this node's URL is from before a restart, so its leases are freed at once. */
 export async function joinCluster(context) {
-  try {
-    await sendHeartbeat(context);
-  } catch (error) {
-    if (error.code !== UNDEFINED_TABLE_SQLSTATE) throw error;
-    throw new StartupError('The database has no schema. Run `npm run migrate` in server/.');
-  }
+  await sendHeartbeat(context);
   await deleteOtherNodesAtUrl(context.database, context.node.id, context.config.nodeUrl);
 }
 

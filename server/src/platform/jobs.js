@@ -19,6 +19,8 @@ export function createJobs(config, logger) {
     connectionString: config.databaseUrl,
     max: POOL_SIZE,
     schedule: false,
+    // The instance registry samples the event loop 50 times a second.
+    registerInstance: false,
     flowIntervalSeconds: FLOW_INTERVAL_SECONDS,
   });
   boss.on('error', (error) => logger.warn({ err: error }, 'Job queue failed'));
