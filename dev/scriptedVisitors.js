@@ -4,6 +4,7 @@ import { createWalkableArea } from '@rotunda/protocol/walkableArea.js';
 import { createSession, joinLocation, joinSession } from '../server/test/support/testSessions.js';
 import { VISITORS, signInAs } from './demoData/accounts.js';
 
+const HOSTED_VISITOR_COUNT = 2;
 const STEP_LENGTH = 0.16;
 const MAX_DISTANCE_FROM_CENTER = 5;
 
@@ -60,7 +61,7 @@ async function findOrCreateSession(host) {
   return body.items[0] ?? createSession(host, settings);
 }
 
-/** Puts two visitors in a hosted session and the others in Central Plaza. */
+/** Puts `HOSTED_VISITOR_COUNT` visitors in a hosted session and the others in Central Plaza. */
 export async function startScriptedVisitors(server) {
   const users = await Promise.all(VISITORS.map(({ email }) => signInAs(server, email)));
   const session = await findOrCreateSession(users[0]);
@@ -68,11 +69,12 @@ export async function startScriptedVisitors(server) {
   for (const [index, user] of users.entries()) {
     // Connects to `server.url` on loopback instead of the announced LAN address.
     const localUser = { ...user, connect: () => user.connect() };
-    const visitor = await (index < 2 ? joinSession(localUser, session) : joinLocation(localUser));
+    const isHosted = index < HOSTED_VISITOR_COUNT;
+    const visitor = await (isHosted ? joinSession(localUser, session) : joinLocation(localUser));
     // Stops the client from recording every event.
     visitor.socket.offAny();
     startRandomWalk(visitor);
-    const text = GREETINGS[index - 2];
+    const text = GREETINGS[index - HOSTED_VISITOR_COUNT];
     if (text && visitor.snapshot.messages.length < GREETINGS.length)
       await visitor.request('chat:send', { text });
   }

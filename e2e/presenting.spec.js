@@ -68,7 +68,7 @@ test('two people watch an uploaded film together in an apartment @core', async (
   const guestPage = await openApp(await createGuest(server), { path: `/invite/${token}` });
   await getButton(guestPage, 'Join session').click();
 
-  await test.step('the latecomer starts at the position that the host chose', async () => {
+  await test.step('the late joiner starts at the position that the host chose', async () => {
     await waitUntilPlaying(guestPage);
     expect((await getVideoState(guestPage)).currentTime).toBeGreaterThan(115);
     await expect.poll(() => getDriftSec(hostPage, guestPage)).toBeLessThan(1);
@@ -88,7 +88,7 @@ test('two people watch an uploaded film together in an apartment @core', async (
   });
 });
 
-test('the host arranges a placed item by touch, and a latecomer sees it', async ({
+test('the host arranges a placed item by touch, and a late joiner sees it', async ({
   openApp,
   server,
 }) => {
@@ -121,15 +121,15 @@ test('the host arranges a placed item by touch, and a latecomer sees it', async 
     await expect.poll(() => Math.sin(initialObject.yaw - getObject().yaw)).toBeGreaterThan(0.4);
   });
 
-  const latecomerPage = await openApp(await server.createUser(), TINY_CANVAS);
-  await joinListedSession(latecomerPage);
+  const lateJoinerPage = await openApp(await server.createUser(), TINY_CANVAS);
+  await joinListedSession(lateJoinerPage);
 
-  await test.step("the latecomer's scene draws it", async () => {
-    await expect.poll(() => countMeshes(latecomerPage, 'picture')).toBe(1);
+  await test.step("the late joiner's scene draws it", async () => {
+    await expect.poll(() => countMeshes(lateJoinerPage, 'picture')).toBe(1);
   });
 
   await test.step('"Load content" follows allowNonHostContent', async () => {
-    const menu = await openMenu(latecomerPage);
+    const menu = await openMenu(lateJoinerPage);
     await expect(getButton(menu, 'Placed items')).toBeVisible();
     await expect(getButton(menu, 'Load content')).toBeHidden();
     await host.patch(`/sessions/${session.id}`).send({ allowNonHostContent: true });
@@ -139,16 +139,16 @@ test('the host arranges a placed item by touch, and a latecomer sees it', async 
   await test.step('removing it takes it out of that scene', async () => {
     await getButton(page, 'Remove').click();
     await getButton(page.getByRole('dialog'), 'Remove').click();
-    await expect.poll(() => countMeshes(latecomerPage, 'contentObject')).toBe(0);
+    await expect.poll(() => countMeshes(lateJoinerPage, 'contentObject')).toBe(0);
   });
 
   await test.step("an outsider gets a placeholder for an organisation's item", async () => {
     const colleague = await createHost(server, { orgId: host.orgId });
     const item = await createReadyContent(server, colleague, { scope: 'org' });
     await placeContent(await joinSession(colleague, session), item);
-    await getButton(latecomerPage, 'Placed items').click();
-    await expect(latecomerPage.getByText('Not shared with you')).toBeVisible();
-    await expect.poll(() => countMeshes(latecomerPage, 'placeholder')).toBe(1);
+    await getButton(lateJoinerPage, 'Placed items').click();
+    await expect(lateJoinerPage.getByText('Not shared with you')).toBeVisible();
+    await expect.poll(() => countMeshes(lateJoinerPage, 'placeholder')).toBe(1);
   });
 });
 

@@ -8,7 +8,7 @@ export async function openWorlds(page) {
   await page.getByRole('tab', { name: 'Worlds' }).click();
 }
 
-export function getEditorPath(location) {
+function getEditorPath(location) {
   return `/worlds/${location.id}/edit`;
 }
 

@@ -32,11 +32,16 @@ function decodeSamples(audioBytes) {
   });
 }
 
+/** Uses the median period, which neither surrounding silence nor a dropped packet changes. */
 function measureFrequency(samples) {
-  const cycleCount = samples.filter(
-    (sample, index) => sample >= 0 && samples[index - 1] < 0,
-  ).length;
-  const frequencyHz = (cycleCount * SAMPLE_RATE) / samples.length;
+  const crossingIndexes = [...samples.keys()].filter(
+    (index) => samples[index] >= 0 && samples[index - 1] < 0,
+  );
+  const periods = crossingIndexes
+    .slice(1)
+    .map((crossingIndex, index) => crossingIndex - crossingIndexes[index])
+    .sort((first, second) => first - second);
+  const frequencyHz = SAMPLE_RATE / periods[Math.floor(periods.length / 2)];
   return Math.round(frequencyHz / FREQUENCY_STEP_HZ) * FREQUENCY_STEP_HZ;
 }
 
