@@ -139,6 +139,7 @@ test("lets an admin delete a member's org item", async () => {
 
 test('deletes the files with the item', async () => {
   const item = await createItem();
+  assert.notEqual(await countStoredFiles(item), 0);
 
   await owner.delete(`/content/${item.id}`).expect(204);
 

@@ -58,6 +58,13 @@ async function getNotificationKinds(user) {
   return (await getNotifications(user)).map(({ kind }) => kind);
 }
 
+async function createNotification() {
+  const { host, event } = await scheduleEvent(server);
+  const guest = await server.createUser();
+  await requestInvitations(host, event, guest.email).expect(201);
+  return { host, guest, ids: (await getNotifications(guest)).map(({ id }) => id) };
+}
+
 /** Ends the events of earlier tests, and sets the clock to 00:00 UTC. */
 function advanceToMidnight() {
   return server.advanceTime(3 * DAY_MS - (server.clock.now().getTime() % DAY_MS));
@@ -175,9 +182,10 @@ test('reminds a guest once, 15 minutes before startsAt', async () => {
   await guest.post('/notifications/read').expect(204);
   await server.advanceTime(1);
 
-  assert.partialDeepStrictEqual(await getNotifications(guest), [
-    { kind: 'eventReminder', isRead: true },
-  ]);
+  assert.deepEqual(
+    (await getNotifications(guest)).map(({ kind, isRead }) => ({ kind, isRead })),
+    [{ kind: 'eventReminder', isRead: true }],
+  );
 });
 
 test('reminds a guest again after the event is postponed', async () => {
@@ -226,17 +234,20 @@ test('replaces the invitation with a cancellation', async () => {
   assert.deepEqual(await getNotificationKinds(guest), ['eventCancellation']);
 });
 
-test('lets only the recipient mark a notification as read', async () => {
-  const { host, event } = await scheduleEvent(server);
-  const guest = await server.createUser();
-  await requestInvitations(host, event, guest.email).expect(201);
-  const ids = (await getNotifications(guest)).map(({ id }) => id);
-
-  await host.post('/notifications/read').send({ ids }).expect(204);
-  await guest.get('/notifications/unread-count').expect({ unreadCount: 1 });
+test('marks a notification as read for its recipient', async () => {
+  const { guest, ids } = await createNotification();
 
   await guest.post('/notifications/read').send({ ids }).expect(204);
+
   await guest.get('/notifications/unread-count').expect({ unreadCount: 0 });
+});
+
+test("does not mark another user's notification as read", async () => {
+  const { host, guest, ids } = await createNotification();
+
+  await host.post('/notifications/read').send({ ids }).expect(204);
+
+  await guest.get('/notifications/unread-count').expect({ unreadCount: 1 });
 });
 
 test("a character names today's events that the asker may see, and no others", async () => {

@@ -13,6 +13,7 @@ import {
   requestRsvp,
   scheduleEvent,
 } from '../support/testEvents.js';
+import { eraseAccount } from '../support/testFacilitation.js';
 import { createPublishedLocation } from '../support/testLocations.js';
 import { createStaffedOrganisation, findEmailsTo } from '../support/testOrganisations.js';
 import { getSuccessBody } from '../support/testSessions.js';
@@ -26,12 +27,6 @@ function removeMember(admin, member) {
 
 function deleteLocation(owner, location) {
   return owner.delete(`/locations/${location.id}`).query({ confirmed: true }).expect(204);
-}
-
-async function eraseUser(user) {
-  const request = getSuccessBody(await user.post('/deletion-requests'));
-  const operator = await server.createUser({ isOperator: true });
-  getSuccessBody(await operator.post(`/deletion-requests/${request.id}/complete`));
 }
 
 function waitForCalendarCancellation({ email }) {
@@ -94,7 +89,7 @@ test("cancels an erased host's event without naming them", async () => {
   });
   const guest = await createAttendee(server, event);
 
-  await eraseUser(host);
+  await eraseAccount(server, host);
 
   const cancelledEvent = await getEvent(guest, event);
   const guestData = [
@@ -109,7 +104,7 @@ test("cancels an erased host's event without naming them", async () => {
 test("deletes an erased host's event and its notifications after seven days", async () => {
   const { host, event } = await scheduleEvent(server);
   const guest = await createAttendee(server, event);
-  await eraseUser(host);
+  await eraseAccount(server, host);
   assert.equal((await getNotifications(guest)).length, 1);
 
   await server.advanceTime(7 * DAY_MS);
@@ -123,7 +118,7 @@ test("erases the invitations and notifications of an erased guest's address", as
   const guest = await createAttendee(server, event);
   await requestInvitations(host, event, guest.email).expect(201);
 
-  await eraseUser(guest);
+  await eraseAccount(server, guest);
 
   assert.deepEqual(getSuccessBody(await host.get(`/events/${event.id}/guests`)).items, []);
   assert.deepEqual(await getNotifications(await server.createUser({ email: guest.email })), []);

@@ -58,7 +58,7 @@ describe('minutes', () => {
     assert.deepEqual(await getGuestMinutes(fixture), [1]);
   });
 
-  test('count once when a second phone replaces the first', async () => {
+  test('count once when a second connection replaces the first', async () => {
     const fixture = await startLiveEvent(server);
     clock.advance(10 * MINUTE_MS);
     await joinEvent(fixture.guest.user, fixture.event);

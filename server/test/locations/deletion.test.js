@@ -34,13 +34,22 @@ async function countStoredFiles({ id }) {
 }
 
 describe('deleting a location', () => {
-  test('removes the location and its files', async () => {
+  test('removes the location', async () => {
     const owner = await server.createUser({ tier: 'plus' });
-    const location = await createPublishedLocation(owner, { cover });
+    const location = await createPublishedLocation(owner);
 
     await requestDeletion(owner, location).expect(204);
 
     await owner.get(`/locations/${location.id}`).expect(404);
+  });
+
+  test('removes its files', async () => {
+    const owner = await server.createUser({ tier: 'plus' });
+    const location = await createPublishedLocation(owner, { cover });
+    assert.notEqual(await countStoredFiles(location), 0);
+
+    await requestDeletion(owner, location).expect(204);
+
     assert.equal(await countStoredFiles(location), 0);
   });
 
@@ -66,13 +75,20 @@ describe('deleting a location', () => {
     assert.deepEqual(body.details.usedIn, ["someone else's session"]);
   });
 
-  test('closes its sessions and emails their hosts after confirmation', async () => {
+  test('closes its sessions after confirmation', async () => {
     const { admin, host, location, session } = await createLocationInUse();
     const participant = await joinSession(host, session);
 
     await requestDeletion(admin, location, { confirmed: true }).expect(204);
 
-    await participant.waitForEvent('session:closed');
+    assert.equal((await participant.waitForEvent('session:closed')).reason, 'ended');
+  });
+
+  test('emails the hosts of the closed sessions', async () => {
+    const { admin, host, location } = await createLocationInUse();
+
+    await requestDeletion(admin, location, { confirmed: true }).expect(204);
+
     const email = await waitUntil(() => findEmailsTo(server, host.email)[0]);
     assert.equal(email.subject, 'Your session “Design review” has ended');
   });

@@ -88,10 +88,15 @@ describe('saving', () => {
     assert.equal((await getLocationDraft(owner, draft)).name, 'First');
   });
 
-  test("lets an admin list and save a member's private draft", async () => {
+  test("lists a member's private draft for an admin", async () => {
     const draft = await createLocationDraft(owner, { scope: 'private' });
 
     assert.ok((await listIds(admin, '/location-drafts')).includes(draft.id));
+  });
+
+  test("lets an admin save a member's private draft", async () => {
+    const draft = await createLocationDraft(owner, { scope: 'private' });
+
     await requestSave(admin, draft, { name: 'Renamed' }).expect(200);
   });
 

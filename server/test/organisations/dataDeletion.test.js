@@ -48,13 +48,13 @@ test('creates a pending request that is due in 30 days', async () => {
   assert.equal(new Date(request.dueAt) - new Date(request.requestedAt), 30 * DAY_MS);
 });
 
-test("revokes the tokens of the user's other phones", async () => {
+test("revokes the user's other access tokens", async () => {
   const user = await server.createUser();
-  const otherPhone = await signInAgain(user);
+  const otherClient = await signInAgain(user);
 
   await requestDeletion(user);
 
-  assert.equal((await otherPhone.get('/me')).status, 401);
+  assert.equal((await otherClient.get('/me')).status, 401);
 });
 
 test('removes the user from their live session', async () => {

@@ -1,26 +1,20 @@
 import assert from 'node:assert/strict';
 import { EventEmitter } from 'node:events';
 import { test } from 'node:test';
-import sharp from 'sharp';
 import { setUpTestServer } from '../support/setUpTestServer.js';
-import { requestFile, uploadContent } from '../support/testContent.js';
+import { createReadyContent, requestFile } from '../support/testContent.js';
 import { createStaffedOrganisation, suspendUser } from '../support/testOrganisations.js';
 import { createSession, joinSession } from '../support/testSessions.js';
 import { connectVoicePeer } from '../support/testVoicePeer.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const CONTROL_PACKET_COUNT = 10;
-const IMAGE_BYTES = await sharp({
-  create: { width: 8, height: 8, channels: 3, background: 'teal' },
-})
-  .png()
-  .toBuffer();
 
 const server = await setUpTestServer();
 // A sweep also applies these changes, up to 15 seconds later.
 await server.context.sweeps.stop();
 const { admin, orgId } = await createStaffedOrganisation(server);
-const sharedItem = await uploadContent(admin, IMAGE_BYTES, { scope: 'org' });
+const sharedItem = await createReadyContent(server, admin, { scope: 'org' });
 
 const REVOCATIONS = {
   'a sign-out': (member) => member.post('/auth/sign-out').expect(204),

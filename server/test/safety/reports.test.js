@@ -231,7 +231,7 @@ describe('assignment', () => {
     assert.equal(await countReports(operator, member.id), 1);
   });
 
-  test('tells only the other admins about the report of an admin', async () => {
+  test('emails only the other admins about the report of an admin', async () => {
     const { admin, orgId } = await createStaffedOrganisation(server);
     const otherAdmin = await server.createUser({ orgId, isOrgAdmin: true });
 
@@ -239,6 +239,14 @@ describe('assignment', () => {
 
     assert.equal(findEmailsTo(server, otherAdmin.email).length, 1);
     assert.equal(findEmailsTo(server, admin.email).length, 0);
+  });
+
+  test('hides the report of an admin from that admin', async () => {
+    const { admin, orgId } = await createStaffedOrganisation(server);
+    await server.createUser({ orgId, isOrgAdmin: true });
+
+    await reportUser(admin);
+
     assert.equal(await countReports(admin, admin.id), 0);
     assert.equal(getSuccessBody(await admin.get('/administration/summary')).reportCount, 0);
   });

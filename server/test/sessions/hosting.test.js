@@ -216,6 +216,8 @@ describe('session lifecycle', () => {
 
     await startHostedSession(server);
 
-    assert.ok((await connection.waitForEvent('resources:changed')).resources.includes('sessions'));
+    await connection.waitForEvent('resources:changed', ({ resources }) =>
+      resources.includes('sessions'),
+    );
   });
 });

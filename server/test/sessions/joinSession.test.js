@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DEFAULT_AVATAR } from '#protocol/avatarOptions.js';
 import { RESERVATION_TIMEOUT_MS } from '#protocol/limits.js';
 import { PLAZA_LOCATION_IDS } from '#protocol/plazas.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
+import { createTestClock } from '../support/testClock.js';
 import { createSession, joinLocation, joinSession, requestJoin } from '../support/testSessions.js';
 
-const server = await setUpTestServer();
+// With a running clock, a reservation could expire before the last of many joins.
+const server = await setUpTestServer({ clock: createTestClock({ isFrozen: true }) });
 const host = await server.createUser({ tier: 'plus' });
 
 function createUsers(userCount) {
@@ -24,10 +27,13 @@ test('puts two users who join a plaza in the same hostless session', async () =>
 
 test('opens a second instance for the 101st user of a plaza', async () => {
   const users = await createUsers(101);
+  const requestPlazaJoin = (user) => user.post(`/locations/${PLAZA_LOCATION_IDS.creative}/join`);
 
-  const responses = await Promise.all(
-    users.map((user) => user.post(`/locations/${PLAZA_LOCATION_IDS.creative}/join`)),
-  );
+  // Only the joins near the limit are concurrent, so that none waits long for a pool connection.
+  const responses = [
+    ...(await Array.fromAsync(users.slice(0, 80), (user) => requestPlazaJoin(user))),
+    ...(await Promise.all(users.slice(80).map(requestPlazaJoin))),
+  ];
 
   const instances = Map.groupBy(responses, (response) => response.body.session.id);
   assert.deepEqual([...instances.values()].map(({ length }) => length).sort(), [1, 100]);
@@ -102,4 +108,10 @@ test('sends no email address in the snapshot', async () => {
   const { snapshot } = await joinSession(await server.createUser(), session);
 
   assert.doesNotMatch(JSON.stringify(snapshot), /@example\.com/);
+});
+
+test("sends only an avatar's appearance in the snapshot", async () => {
+  const { snapshot } = await joinSession(host, await createSession(host));
+
+  assert.deepEqual(snapshot.participants[0].avatar, DEFAULT_AVATAR);
 });
