@@ -3,7 +3,7 @@ import { DEFAULT_AVATAR } from '@rotunda/protocol/avatarOptions.js';
 import { createPlayback } from '../components/recordings/playback/playback.js';
 import { buildLayout, buildPositionFrame } from './worldFixtures.js';
 
-export const CHUNK_DURATION_MS = 30_000;
+const CHUNK_DURATION_MS = 30_000;
 export const STARTED_AT = '2027-01-09T10:00:00.000Z';
 
 function buildChunk(poses, { locationIndex = 0, ...overrides }, chunkIndex) {
