@@ -1,6 +1,6 @@
 import { getEmailError, normalizeEmail } from './text.js';
 
-export const MAX_EMAIL_LIST_COUNT = 200;
+const MAX_EMAIL_LIST_COUNT = 200;
 
 /** Longer than any valid address. It bounds the cost of the patterns below. */
 const MAX_TOKEN_LENGTH = 320;

@@ -39,7 +39,7 @@ export const VOTE_RATE_LIMIT = {
 };
 
 export const POLL_QUESTION_LENGTH = { min: 1, max: 200 };
-export const POLL_OPTION_LENGTH = { min: 1, max: 80 };
+const POLL_OPTION_LENGTH = { min: 1, max: 80 };
 export const POLL_OPTION_COUNT = { min: 2, max: 6 };
 export const MAX_POLL_COUNT = 50;
 

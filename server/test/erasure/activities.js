@@ -143,9 +143,9 @@ async function failPasswordAndGetBanned({ user, colleague }) {
 }
 
 async function visitPlaza({ server, user, colleague }) {
-  const stranger = await server.createUser();
+  const outsider = await server.createUser();
   const participant = await joinLocation(user);
-  for (const otherUser of [colleague, stranger]) await joinLocation(otherUser);
+  for (const otherUser of [colleague, outsider]) await joinLocation(otherUser);
   getSuccessBody(await user.put('/me/card').send({ company: `${user.displayName} Ltd` }));
   await exchangeContacts(user, colleague);
   await askCharacter(participant, `Do you know ${user.displayName}?`);
@@ -155,12 +155,12 @@ async function visitPlaza({ server, user, colleague }) {
   const details = { note: `This concerns ${user.displayName}.` };
   const [{ promptId }] = participant.getEvents('ai:reply');
   await sendReport(user, 'aiReply', promptId, details).expect(204);
-  await sendReport(user, 'user', stranger.id, details).expect(204);
-  await sendReport(stranger, 'user', user.id, details).expect(204);
-  await sendReport(stranger, 'message', message.id, details).expect(204);
-  await sendReport(stranger, 'content', item.id, details).expect(204);
-  await blockUser(user, stranger);
-  await blockUser(stranger, user);
+  await sendReport(user, 'user', outsider.id, details).expect(204);
+  await sendReport(outsider, 'user', user.id, details).expect(204);
+  await sendReport(outsider, 'message', message.id, details).expect(204);
+  await sendReport(outsider, 'content', item.id, details).expect(204);
+  await blockUser(user, outsider);
+  await blockUser(outsider, user);
 }
 
 async function requestUpgrade({ user }) {

@@ -69,15 +69,15 @@ describe('reactions', () => {
 });
 
 describe('raised hands', () => {
-  test("are in order of arrival in a latecomer's snapshot, even within one millisecond", async () => {
+  test("are in order of arrival in a late joiner's snapshot, even within one millisecond", async () => {
     const { session, nonHost: second } = await startHostedSession(server);
     const first = await joinNewUser(session);
     await raiseHand(first);
     await raiseHand(second);
 
-    const latecomer = await joinNewUser(session);
+    const lateJoiner = await joinNewUser(session);
 
-    assert.ok(getHandTime(latecomer, first) < getHandTime(latecomer, second));
+    assert.ok(getHandTime(lateJoiner, first) < getHandTime(lateJoiner, second));
   });
 
   test('raising a raised hand keeps its time', async () => {

@@ -21,7 +21,7 @@ import {
 const server = await setUpTestServer();
 
 const joinNewUser = async (session) => joinSession(await server.createUser(), session);
-const getLatecomerSnapshot = async (session) => (await joinNewUser(session)).snapshot;
+const getLateJoinerSnapshot = async (session) => (await joinNewUser(session)).snapshot;
 
 /** The non-host has asked the question, and nobody has voted. */
 async function startSessionWithItems(settings) {
@@ -84,7 +84,7 @@ describe('polls', () => {
 
     await startPoll(host);
 
-    const { polls } = await getLatecomerSnapshot(session);
+    const { polls } = await getLateJoinerSnapshot(session);
     assert.deepEqual(
       polls.map(({ isOpen }) => isOpen),
       [false, true],
@@ -116,7 +116,7 @@ describe('questions', () => {
     await sendUpvote(host, question);
     await sendUpvote(host, question);
 
-    assert.equal((await getLatecomerSnapshot(session)).questions[0].upvoteCount, 1);
+    assert.equal((await getLateJoinerSnapshot(session)).questions[0].upvoteCount, 1);
   });
 
   test('an upvote can be withdrawn', async () => {
@@ -125,7 +125,7 @@ describe('questions', () => {
 
     await sendUpvote(host, question, false);
 
-    assert.equal((await getLatecomerSnapshot(session)).questions[0].upvoteCount, 0);
+    assert.equal((await getLateJoinerSnapshot(session)).questions[0].upvoteCount, 0);
   });
 
   for (const remover of ['host', 'nonHost']) {
@@ -134,7 +134,7 @@ describe('questions', () => {
 
       await sendEvent(fixture[remover], 'question:remove', { questionId: fixture.question.id });
 
-      assert.deepEqual((await getLatecomerSnapshot(fixture.session)).questions, []);
+      assert.deepEqual((await getLateJoinerSnapshot(fixture.session)).questions, []);
     });
   }
 
@@ -233,7 +233,7 @@ describe('data deletion', () => {
 
     await eraseAccount(server, nonHost.user);
 
-    assert.deepEqual((await getLatecomerSnapshot(session)).questions, [hostQuestion]);
+    assert.deepEqual((await getLateJoinerSnapshot(session)).questions, [hostQuestion]);
   });
 
   test("keeps the user's vote without its user", async () => {

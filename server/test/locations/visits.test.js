@@ -78,9 +78,9 @@ describe('versions', () => {
     const { location } = (await visitNewLocation([])).snapshot;
     await publishChair(location);
 
-    const latecomer = await joinLocation(await server.createUser(), location.id);
+    const lateJoiner = await joinLocation(await server.createUser(), location.id);
 
-    assert.deepEqual(latecomer.snapshot.layout.objects, []);
+    assert.deepEqual(lateJoiner.snapshot.layout.objects, []);
   });
 
   test('gives an empty session the new version', async () => {

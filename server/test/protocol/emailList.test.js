@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as fc from 'fast-check';
+import * as fastCheck from 'fast-check';
 import { getEmailListError, parseEmailList } from '#protocol/emailList.js';
 
 const PROPERTY_OPTIONS = { seed: 9, numRuns: 300 };
@@ -74,32 +74,40 @@ test('returns an error for more than maxCount addresses', () => {
 });
 
 test('recovers any addresses from any mix of formats and separators', () => {
-  const entryArbitrary = fc.record({
-    email: fc.stringMatching(
+  const entryArbitrary = fastCheck.record({
+    email: fastCheck.stringMatching(
       /^[a-z0-9]{1,8}([.'+_-][a-z0-9]{1,8})?@([a-z]{1,8}\.){1,2}[a-z]{2,6}$/,
     ),
-    template: fc.constantFrom('%', '<%>', 'Ana K <%>', '"K, Ana" <%>', 'mailto:%', 'Ana\t%', '"%"'),
-    separator: fc.constantFrom(',', '; ', '\n', '\r\n', '\t', ' '),
-    isUpperCase: fc.boolean(),
+    template: fastCheck.constantFrom(
+      '%',
+      '<%>',
+      'Ana K <%>',
+      '"K, Ana" <%>',
+      'mailto:%',
+      'Ana\t%',
+      '"%"',
+    ),
+    separator: fastCheck.constantFrom(',', '; ', '\n', '\r\n', '\t', ' '),
+    isUpperCase: fastCheck.boolean(),
   });
   const formatEntry = ({ email, template, separator, isUpperCase }) =>
     template.replace('%', isUpperCase ? email.toUpperCase() : email) + separator;
 
-  const property = fc.property(fc.array(entryArbitrary), (entries) => {
+  const property = fastCheck.property(fastCheck.array(entryArbitrary), (entries) => {
     const { emails, invalidEntries } = parseEmailList(entries.map(formatEntry).join(''));
     assert.deepEqual(emails, [...new Set(entries.map(({ email }) => email))]);
     assert.deepEqual(invalidEntries, []);
   });
 
-  fc.assert(property, PROPERTY_OPTIONS);
+  fastCheck.assert(property, PROPERTY_OPTIONS);
 });
 
 test('returns the same addresses when its own output is parsed again', () => {
-  const unit = fc.constantFrom(...'aB@.,"<> \n\'-_?/', 'example.com', 'mailto:', 'www.');
-  const property = fc.property(fc.string({ unit, size: 'medium' }), (text) => {
+  const unit = fastCheck.constantFrom(...'aB@.,"<> \n\'-_?/', 'example.com', 'mailto:', 'www.');
+  const property = fastCheck.property(fastCheck.string({ unit, size: 'medium' }), (text) => {
     const { emails } = parseEmailList(text);
     assert.deepEqual(parseEmailList(emails.join('\n')).emails, emails);
   });
 
-  fc.assert(property, PROPERTY_OPTIONS);
+  fastCheck.assert(property, PROPERTY_OPTIONS);
 });

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as fc from 'fast-check';
+import * as fastCheck from 'fast-check';
 import { filterAiReply } from '#protocol/characters.js';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 1000 };
 
-const characterArbitrary = fc.constantFrom(...'AAABIIÉΣİǅẞaiσςßŉı   ..!?#"1会😀\n');
-const replyArbitrary = fc.oneof(
-  fc.string({ unit: characterArbitrary }),
-  fc.string({ unit: characterArbitrary, minLength: 480, maxLength: 700, size: 'max' }),
-  fc.string({ unit: 'grapheme' }),
+const characterArbitrary = fastCheck.constantFrom(...'AAABIIÉΣİǅẞaiσςßŉı   ..!?#"1会😀\n');
+const replyArbitrary = fastCheck.oneof(
+  fastCheck.string({ unit: characterArbitrary }),
+  fastCheck.string({ unit: characterArbitrary, minLength: 480, maxLength: 700, size: 'max' }),
+  fastCheck.string({ unit: 'grapheme' }),
 );
 
 const EXAMPLES = [
@@ -36,8 +36,8 @@ for (const [title, reply, expected] of EXAMPLES) {
 }
 
 test('is idempotent', () => {
-  fc.assert(
-    fc.property(replyArbitrary, (reply) => {
+  fastCheck.assert(
+    fastCheck.property(replyArbitrary, (reply) => {
       assert.equal(filterAiReply(filterAiReply(reply)), filterAiReply(reply));
     }),
     PROPERTY_OPTIONS,
@@ -45,8 +45,8 @@ test('is idempotent', () => {
 });
 
 test('returns at most 500 code points and no "#"', () => {
-  fc.assert(
-    fc.property(replyArbitrary, (reply) => /^[^#]{0,500}$/u.test(filterAiReply(reply))),
+  fastCheck.assert(
+    fastCheck.property(replyArbitrary, (reply) => /^[^#]{0,500}$/u.test(filterAiReply(reply))),
     PROPERTY_OPTIONS,
   );
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as fc from 'fast-check';
+import * as fastCheck from 'fast-check';
 import {
   createPositionTable,
   decodePositions,
@@ -13,12 +13,16 @@ import { normalizeAngle } from '#protocol/shapes.js';
 const PROPERTY_OPTIONS = { seed: 1 };
 
 function createPoseArbitrary(maxValue) {
-  const value = fc.integer({ min: -1e6, max: 1e6 }).map((integer) => (integer / 1e6) * maxValue);
-  return fc.record({ x: value, y: value, z: value, yaw: value });
+  const value = fastCheck
+    .integer({ min: -1e6, max: 1e6 })
+    .map((integer) => (integer / 1e6) * maxValue);
+  return fastCheck.record({ x: value, y: value, z: value, yaw: value });
 }
 
-const poseArbitrary = fc.oneof(createPoseArbitrary(0.4), createPoseArbitrary(327));
-const tickArbitrary = fc.array(fc.tuple(fc.integer({ min: 0, max: 99 }), poseArbitrary));
+const poseArbitrary = fastCheck.oneof(createPoseArbitrary(0.4), createPoseArbitrary(327));
+const tickArbitrary = fastCheck.array(
+  fastCheck.tuple(fastCheck.integer({ min: 0, max: 99 }), poseArbitrary),
+);
 
 function createTable(poses) {
   const table = createPositionTable();
@@ -27,8 +31,8 @@ function createTable(poses) {
 }
 
 test('a receiver that decodes every frame has exactly the table of the sender', () => {
-  fc.assert(
-    fc.property(fc.array(tickArbitrary), (ticks) => {
+  fastCheck.assert(
+    fastCheck.property(fastCheck.array(tickArbitrary), (ticks) => {
       const senderTable = createPositionTable();
       const receiverTable = createPositionTable();
       for (const poses of ticks) {
@@ -44,8 +48,8 @@ test('a receiver that decodes every frame has exactly the table of the sender', 
 });
 
 test('a frame needs no escaping in JSON', () => {
-  fc.assert(
-    fc.property(tickArbitrary, (poses) => {
+  fastCheck.assert(
+    fastCheck.property(tickArbitrary, (poses) => {
       const frame = encodePositions(createPositionTable(), createTable(poses));
       assert.equal(JSON.stringify(frame), `"${frame}"`);
     }),
@@ -54,8 +58,8 @@ test('a frame needs no escaping in JSON', () => {
 });
 
 test('quantisation changes a pose by at most half a step', () => {
-  fc.assert(
-    fc.property(poseArbitrary, (pose) => {
+  fastCheck.assert(
+    fastCheck.property(poseArbitrary, (pose) => {
       const actual = readPose(createTable([[0, pose]]), 0);
       for (const axis of ['x', 'y', 'z']) assert.ok(Math.abs(actual[axis] - pose[axis]) < 0.0051);
       assert.ok(Math.abs(normalizeAngle(actual.yaw - pose.yaw)) < 0.0123);
