@@ -20,7 +20,7 @@ const GUEST_NAMES = [
 ];
 
 /** Connects guests with different names and avatars to an event, each on a socket. */
-export async function joinScriptedGuests(server, event, guestCount) {
+export async function joinScriptedGuests(server, event, guestCount, names = GUEST_NAMES) {
   const guests = [];
   for (let index = 0; index < guestCount; index += 1) {
     const pickOption = (options, step = 1) => options[Math.floor(index * step) % options.length];
@@ -32,10 +32,7 @@ export async function joinScriptedGuests(server, event, guestCount) {
       outfitColor: pickOption(OUTFIT_COLORS, 0.7),
     };
     guests.push(
-      await joinEvent(
-        await server.createUser({ displayName: pickOption(GUEST_NAMES), avatar }),
-        event,
-      ),
+      await joinEvent(await server.createUser({ displayName: pickOption(names), avatar }), event),
     );
   }
   return guests;
