@@ -8,7 +8,11 @@ export function ApartmentScreen() {
   const flagsQuery = useFlagsQuery();
   return (
     <StackScreen title="Apartment" scroll={false}>
-      <QueryState query={flagsQuery} skeleton={<DetailSkeleton />}>
+      <QueryState
+        query={flagsQuery}
+        skeleton={<DetailSkeleton />}
+        errorTitle="The apartment didn't load"
+      >
         {(flags) => <ApartmentOverview isEnabled={flags.apartment} />}
       </QueryState>
     </StackScreen>

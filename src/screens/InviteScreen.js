@@ -14,7 +14,7 @@ export function InviteScreen({ navigation, route }) {
   const query = useInviteQuery(token);
   const isUnusable = token === null || query.error?.code === 'not_found';
   return (
-    <StackScreen title="You're invited" scroll={false}>
+    <StackScreen title={isUnusable ? 'Invite' : "You're invited"} scroll={false}>
       {isUnusable ? (
         <EmptyState
           icon="link-variant-off"

@@ -23,6 +23,7 @@ export function ManageScreen() {
       <QueryState
         query={summaryQuery}
         skeleton={<ListSkeleton rowCount={6} leadingSize={sizes.iconTile} />}
+        errorTitle="The overview didn't load"
       >
         {(summary) => <ManageMenu role={role} summary={summary} />}
       </QueryState>

@@ -1,5 +1,4 @@
-import { LiveSessionsSection } from '../components/explore/LiveSessionsSection.js';
-import { LocationResultsSection } from '../components/explore/LocationResultsSection.js';
+import { SearchResults } from '../components/explore/SearchResults.js';
 import { EmptyState } from '../components/ui/EmptyState.js';
 import { SearchField } from '../components/ui/SearchField.js';
 import { StackScreen } from '../components/ui/StackScreen.js';
@@ -13,10 +12,7 @@ export function SearchScreen() {
       toolbar={<SearchField autoFocus label="Search places and sessions" {...fieldProps} />}
     >
       {search ? (
-        <>
-          <LiveSessionsSection search={search} />
-          <LocationResultsSection search={search} />
-        </>
+        <SearchResults search={search} />
       ) : (
         <EmptyState
           icon="magnify"

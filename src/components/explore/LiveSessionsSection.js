@@ -8,11 +8,11 @@ import { PagedGroup } from '../ui/PagedGroup.js';
 import { Section } from '../ui/Section.js';
 import { Text } from '../ui/Text.js';
 
-const PAGE_SIZE = 8;
+export const SESSION_PAGE_SIZE = 8;
 
 /** The open sessions that the user may see. `search` matches their titles and locations. */
 export function LiveSessionsSection({ search }) {
-  const query = useLiveSessionsQuery({ search, limit: PAGE_SIZE });
+  const query = useLiveSessionsQuery({ search, limit: SESSION_PAGE_SIZE });
   const isOffline = useIsOffline();
   const joinFlow = useJoinFlow();
   return (

@@ -37,7 +37,11 @@ export function LocationRows(groupProps) {
         }
       >
         {!isOffline && (
-          <Text variant="metadata">{formatPeople(location.participantCount)} here</Text>
+          <Text variant="metadata">
+            {location.participantCount > 0
+              ? `${formatPeople(location.participantCount)} here`
+              : 'Nobody here yet'}
+          </Text>
         )}
       </ListRow>
     );

@@ -26,6 +26,7 @@ export function ProfileHeader() {
           <HeaderTitle
             variant={user.displayName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
             title={user.displayName}
+            titleLineCount={3}
             subtitle={describeOccupation({ jobTitle, organisationName })}
           />
           <Badge label={user.tier.toUpperCase()} />

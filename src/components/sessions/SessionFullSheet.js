@@ -16,8 +16,8 @@ export function SessionFullSheet({ session, isRetrying, onRetry, visible, onClos
       }
     >
       <Text>
-        Every place in {session.title} is taken. You can join when someone leaves or the host makes
-        more room.
+        Every place in “{session.title}” is taken. You can join when someone leaves or the host
+        makes more room.
       </Text>
     </Sheet>
   );

@@ -5,10 +5,16 @@ import { Text } from './Text.js';
 const TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: maxFontScales.control };
 
 /** A screen's title and subtitle on the violet header. */
-export function HeaderTitle({ title, subtitle, variant = 'title' }) {
+export function HeaderTitle({ title, titleLineCount = 2, subtitle, variant = 'title' }) {
   return (
     <View style={styles.texts}>
-      <Text role="heading" variant={variant} color={colors.onBrand} {...TEXT_PROPS}>
+      <Text
+        role="heading"
+        variant={variant}
+        color={colors.onBrand}
+        {...TEXT_PROPS}
+        numberOfLines={titleLineCount}
+      >
         {title}
       </Text>
       {Boolean(subtitle) && (

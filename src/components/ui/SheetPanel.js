@@ -46,7 +46,10 @@ export function SheetPanel({
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.container, { paddingTop: insets.top + spacing.large }]}
+        style={[
+          styles.container,
+          { paddingTop: insets.top + (isLandscape ? spacing.small : spacing.large) },
+        ]}
       >
         <Animated.View
           role="dialog"

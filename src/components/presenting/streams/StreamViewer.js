@@ -69,7 +69,12 @@ function FullScreenStream({ stream, badges, actions }) {
     >
       {details.item && <ReportContentButton variant="world" item={details.item} />}
       {stopStream && (
-        <IconButton variant="world" icon="stop" label="Stop showing" onPress={stopStream} />
+        <IconButton
+          variant="world"
+          icon="stop-circle-outline"
+          label="Stop showing"
+          onPress={stopStream}
+        />
       )}
       {toggleButton}
     </TopBar>

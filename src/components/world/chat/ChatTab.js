@@ -1,4 +1,5 @@
 import { FlatList, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../ui/EmptyState.js';
 import { MessageField } from '../../ui/MessageField.js';
 import { ScrollBody } from '../../ui/ScrollBody.js';
@@ -10,6 +11,7 @@ import { MessageRow } from './MessageRow.js';
 export function ChatTab({ chatForm }) {
   const messages = useWorldSelector(selectMessages);
   const ownUserId = useWorldSelector(selectOwnParticipant)?.userId;
+  const insets = useSafeAreaInsets();
 
   function renderMessage({ item: message }) {
     return (
@@ -37,6 +39,7 @@ export function ChatTab({ chatForm }) {
           data={[...messages].reverse()}
           renderItem={renderMessage}
           keyboardShouldPersistTaps="handled"
+          style={!chatForm && { marginBottom: insets.bottom }}
         />
       )}
     </ScrollBody>

@@ -3,7 +3,8 @@ import { colors, maxFontScales, radii, sizes, spacing } from '../../../global/th
 import { IconButton } from '../../ui/IconButton.js';
 import { Text } from '../../ui/Text.js';
 
-const MAX_TITLE_WIDTH = 320;
+/** In landscape, the title ends before the centre of the scene. */
+const MAX_TITLE_WIDTH = 256;
 
 /** A back button and a title over a scene. `badges` precede the subtitle; `children` are buttons. */
 export function TopBar({ title, subtitle, badges, backLabel, onBack, children }) {
