@@ -33,13 +33,13 @@ describe('positions', () => {
     assert.deepEqual(host.getPose(nonHost.user.id), POSE);
   });
 
-  test('includes current positions in the snapshot of a latecomer', async () => {
+  test('includes current positions in the snapshot of a late joiner', async () => {
     const { session, host } = await startHostedSession(server);
     await host.moveTo(POSE);
 
-    const latecomer = await joinSession(await server.createUser(), session);
+    const lateJoiner = await joinSession(await server.createUser(), session);
 
-    assert.deepEqual(latecomer.getPose(host.user.id), POSE);
+    assert.deepEqual(lateJoiner.getPose(host.user.id), POSE);
   });
 
   test("gives a snapshot's participant the session id, join time and position", async () => {
