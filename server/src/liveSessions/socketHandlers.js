@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { CLIENT_EVENTS } from '#protocol/socketEvents.js';
 import { handleSocketEvent } from '../realtime/socketEvents.js';
 import { claimReservation } from './claimReservation.js';
-import { createJoinQueue } from './joinQueue.js';
 import { leaveSession } from './leaveSession.js';
 import { setSeat } from './seats.js';
 import { handleSessionEvent } from './sessionEvents.js';
@@ -18,15 +17,13 @@ function runInSocketOrder(socket, callback) {
 }
 
 export function registerSessionSocketHandlers(context) {
-  const joinQueue = createJoinQueue(context);
-
   handleSocketEvent(
     context,
     CLIENT_EVENTS.sessionJoin,
     joinSchema,
     ({ socket, payload, acknowledge }) =>
       runInSocketOrder(socket, () =>
-        claimReservation(context, joinQueue, { socket, sessionId: payload.sessionId, acknowledge }),
+        claimReservation(context, socket, payload.sessionId, acknowledge),
       ),
   );
 

@@ -1,30 +1,37 @@
-/** Counts the connections and valid reservations of everyone but the host and `userId`. */
-export async function countOtherNonHosts(database, { session, userId, now }) {
-  const { count } = await database.queryOne(
-    `SELECT count(*) FROM participants
-     WHERE session_id = $1 AND user_id <> $2 AND user_id IS DISTINCT FROM $3
-       AND (node_id IS NOT NULL OR reservation_expires_at > $4)`,
-    [session.id, userId, session.hostId, now],
+/** Returns everyone who has a connection or a valid reservation, and the banned among `userIds`. */
+export function findAdmissionState(database, { sessionId, userIds, now }) {
+  return database.queryOne(
+    `SELECT
+       ARRAY(
+         SELECT user_id FROM participants
+         WHERE session_id = $1 AND (node_id IS NOT NULL OR reservation_expires_at > $3)
+       ) AS participant_ids,
+       ARRAY(SELECT user_id FROM session_bans WHERE session_id = $1 AND user_id = ANY ($2)) AS banned_ids`,
+    [sessionId, userIds, now],
   );
-  return count;
 }
 
 /** Leaves the row of a connected user unchanged. */
-export function upsertReservation(database, { sessionId, userId, expiresAt }) {
+export function upsertReservations(database, { sessionId, userIds, expiresAt }) {
   return database.query(
-    `INSERT INTO participants (session_id, user_id, reservation_expires_at) VALUES ($1, $2, $3)
+    `INSERT INTO participants (session_id, user_id, reservation_expires_at)
+     SELECT $1, user_id, $3 FROM unnest($2::uuid[]) AS user_id
      ON CONFLICT (session_id, user_id) DO UPDATE SET reservation_expires_at = $3
        WHERE participants.node_id IS NULL`,
-    [sessionId, userId, expiresAt],
+    [sessionId, userIds, expiresAt],
   );
 }
 
+export function upsertReservation(database, { userId, ...reservation }) {
+  return upsertReservations(database, { ...reservation, userIds: [userId] });
+}
+
 /** The reservation sweep then deletes them. */
-export function expireOtherReservations(database, { sessionId, userId, now }) {
+export function expireOtherReservations(database, { sessionId, userIds, now }) {
   return database.query(
     `UPDATE participants SET reservation_expires_at = $3
-     WHERE user_id = $2 AND session_id <> $1 AND reservation_expires_at > $3`,
-    [sessionId, userId, now],
+     WHERE user_id = ANY ($2) AND session_id <> $1 AND reservation_expires_at > $3`,
+    [sessionId, userIds, now],
   );
 }
 

@@ -36,6 +36,11 @@ describe('concurrent joins', () => {
     return { host, nonHosts };
   }
 
+  async function getJoinStatuses(users, session) {
+    const responses = await Promise.all(users.map((user) => requestJoin(user, session)));
+    return responses.map(({ status }) => status);
+  }
+
   function getPosesByUserId({ getParticipants, getPose }) {
     return new Map(getParticipants().map(({ userId }) => [userId, getPose(userId)]));
   }
@@ -53,6 +58,21 @@ describe('concurrent joins', () => {
 
     for (const nonHost of nonHosts)
       assert.deepEqual(getPosesByUserId(nonHost), getPosesByUserId(host));
+  });
+
+  test('refuses the REST join of only the banned user', async () => {
+    const { session, user: host } = await startSession();
+    const users = await Promise.all(Array.from({ length: 5 }, () => server.createUser()));
+    await host.post(`/sessions/${session.id}/bans`).send({ userId: users[3].id });
+
+    assert.deepEqual(await getJoinStatuses(users, session), [200, 200, 200, 403, 200]);
+  });
+
+  test('accepts repeated REST joins of one user', async () => {
+    const { session } = await startSession();
+    const user = await server.createUser();
+
+    assert.deepEqual(await getJoinStatuses([user, user, user], session), [200, 200, 200]);
   });
 
   test('keeps one of two sockets of the same user', async () => {
