@@ -35,6 +35,10 @@ const MAX_RUN_LENGTH = Math.floor(RADIX / RECORD_TYPES.length);
 
 /** The largest magnitude for each digit count. A delta is stored with this value added. */
 const MAX_DELTAS = [0, 1, 2, 3].map((digitCount) => (RADIX ** digitCount - 1) / 2);
+const SINGLE_DIGIT_DELTA_BY_CHAR_CODE = Int8Array.from(
+  VALUE_BY_CHAR_CODE,
+  (value) => value - MAX_DELTAS[1],
+);
 
 export function createPositionTable() {
   return new Int16Array(MAX_PARTICIPANTS * POSITION_STRIDE);
@@ -123,22 +127,26 @@ function decodeRecord(frame, startIndex, digitCounts, table, offset) {
 
 /** Applies `frame` to `table` in place. */
 export function decodePositions(frame, table) {
+  // Hermes has no JIT compiler, so the loops read local variables and decode common records inline.
+  const deltaByCharCode = SINGLE_DIGIT_DELTA_BY_CHAR_CODE;
+  const stride = POSITION_STRIDE;
   let offset = 0;
   let index = 0;
   while (index < frame.length) {
     const header = VALUE_BY_CHAR_CODE[frame.charCodeAt(index++)];
     const type = Math.floor(header / MAX_RUN_LENGTH);
-    const endOffset = offset + ((header % MAX_RUN_LENGTH) + 1) * POSITION_STRIDE;
-    if (type === UNCHANGED_TYPE) offset = endOffset;
+    const endOffset = offset + ((header % MAX_RUN_LENGTH) + 1) * stride;
 
-    for (; offset < endOffset; offset += POSITION_STRIDE) {
-      if (type === PLANAR_TYPE) {
-        // The most common record is decoded inline, because Hermes has no JIT compiler.
-        table[offset] += VALUE_BY_CHAR_CODE[frame.charCodeAt(index++)] - MAX_DELTAS[1];
-        table[offset + 2] += VALUE_BY_CHAR_CODE[frame.charCodeAt(index++)] - MAX_DELTAS[1];
-      } else {
-        index = decodeRecord(frame, index, RECORD_TYPES[type], table, offset);
+    if (type === UNCHANGED_TYPE) {
+      offset = endOffset;
+    } else if (type === PLANAR_TYPE) {
+      for (; offset < endOffset; offset += stride, index += 2) {
+        table[offset] += deltaByCharCode[frame.charCodeAt(index)];
+        table[offset + 2] += deltaByCharCode[frame.charCodeAt(index + 1)];
       }
+    } else {
+      for (; offset < endOffset; offset += stride)
+        index = decodeRecord(frame, index, RECORD_TYPES[type], table, offset);
     }
   }
 }
