@@ -16,11 +16,11 @@ async function replacePreviousParticipant(context, liveSession, connection) {
 }
 
 function addParticipant(liveSession, socket, { participantIndex, role, joinedAt, seatId }) {
-  const { user, positionChannel } = socket.data;
+  const { user, sessionChannel } = socket.data;
   const participant = {
     liveSession,
     socket,
-    positionChannel,
+    sessionChannel,
     hasSnapshot: false,
     joinedAt,
     pose: null,

@@ -48,7 +48,6 @@ export async function removeLiveParticipant(context, participant, reason) {
   const { row, isAnnounced } = LEAVE_REASONS[reason];
   liveSession.participants.delete(state.userId);
   socket.data.participant = null;
-  socket.leave(liveSession.roomName);
   socket.leave(PARTICIPANTS_ROOM);
   if (isAnnounced) socket.emit(SERVER_EVENTS.sessionClosed, { sessionId: liveSession.id, reason });
   broadcastParticipants(liveSession, { removedIndexes: [state.participantIndex] });

@@ -34,8 +34,7 @@ async function loadLiveSession(context, liveSession) {
 /** Like `withLiveSession`, and first loads the session on this node if it is not live. */
 export async function withLoadedSession(context, sessionId, callback) {
   const { liveSessions } = context;
-  if (!liveSessions.has(sessionId))
-    liveSessions.set(sessionId, createLiveSession(context, sessionId));
+  if (!liveSessions.has(sessionId)) liveSessions.set(sessionId, createLiveSession(sessionId));
   const liveSession = liveSessions.get(sessionId);
 
   return liveSession.mutex.runExclusive(async () => {

@@ -2,6 +2,7 @@ import { EventEmitter } from 'node:events';
 import { Mutex } from 'async-mutex';
 import { createPositionTable } from '#protocol/positions.js';
 import { SERVER_EVENTS } from '#protocol/socketEvents.js';
+import { encodeEvent } from '../realtime/sessionChannel.js';
 
 /**
  * What every participant receives about a participant. Features add fields with `updateParticipant`.
@@ -23,8 +24,8 @@ import { SERVER_EVENTS } from '#protocol/socketEvents.js';
  * @property {LiveSession} liveSession
  * @property {Date} joinedAt
  * @property {import('socket.io').Socket} socket `socket.data.user` is the current user.
- * @property {import('../realtime/positionChannel.js').PositionChannel} positionChannel
- * @property {boolean} hasSnapshot Position frames are sent only after the snapshot.
+ * @property {import('../realtime/sessionChannel.js').SessionChannel} sessionChannel
+ * @property {boolean} hasSnapshot Broadcasts are sent only after the snapshot.
  * @property {import('#protocol/layout.js').Pose} pose
  * @property {Set<string>} [voiceBlockedUserIds] Set by `setVoiceBlocks`.
  * @property {Set<string>} blockedUserIds Whom the user has blocked. Set in `participantJoined`.
@@ -48,8 +49,7 @@ import { SERVER_EVENTS } from '#protocol/socketEvents.js';
  */
 
 /** @returns {LiveSession} */
-export function createLiveSession({ io }, sessionId) {
-  const roomName = `session:${sessionId}`;
+export function createLiveSession(sessionId) {
   return {
     id: sessionId,
     epoch: 0,
@@ -61,18 +61,15 @@ export function createLiveSession({ io }, sessionId) {
     broadcastPositions: createPositionTable(),
     mutex: new Mutex(),
     events: new EventEmitter(),
-    roomName,
-    // Without `local`, every broadcast would be a PostgreSQL NOTIFY.
-    room: io.local.to(roomName),
   };
 }
 
 /** Sends an event to the participants of a session. */
 export function broadcastEvent(liveSession, eventName, payload, { excludedUserIds = [] } = {}) {
-  const excludedSocketIds = excludedUserIds
-    .filter((userId) => liveSession.participants.has(userId))
-    .map((userId) => liveSession.participants.get(userId).socket.id);
-  liveSession.room.except(excludedSocketIds).emit(eventName, payload);
+  const event = encodeEvent(eventName, payload);
+  for (const [userId, { hasSnapshot, sessionChannel }] of liveSession.participants) {
+    if (hasSnapshot && !excludedUserIds.includes(userId)) sessionChannel.sendEvent(event);
+  }
   liveSession.events.emit('broadcast', eventName, payload);
 }
 

@@ -1,8 +1,7 @@
 import { containsPoint, findActiveRegion } from '#protocol/layout.js';
 import { encodePositions, writePose } from '#protocol/positions.js';
 import { SERVER_EVENTS } from '#protocol/socketEvents.js';
-import { encodeFramePacket } from '../realtime/positionChannel.js';
-import { updateParticipant } from './liveSession.js';
+import { broadcastEvent, updateParticipant } from './liveSession.js';
 
 function isFinitePose(pose) {
   return (
@@ -42,11 +41,7 @@ function broadcastPositions(liveSession) {
   const frame = encodePositions(liveSession.broadcastPositions, liveSession.positions);
   if (frame === '') return;
   liveSession.broadcastPositions.set(liveSession.positions);
-  const packet = encodeFramePacket(frame);
-  for (const { hasSnapshot, positionChannel } of liveSession.participants.values()) {
-    if (hasSnapshot) positionChannel.sendFrame(frame, packet);
-  }
-  liveSession.events.emit('broadcast', SERVER_EVENTS.positions, frame);
+  broadcastEvent(liveSession, SERVER_EVENTS.positions, frame);
 }
 
 /**
@@ -56,7 +51,7 @@ function broadcastPositions(liveSession) {
  */
 export function setPoses(liveSession, assignments) {
   for (const { participant, pose } of assignments) {
-    participant.positionChannel.discardPose();
+    participant.sessionChannel.discardPose();
     storePose(participant, pose);
   }
   broadcastPositions(liveSession);
@@ -73,8 +68,8 @@ export function teleportParticipants(liveSession, assignments) {
 
 export function runTick(liveSession) {
   for (const participant of liveSession.participants.values()) {
-    participant.positionChannel.closeIfStalled();
-    const pose = participant.positionChannel.takePose();
+    participant.sessionChannel.closeIfStalled();
+    const pose = participant.sessionChannel.takePose();
     if (!canMoveTo(participant, pose)) continue;
     storePose(participant, pose);
     applyRegions(participant);

@@ -41,7 +41,7 @@ export async function sendSnapshot(context, participant, send) {
     liveSession,
     participant,
   });
-  if (socket.connected) socket.join([liveSession.roomName, PARTICIPANTS_ROOM]);
+  if (socket.connected) socket.join(PARTICIPANTS_ROOM);
   participant.hasSnapshot = true;
   send(
     Object.assign(

@@ -3,7 +3,7 @@ import { authenticateSocket } from '../auth/socketAuthentication.js';
 import { leaveSession } from '../liveSessions/leaveSession.js';
 import { ApiError, toApiError } from '../platform/errors.js';
 import { createConnectionLimits, createFloodDetector } from './connectionLimits.js';
-import { PositionChannel } from './positionChannel.js';
+import { SessionChannel } from './sessionChannel.js';
 import { getUserRoom } from './rooms.js';
 
 /** Bounds the work that one socket can queue on a session's mutex. */
@@ -11,8 +11,8 @@ const MAX_PENDING_EVENTS = 20;
 
 function listenForEvents(context, socket, handleFlood) {
   const countEvent = createFloodDetector(handleFlood);
-  const positionChannel = new PositionChannel(socket, countEvent);
-  socket.data.positionChannel = positionChannel;
+  const sessionChannel = new SessionChannel(socket, countEvent);
+  socket.data.sessionChannel = sessionChannel;
   let pendingEventCount = 0;
 
   async function dispatchEvent(eventName, eventArguments) {
@@ -39,7 +39,7 @@ function listenForEvents(context, socket, handleFlood) {
   socket.onAny((eventName, ...eventArguments) => {
     countEvent();
     if (socket.disconnected) return;
-    if (eventName === CLIENT_EVENTS.position) positionChannel.receivePose(eventArguments[0]);
+    if (eventName === CLIENT_EVENTS.position) sessionChannel.receivePose(eventArguments[0]);
     else dispatchEvent(eventName, eventArguments);
   });
 }

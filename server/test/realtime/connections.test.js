@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { describe, test } from 'node:test';
 import { io } from 'socket.io-client';
-import { setPoses } from '../../src/liveSessions/positions.js';
+import { broadcastEvent } from '../../src/liveSessions/liveSession.js';
 import { FLOOD_COOLDOWN_MS, MAX_SOCKETS_PER_USER } from '../../src/realtime/connectionLimits.js';
-import { MAX_QUEUED_PACKETS } from '../../src/realtime/positionChannel.js';
+import { MAX_QUEUED_PACKETS } from '../../src/realtime/sessionChannel.js';
+import { encodeTextFrame, findWebSocket } from '../../src/realtime/webSocketServer.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { requestJoin, startHostedSession } from '../support/testSessions.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -101,7 +102,7 @@ describe('floods', () => {
   });
 });
 
-describe('position channel', () => {
+describe('session channel', () => {
   async function joinWithLongPolling(testContext, session) {
     const user = await server.createUser();
     await requestJoin(user, session);
@@ -115,20 +116,41 @@ describe('position channel', () => {
     return { user, socket };
   }
 
-  test('sends a frame after the events that were queued before it', async () => {
-    const { nonHost } = await startHostedSession(server);
+  test("keeps broadcasts in order with Socket.IO's own packets", async () => {
+    const { session, nonHost } = await startHostedSession(server);
+    const liveSession = server.context.liveSessions.get(session.id);
     const serverSocket = getServerSocket(nonHost);
-    const { participant } = serverSocket.data;
-    const eventNames = [];
-    for (const eventName of ['first', 'second', 'positions'])
-      nonHost.socket.on(eventName, () => eventNames.push(eventName));
 
-    serverSocket.emit('first');
-    serverSocket.emit('second');
-    setPoses(participant.liveSession, [{ participant, pose: POSE }]);
-    await waitUntil(() => eventNames.length === 3);
+    broadcastEvent(liveSession, 'number', 1);
+    serverSocket.emit('number', 2);
+    broadcastEvent(liveSession, 'number', 3);
+    // Socket.IO queues this packet until the write of its previous one is confirmed.
+    serverSocket.emit('number', 4);
+    broadcastEvent(liveSession, 'number', 5);
+    await nonHost.request('unknown');
 
-    assert.deepEqual(eventNames, ['first', 'second', 'positions']);
+    assert.deepEqual(nonHost.getEvents('number'), [1, 2, 3, 4, 5]);
+  });
+
+  const CHARACTER_COUNTS_BY_LENGTH_FIELD = { '7-bit': 10, '16-bit': 1000, '64-bit': 40_000 };
+  for (const [lengthField, characterCount] of Object.entries(CHARACTER_COUNTS_BY_LENGTH_FIELD)) {
+    test(`broadcasts non-ASCII text in a WebSocket frame with a ${lengthField} length`, async () => {
+      const { session, nonHost } = await startHostedSession(server);
+      const text = 'č'.repeat(characterCount);
+
+      broadcastEvent(server.context.liveSessions.get(session.id), 'text', text);
+
+      assert.equal(await nonHost.waitForEvent('text'), text);
+    });
+  }
+
+  test('writes no frame to a WebSocket that is closing', async () => {
+    const user = await server.createUser();
+    const webSocket = findWebSocket(getServerSocket(await user.connect()));
+
+    webSocket.close();
+
+    assert.equal(webSocket.writeFrame(encodeTextFrame('text')), false);
   });
 
   test('drops a position packet that is not valid JSON', async () => {

@@ -1,9 +1,9 @@
 /**
- * Positions are nearly all of a node's messages, and Socket.IO's layers are a large part of their
- * CPU time. This module reads and writes the same packets directly on the WebSocket.
+ * Positions and session broadcasts are nearly all of a node's messages, and Socket.IO's layers are a
+ * large part of their CPU time. This module reads and writes the same packets on the WebSocket.
  */
-import { CLIENT_EVENTS, SERVER_EVENTS } from '#protocol/socketEvents.js';
-import { findWebSocket } from './webSocketServer.js';
+import { CLIENT_EVENTS } from '#protocol/socketEvents.js';
+import { encodeTextFrame, findWebSocket } from './webSocketServer.js';
 
 /** Engine.IO's `message` type, then Socket.IO's `EVENT` type. A JSON array follows. */
 const EVENT_PACKET_PREFIX = '42';
@@ -27,12 +27,14 @@ function parsePositionPacket(packet) {
   }
 }
 
-export function encodeFramePacket(frame) {
-  return Buffer.from(EVENT_PACKET_PREFIX + JSON.stringify([SERVER_EVENTS.positions, frame]));
+/** Returns the argument of `sendEvent`. `payload` cannot hold binary data. */
+export function encodeEvent(eventName, payload) {
+  const packet = EVENT_PACKET_PREFIX + JSON.stringify([eventName, payload]);
+  return { eventName, payload, frameBytes: encodeTextFrame(packet) };
 }
 
-/** Carries one socket's `position` and `positions` events. */
-export class PositionChannel {
+/** Carries one socket's `position` events and its session's broadcasts. */
+export class SessionChannel {
   #socket;
   #webSocket;
   #countEvent;
@@ -76,11 +78,10 @@ export class PositionChannel {
     return pose;
   }
 
-  /** `packet` is `encodeFramePacket(frame)`. It never overtakes a packet that Socket.IO has queued. */
-  sendFrame(frame, packet) {
-    const isWritable = this.#queuedPacketCount === 0 && this.#webSocket?.bufferedAmount === 0;
-    if (isWritable) this.#webSocket.send(packet, { binary: false });
-    else if (this.#socket.connected) this.#socket.emit(SERVER_EVENTS.positions, frame);
+  /** The event never overtakes a packet that Socket.IO has queued. */
+  sendEvent({ eventName, payload, frameBytes }) {
+    const isWritten = this.#queuedPacketCount === 0 && this.#webSocket?.writeFrame(frameBytes);
+    if (!isWritten && this.#socket.connected) this.#socket.emit(eventName, payload);
   }
 
   closeIfStalled() {
