@@ -9,12 +9,16 @@ import {
   joinSession,
 } from '../../server/test/support/testSessions.js';
 import { getButton } from '../support/appActions.js';
-import { expect, test } from '../support/fixtures.js';
-import { countMeshes } from '../support/presentingActions.js';
-import { waitForWorld } from '../support/worldActions.js';
-import { STILL_CANVAS } from '../support/worldCanvas.js';
-import { captureScreen } from './captureScreen.js';
+import { test } from '../support/fixtures.js';
+import {
+  getPoseInFront,
+  getWorldState,
+  teleportTo,
+  waitForWorld,
+} from '../support/worldActions.js';
+import { ALL_VIEWPORTS, captureScreen } from './captureScreen.js';
 import { captureWorld } from './captureWorld.js';
+import { SCENE_CANVAS, waitForObjects } from './sceneCanvas.js';
 
 const LOCATION_NAME = 'Kestrel Expo';
 const MODEL_POSITION = { x: 0.8, z: 12 };
@@ -39,13 +43,9 @@ async function startExpoSession(server) {
   return host;
 }
 
-function waitForProps(page) {
-  return expect.poll(() => countMeshes(page, 'prop')).toBeGreaterThanOrEqual(4);
-}
-
 test('A built world in a live session', async ({ openApp, server }) => {
   const host = await startExpoSession(server);
-  const page = await openApp(await signInAs(server, 'sam@visitor.example'), STILL_CANVAS);
+  const page = await openApp(await signInAs(server, 'sam@visitor.example'), SCENE_CANVAS);
   await getButton(page, 'Start a session').click();
   await getButton(page, 'Keep exploring').waitFor();
   await captureScreen(page, 'upgrade-sheet');
@@ -53,8 +53,12 @@ test('A built world in a live session', async ({ openApp, server }) => {
 
   await getButton(page, 'Join Design review').click();
   await waitForWorld(page, LOCATION_NAME);
-  await waitForProps(page);
-  await captureWorld(page, 'built-world');
+  await waitForObjects(page, 'prop', 4);
+  await captureWorld(page, 'built-world', ALL_VIEWPORTS);
+
+  const logoSign = (await getWorldState(page)).layout.signs.find(({ role }) => role === 'logo');
+  await teleportTo(page, getPoseInFront(logoSign, 9));
+  await captureWorld(page, 'built-world-logo');
 
   await streamContent(host, await createReadyContent(server, host.user, { scope: 'public' }));
   await getButton(page, 'Open full screen').click();

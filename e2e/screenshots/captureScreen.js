@@ -1,11 +1,13 @@
 import path from 'node:path';
 import { expectAccessibleControls } from './accessibility.js';
+import { drawScene } from './sceneCanvas.js';
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
 const PHONE_VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 360, height: 640 },
 ];
+export const ALL_VIEWPORTS = [...PHONE_VIEWPORTS, { width: 844, height: 390 }];
 const LAYOUT_FRAME_COUNT = 4;
 
 /** Runs in the page: waits for its images, and for the layout that follows a resize. */
@@ -25,6 +27,7 @@ export async function captureScreen(page, name, viewports = PHONE_VIEWPORTS) {
     const screenName = `${viewport.width}x${viewport.height}/${name}`;
     await page.setViewportSize(viewport);
     await page.evaluate(waitUntilDrawn, LAYOUT_FRAME_COUNT);
+    await drawScene(page);
     await page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, `${screenName}.png`),
       animations: 'disabled',
@@ -35,7 +38,7 @@ export async function captureScreen(page, name, viewports = PHONE_VIEWPORTS) {
 }
 
 /** Like `captureScreen`, once `text` is visible. */
-export async function captureWithText(page, text, name) {
+export async function captureWithText(page, text, name, viewports) {
   await page.getByText(text).filter({ visible: true }).first().waitFor();
-  await captureScreen(page, name);
+  await captureScreen(page, name, viewports);
 }

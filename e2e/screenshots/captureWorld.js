@@ -1,10 +1,11 @@
-import { drawFrame } from '../support/worldCanvas.js';
+import { getWorldState } from '../support/worldActions.js';
 import { captureScreen } from './captureScreen.js';
+import { waitForObjects } from './sceneCanvas.js';
 
-export const LANDSCAPE_VIEWPORTS = [{ width: 844, height: 390 }];
-
-/** Like `captureScreen`, with a current frame of the live session's scene. */
+/** Like `captureScreen`, once every sign and screen of the live session's scene has its picture. */
 export async function captureWorld(page, name, viewports) {
-  await drawFrame(page);
+  const { signs, screens } = (await getWorldState(page)).layout;
+  await waitForObjects(page, 'sign', signs.length);
+  await waitForObjects(page, 'screen', screens.length);
   await captureScreen(page, name, viewports);
 }

@@ -18,23 +18,12 @@ import {
   submitPublishForm,
 } from '../support/editorActions.js';
 import { test } from '../support/fixtures.js';
-import { failRequests, goOffline, goOnline } from '../support/network.js';
+import { goOffline, goOnline } from '../support/network.js';
 import { closeSheet } from '../support/worldActions.js';
-import { STILL_CANVAS } from '../support/worldCanvas.js';
-import { captureScreen } from './captureScreen.js';
-import { LANDSCAPE_VIEWPORTS } from './captureWorld.js';
+import { ALL_VIEWPORTS, captureScreen, captureWithText } from './captureScreen.js';
+import { SCENE_CANVAS, setDrawingEnabled, waitForObjects } from './sceneCanvas.js';
 
 const [{ email, logoPath, ...EXPO }] = DEMO_LOCATIONS;
-
-/** Waits until the scene has `count` objects named `objectName`, and draws it. */
-async function drawObjects(page, objectName, count) {
-  await page.waitForFunction(
-    ([name, minCount]) =>
-      window.canvasState?.scene.getObjectsByProperty('name', name).length >= minCount,
-    [objectName, count],
-  );
-  await page.evaluate(() => window.canvasState.invalidate());
-}
 
 test('the list of worlds and the new world form', async ({ openApp, server }) => {
   const { admin, member } = await createStaffedOrganisation(server, { name: 'Kestrel Labs' });
@@ -43,7 +32,7 @@ test('the list of worlds and the new world form', async ({ openApp, server }) =>
   await getButton(page, 'Choose a template').waitFor();
   await captureScreen(page, 'worlds-empty');
 
-  const draft = await createLocationDraft(member, {
+  await createLocationDraft(member, {
     name: 'Leadership offsite and quarterly planning workshop 2027',
     templateId: 'workshop',
   });
@@ -51,16 +40,16 @@ test('the list of worlds and the new world form', async ({ openApp, server }) =>
   await page.getByText('Published').waitFor();
   await captureScreen(page, 'worlds-full');
 
-  await failRequests(page, `/locations/${draft.id}/draft`);
-  await getButton(page, `Edit ${draft.name}`).click();
-  await page.getByText("This world didn't load").waitFor();
-  await captureScreen(page, 'editor-error');
-  await getButton(page, 'Back').click();
+  await getButton(page, `More for ${EXPO.name}`).click();
+  await captureScreen(page, 'worlds-actions');
+  await closeSheet(page);
 
   await getButton(page, 'New world').click();
   await page.getByRole('textbox', { name: 'World name' }).fill('Kestrel HQ');
   await page.getByRole('radio', { name: 'Brand colour: Teal' }).click();
   await captureScreen(page, 'worlds-new');
+  await page.getByRole('button', { name: 'Add a logo' }).click();
+  await captureWithText(page, 'Choose a logo', 'worlds-logo');
 });
 
 test('the editor', async ({ openApp, server }) => {
@@ -68,22 +57,26 @@ test('the editor', async ({ openApp, server }) => {
   const logo = await uploadContent(admin, await createLogo(DEMO_LOCATIONS[0]), { title: 'Logo' });
   await uploadContent(admin, await createTurbineGlb(), { title: 'Wind turbine', type: 'model' });
   const draft = await createLocationDraft(admin, { ...EXPO, logoContentId: logo.id });
-  const page = await openEditor(openApp, admin, draft, STILL_CANVAS);
-  await drawObjects(page, 'sign', 2);
-  await drawObjects(page, 'prop', 4);
+  const page = await openEditor(openApp, admin, draft, SCENE_CANVAS);
+  await waitForObjects(page, 'sign', 2);
+  await waitForObjects(page, 'screen');
+  await waitForObjects(page, 'textPlate');
+  await waitForObjects(page, 'prop', 4);
   await captureScreen(page, 'editor-objects');
 
   await addItem(page, 'Objects', 'Armchair');
-  await drawObjects(page, 'prop', 5);
-  await captureScreen(page, 'editor-prop');
-  await captureScreen(page, 'editor-landscape', LANDSCAPE_VIEWPORTS);
+  await waitForObjects(page, 'prop', 5);
+  await captureScreen(page, 'editor-prop', ALL_VIEWPORTS);
   await getButton(page, 'Undo').click();
 
   await addItem(page, 'Zones', 'Outfit zone');
   await captureScreen(page, 'editor-zone');
   await addItem(page, 'Zones', 'Portal');
+  await page.getByRole('button', { name: 'Leads to' }).click();
+  await captureWithText(page, 'One place', 'editor-portal');
+  await closeSheet(page);
   await getButton(page, 'Done').click();
-  await drawObjects(page, 'portal', 1);
+  await waitForObjects(page, 'portal', 1);
   await captureScreen(page, 'editor-zones');
   await openPanelTab(page, 'My content');
   await getButton(page, 'Add Wind turbine').waitFor();
@@ -92,8 +85,10 @@ test('the editor', async ({ openApp, server }) => {
   await getButton(page, 'Walk through').click();
   await captureScreen(page, 'editor-walk-through');
   await getButton(page, 'Back to editing').click();
+  await setDrawingEnabled(page, true);
   await getButton(page, 'Publish').click();
   await getButton(page, 'Publish world').waitFor();
+  await setDrawingEnabled(page, false);
   await captureScreen(page, 'editor-publish');
   await getButton(page, 'Publish world').click();
   await getButton(page, 'Share and publish').waitFor();
@@ -106,6 +101,9 @@ test("the editor's sheets and refusals", async ({ openApp, server }) => {
   const draft = await createLocationDraft(owner, { items: [...EXPO.items, ...sofas] });
   const page = await openEditor(openApp, owner, draft);
 
+  await getButton(page, 'Name, colour and logo').click();
+  await captureScreen(page, 'editor-branding');
+  await closeSheet(page);
   await getButton(page, 'Over budget').click();
   await captureScreen(page, 'editor-budget');
   await closeSheet(page);
@@ -123,6 +121,9 @@ test("the editor's sheets and refusals", async ({ openApp, server }) => {
   await addItem(page, 'Zones', 'Outfit zone');
   await page.getByRole('button', { name: 'Outfit in this zone' }).click();
   await captureScreen(page, 'editor-outfit');
+  await closeSheet(page);
+  await page.getByRole('button', { name: /^Name (?!,)/ }).click();
+  await captureScreen(page, 'editor-item-name');
   await closeSheet(page);
 
   await addItems(owner, draft, [buildItem('prop')]);

@@ -4,8 +4,9 @@ import { createStaffedOrganisation } from '../../server/test/support/testOrganis
 import { joinLocation } from '../../server/test/support/testSessions.js';
 import { getButton } from '../support/appActions.js';
 import { expect, test } from '../support/fixtures.js';
-import { failRequests, goOffline, holdRequests } from '../support/network.js';
-import { captureScreen } from './captureScreen.js';
+import { goOffline } from '../support/network.js';
+import { captureScreen, captureWithText } from './captureScreen.js';
+import { openInterruptedApp } from './loadStates.js';
 
 const COVER_URL = new URL('../../server/assets/scenes/creative/cover.jpg', import.meta.url);
 
@@ -21,20 +22,17 @@ test('Explore, online and offline', async ({ openApp, server }) => {
   await captureScreen(page, 'explore-offline');
 });
 
-test('Explore while loading', async ({ openApp, server }) => {
-  const page = await openApp(await server.createUser(), {
-    beforeLoad: (newPage) => holdRequests(newPage, '/locations'),
-  });
+test('Explore while loading, and after a server error', async ({ openApp, server }) => {
+  const { page, interruption } = await openInterruptedApp(
+    openApp,
+    await server.createUser(),
+    '/locations',
+  );
   await expect(page.getByRole('heading', { name: 'Plazas' })).toBeVisible();
   await captureScreen(page, 'explore-loading');
-});
 
-test('Explore after a server error', async ({ openApp, server }) => {
-  const page = await openApp(await server.createUser(), {
-    beforeLoad: (newPage) => failRequests(newPage, '/locations'),
-  });
-  await expect(page.getByText("The plazas didn't load")).toBeVisible();
-  await captureScreen(page, 'explore-error');
+  interruption.releaseRequests();
+  await captureWithText(page, "The plazas didn't load", 'explore-error');
 });
 
 test("Explore with the cover of an organisation's own world", async ({ openApp, server }) => {

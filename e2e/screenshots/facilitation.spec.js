@@ -18,11 +18,10 @@ import {
   openLiveEvent,
 } from '../support/facilitationActions.js';
 import { test } from '../support/fixtures.js';
-import { failRequests } from '../support/network.js';
-import { pressMenuTile } from '../support/sessionActions.js';
+import { goOffline } from '../support/network.js';
+import { getSheet, pressMenuTile } from '../support/sessionActions.js';
 import { closeSheet } from '../support/worldActions.js';
-import { captureScreen } from './captureScreen.js';
-import { LANDSCAPE_VIEWPORTS } from './captureWorld.js';
+import { ALL_VIEWPORTS, captureScreen, captureWithText } from './captureScreen.js';
 
 const CARD_FIELDS = {
   jobTitle: 'Head of laboratory safety',
@@ -61,31 +60,47 @@ test("a host's controls", async ({ openApp, server }) => {
   const guests = await joinScriptedGuests(server, event, 5);
   const page = await openLiveEvent(openApp, host, event);
 
-  await openDrawerTab(page, 'Polls');
-  await captureScreen(page, 'polls-empty');
+  await getButton(page, 'Raised hands').click();
+  await captureWithText(page, 'No hands are up', 'hands-empty');
+  await closeSheet(page);
+  await openDrawerTab(page, 'Q&A');
+  await captureScreen(page, 'questions-empty', ALL_VIEWPORTS);
+  await page.getByRole('tab', { name: 'Polls' }).click();
+  await captureScreen(page, 'polls-empty', ALL_VIEWPORTS);
   await getButton(page, 'New poll').click();
   await fillPollForm(page, 'Which extinguisher?', ['Water', 'CO2', 'water']);
   await getButton(page, 'Start poll').click();
-  await captureScreen(page, 'polls-new');
+  await captureScreen(page, 'polls-new', ALL_VIEWPORTS);
   await page.getByRole('textbox', { name: 'Option 3' }).fill('Foam');
   await getButton(page, 'Start poll').click();
   await addVotes(guests, (await guests[0].waitForEvent('polls:changed')).added[0]);
   await addQuestionsAndHands(guests);
   await page.getByText('5 votes').waitFor();
-  await captureScreen(page, 'polls-live');
+  await captureScreen(page, 'polls-live', ALL_VIEWPORTS);
   await page.getByRole('tab', { name: 'Q&A' }).click();
-  await captureScreen(page, 'questions-host');
+  await captureScreen(page, 'questions-host', ALL_VIEWPORTS);
+  await getButton(page, 'Question options').last().click();
+  await captureWithText(page, 'Remove question', 'questions-actions');
+  await getButton(page, 'Mark as answered').click();
+  await page.getByRole('tab', { name: 'Polls' }).click();
+  await getButton(page, 'End poll').click();
+  await getButton(getSheet(page, 'End this poll?'), 'End poll').click();
+  await captureWithText(page, 'Ended', 'polls-ended');
   await closeSheet(page);
 
   await getButton(page, 'Reactions').click();
-  await captureScreen(page, 'reactions-host', LANDSCAPE_VIEWPORTS);
+  await captureScreen(page, 'reactions-host', ALL_VIEWPORTS);
   await getButton(page, 'Raised hands').click();
   await getButton(page, 'Invite Mina R to speak').click();
   await getButton(page, "End Mina R's turn").waitFor();
-  await captureScreen(page, 'hands-queue');
+  await captureScreen(page, 'hands-queue', ALL_VIEWPORTS);
   await closeSheet(page);
   await pressMenuTile(page, 'Audience');
-  await captureScreen(page, 'audience-sheet');
+  await captureScreen(page, 'audience-sheet', ALL_VIEWPORTS);
+  await closeSheet(page);
+  await openDrawerTab(page, 'Q&A');
+  await goOffline(page);
+  await captureWithText(page, 'Connection lost', 'questions-offline', ALL_VIEWPORTS);
 });
 
 test("a guest's controls, cards and contacts", async ({ openApp, server }) => {
@@ -132,12 +147,7 @@ test("a guest's controls, cards and contacts", async ({ openApp, server }) => {
 test("the report and the event's recording", async ({ openApp, server }) => {
   const { host, event } = await scheduleTraining(server);
   const page = await openApp(host, { path: `/event/${event.id}` });
-  const stopFailing = await failRequests(page, `/events/${event.id}/report`);
   await page.getByRole('button', { name: 'Attendance report' }).click();
-  await page.getByText("The report didn't load").waitFor();
-  await captureScreen(page, 'event-report-error');
-  stopFailing();
-  await getButton(page, 'Try again').click();
   await page.getByText('Nobody has attended yet').waitFor();
   await captureScreen(page, 'event-report-empty');
   await getButton(page, 'Back').click();

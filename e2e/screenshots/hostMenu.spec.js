@@ -11,8 +11,9 @@ import {
   tapCharacter,
 } from '../support/sessionActions.js';
 import { closeSheet, joinPlaza, openMenu, teleportTo } from '../support/worldActions.js';
-import { STILL_CANVAS } from '../support/worldCanvas.js';
-import { LANDSCAPE_VIEWPORTS, captureWorld } from './captureWorld.js';
+import { ALL_VIEWPORTS, captureWithText } from './captureScreen.js';
+import { captureWorld } from './captureWorld.js';
+import { SCENE_CANVAS } from './sceneCanvas.js';
 
 test.use({ serverOptions: { replyProvider: createScriptedReplyProvider({}) } });
 
@@ -23,31 +24,33 @@ async function captureState(page, name, text, viewports) {
 }
 
 test('The host menu and its sheets', async ({ openApp, server }) => {
-  const { page, host } = await openHostedSession({ openApp, server }, {}, STILL_CANVAS);
+  const { page, host } = await openHostedSession({ openApp, server });
   const menu = await openMenu(page);
-  await captureState(page, 'host-menu', 'Host controls');
+  await captureWithText(page, 'Host controls', 'host-menu');
   await menu.getByRole('button', { name: 'Tom B' }).click();
-  await captureState(page, 'host-participant', 'Remove from session');
+  await captureWithText(page, 'Remove from session', 'host-participant');
   await getButton(page, 'Remove from session').click();
   await getButton(page, 'Remove').click();
   await pressMenuTile(page, 'Removed people');
-  await captureState(page, 'host-bans', 'Allow back');
+  await captureWithText(page, 'Allow back', 'host-bans');
   await closeSheet(page);
 
   await pressMenuTile(page, 'Location');
-  await captureState(page, 'host-location', 'Public plaza');
-  await captureState(page, 'host-location', 'Public plaza', LANDSCAPE_VIEWPORTS);
+  await captureWithText(page, 'Public plaza', 'host-location', ALL_VIEWPORTS);
   await closeSheet(page);
 
   await createPublishedLocation(host, { name: 'Partner expo' });
   await teleportTo(page, await getDirectoryPortal(page));
-  await captureState(page, 'host-directory-portal', 'Partner expo');
+  await captureWithText(page, 'Partner expo', 'host-directory-portal');
 });
 
 test('An AI character', async ({ openApp, server }) => {
   const page = await openApp(await server.createUser(), {
-    ...STILL_CANVAS,
-    beforeLoad: (newPage) => newPage.clock.install(),
+    ...SCENE_CANVAS,
+    async beforeLoad(newPage) {
+      await SCENE_CANVAS.beforeLoad(newPage);
+      await newPage.clock.install();
+    },
   });
   await joinPlaza(page, 'Education Plaza');
   await tapCharacter(page);
@@ -55,8 +58,7 @@ test('An AI character', async ({ openApp, server }) => {
   await getButton(page, 'Where is Lab zone?').click();
   await captureState(page, 'character-reply', 'Lab zone is');
   await pressMenuTile(page, 'Ask Noor');
-  await captureState(page, 'character-exchange', 'Which sessions are live?');
-  await captureState(page, 'character-exchange', 'Which sessions are live?', LANDSCAPE_VIEWPORTS);
+  await captureState(page, 'character-exchange', 'Which sessions are live?', ALL_VIEWPORTS);
   await submitQuestion(page, 'wait');
   await captureState(page, 'character-thinking', 'Thinking…');
   await page.clock.fastForward(AI_REPLY_TIMEOUT_MS);

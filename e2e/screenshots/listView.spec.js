@@ -1,3 +1,7 @@
+import { PLAZA_LOCATION_IDS } from '@rotunda/protocol/plazas.js';
+import { createReadyContent } from '../../server/test/support/testContent.js';
+import { streamContent } from '../../server/test/support/testPresenting.js';
+import { startRecording } from '../../server/test/support/testRecordings.js';
 import { joinLocation, joinSession } from '../../server/test/support/testSessions.js';
 import { getButton } from '../support/appActions.js';
 import { expect, test } from '../support/fixtures.js';
@@ -13,11 +17,13 @@ import {
   startWorkshopSession,
 } from '../support/listViewActions.js';
 import { goOffline } from '../support/network.js';
-import { openProfileRow } from '../support/sessionActions.js';
+import { waitUntilPlaying } from '../support/presentingActions.js';
+import { createGuest, startLiveSession } from '../support/sessionActions.js';
 import { closeSheet, getOwnPose, joinPlaza, openMenu } from '../support/worldActions.js';
-import { STILL_CANVAS } from '../support/worldCanvas.js';
-import { captureScreen } from './captureScreen.js';
-import { LANDSCAPE_VIEWPORTS, captureWorld } from './captureWorld.js';
+import { ALL_VIEWPORTS, captureScreen, captureWithText } from './captureScreen.js';
+import { captureWorld } from './captureWorld.js';
+import { createFilm } from './sampleFilm.js';
+import { SCENE_CANVAS } from './sceneCanvas.js';
 import { addVisitors } from './visitors.js';
 
 test('list view of a plaza', async ({ openApp, server }) => {
@@ -64,8 +70,7 @@ test('list view of a workshop', async ({ openApp, server }) => {
   const page = await openApp(host, SCREEN_READER);
   await joinInListView(page, title);
   await expect(getListRow(page, 'On screen')).toBeVisible();
-  await captureScreen(page, 'list-view-slides');
-  await captureScreen(page, 'list-view-slides', LANDSCAPE_VIEWPORTS);
+  await captureScreen(page, 'list-view-slides', ALL_VIEWPORTS);
   await openMenu(page);
   await captureScreen(page, 'list-view-host-menu');
   await closeSheet(page);
@@ -82,15 +87,35 @@ test('list view of a workshop', async ({ openApp, server }) => {
   await captureScreen(page, 'list-view-tables');
 });
 
-test('graphics settings', async ({ openApp, server }) => {
-  const page = await openApp(await server.createUser(), { preferences: { graphics: 'automatic' } });
-  await openProfileRow(page, 'Graphics');
-  await captureScreen(page, 'profile-graphics');
+test('list view with a recording and a video', async ({ openApp, server }) => {
+  const { host, session, hostParticipant } = await startLiveSession(server, {
+    locationId: PLAZA_LOCATION_IDS.education,
+  });
+  await streamContent(hostParticipant, await createFilm(server, host));
+  await startRecording(hostParticipant);
+  const page = await openApp(await createGuest(server), SCREEN_READER);
+  await joinInListView(page, session.title);
+  await waitUntilPlaying(page);
+  await captureScreen(page, 'list-view-recording-video', ALL_VIEWPORTS);
+
+  const { id: screenObjectId } = hostParticipant.snapshot.layout.screens.at(-1);
+  const image = await createReadyContent(server, host, {
+    title: '避難経路の地図',
+    scope: 'public',
+  });
+  await streamContent(hostParticipant, image, { screenObjectId });
+  await getButton(page, 'All 2 screens').click();
+  await captureWithText(page, 'On the screens', 'list-view-screens');
+  await closeSheet(page);
+
+  await getListRow(page, host.displayName).click();
+  await getButton(page, `Report ${host.displayName}`).click();
+  await captureWithText(page, 'Send report', 'list-view-report');
 });
 
 test('first visit with low graphics', async ({ openApp, server }) => {
   const preferences = { graphics: 'low', hasSeenControlsGuide: false };
-  const page = await openApp(await server.createUser(), { ...STILL_CANVAS, preferences });
+  const page = await openApp(await server.createUser(), { ...SCENE_CANVAS, preferences });
   await joinPlaza(page);
   await captureWorld(page, 'world-first-visit');
 });

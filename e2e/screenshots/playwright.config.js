@@ -5,8 +5,9 @@ export default defineConfig({
   ...baseConfig,
   testDir: '.',
   testIgnore: [],
-  // Software GL uses every core, and a frame slower than the ping timeout disconnects the page.
-  workers: 1,
+  fullyParallel: true,
+  // The server needs no Babel transform, and has hundreds of files.
+  build: { external: ['**/server/**'] },
   outputDir: '../../test-results/screenshots',
-  use: { ...baseConfig.use, deviceScaleFactor: 1.5, previewQuery: { safeArea: 'phone' } },
+  use: { ...baseConfig.use, previewQuery: { safeArea: 'phone' } },
 });

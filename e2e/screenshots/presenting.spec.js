@@ -25,9 +25,9 @@ import {
 import { createHost, createInvite, pressMenuTile } from '../support/sessionActions.js';
 import { getContentCard } from '../support/uploadActions.js';
 import { closeSheet, getWorldState, teleportTo } from '../support/worldActions.js';
-import { STILL_CANVAS } from '../support/worldCanvas.js';
-import { captureScreen } from './captureScreen.js';
-import { LANDSCAPE_VIEWPORTS, captureWorld } from './captureWorld.js';
+import { ALL_VIEWPORTS, captureScreen } from './captureScreen.js';
+import { captureWorld } from './captureWorld.js';
+import { SCENE_CANVAS } from './sceneCanvas.js';
 
 const PICTURE_PATH = path.resolve(
   import.meta.dirname,
@@ -69,7 +69,7 @@ test('presenting', async ({ openApp, server }) => {
   test.slow();
   const host = await createHost(server);
   const film = await uploadLibrary(host);
-  const page = await openApp(host, STILL_CANVAS);
+  const page = await openApp(host, SCENE_CANVAS);
   await openApartment(page, server);
   const coHost = await joinCoHost(server, host, (await getWorldState(page)).session);
   const orgItem = await createReadyContent(server, coHost.user, { scope: 'org' });
@@ -83,8 +83,7 @@ test('presenting', async ({ openApp, server }) => {
   await captureWorld(page, 'presenting-video');
   await getButton(page, 'Open full screen').click();
   await waitUntilPlaying(page);
-  await captureScreen(page, 'presenting-video-full-screen');
-  await captureScreen(page, 'presenting-video-full-screen', LANDSCAPE_VIEWPORTS);
+  await captureScreen(page, 'presenting-video-full-screen', ALL_VIEWPORTS);
   await getButton(page, 'Close full screen').click();
 
   await pressMenuTile(page, 'Stream');
@@ -111,8 +110,7 @@ test('presenting', async ({ openApp, server }) => {
   await captureScreen(page, 'presenting-load-content');
   await pickAndConfirm(page, 'Concert poster');
   await expect.poll(() => countMeshes(page, 'picture')).toBe(1);
-  await captureWorld(page, 'presenting-arrange');
-  await captureWorld(page, 'presenting-arrange', LANDSCAPE_VIEWPORTS);
+  await captureWorld(page, 'presenting-arrange', ALL_VIEWPORTS);
   await getButton(page, 'Done').click();
   await pressMenuTile(page, 'Placed items');
   await captureScreen(page, 'presenting-placed-items');

@@ -1,18 +1,21 @@
 import { PLAZA_LOCATION_IDS } from '@rotunda/protocol/plazas.js';
 import { VISITORS, seedAccounts, signInAs } from '../../dev/demoData/accounts.js';
 import { refreshEvents } from '../../dev/demoData/events.js';
+import { seedLocations } from '../../dev/demoData/locations.js';
 import { seedOrganisations } from '../../dev/demoData/organisations.js';
 import {
   createSession,
+  getSuccessBody,
   joinLocation,
   joinSession,
 } from '../../server/test/support/testSessions.js';
 import { getButton, openTab, signInByEmail } from '../support/appActions.js';
+import { openEditor } from '../support/editorActions.js';
 import { test } from '../support/fixtures.js';
 import { getOwnPose, joinPlaza, openMenu, waitForWorld } from '../support/worldActions.js';
-import { STILL_CANVAS, drawFrame } from '../support/worldCanvas.js';
 import { captureScreen } from './captureScreen.js';
 import { captureWorld } from './captureWorld.js';
+import { README_CANVAS, waitForModel, waitForObjects } from './sceneCanvas.js';
 
 const README_VIEWPORTS = [{ width: 390, height: 844 }];
 
@@ -35,7 +38,7 @@ async function signInDemoUsers(server) {
 }
 
 test('Sign-in and avatar setup', async ({ openApp, server }) => {
-  const page = await openApp(null, { canvas: true, query: { frameRate: 1 } });
+  const page = await openApp(null, README_CANVAS);
   await getButton(page, 'Email me a code').waitFor();
   await captureScreen(page, 'showcase-sign-in', README_VIEWPORTS);
 
@@ -44,8 +47,7 @@ test('Sign-in and avatar setup', async ({ openApp, server }) => {
     await page.getByRole('radio', { name, exact: true }).dispatchEvent('click');
   }
   await page.getByRole('textbox', { name: 'Display name' }).fill('Ana K');
-  await page.waitForFunction(() => window.canvasState?.gl.info.render.calls > 0);
-  await page.evaluate(() => window.canvasState.invalidate());
+  await waitForModel(page);
   await captureScreen(page, 'showcase-avatar', README_VIEWPORTS);
 });
 
@@ -59,7 +61,7 @@ test('Events, Explore and the host menu with the demo data', async ({ openApp, s
   await joinSession(await signInAs(server, 'joy@harbour.example'), session);
   for (const visitor of visitors) await joinLocation(visitor);
 
-  const page = await openApp(user, STILL_CANVAS);
+  const page = await openApp(user, README_CANVAS);
   await openTab(page, 'Events');
   await page.getByText('Winter concert').waitFor();
   await captureScreen(page, 'showcase-events', README_VIEWPORTS);
@@ -74,7 +76,7 @@ test('Events, Explore and the host menu with the demo data', async ({ openApp, s
 
 test('A plaza with the demo visitors', async ({ openApp, server }) => {
   const { user, visitors } = await signInDemoUsers(server);
-  const page = await openApp(user, STILL_CANVAS);
+  const page = await openApp(user, README_CANVAS);
   await joinPlaza(page);
   const { x, z } = await getOwnPose(page);
   const participants = [];
@@ -83,7 +85,17 @@ test('A plaza with the demo visitors', async ({ openApp, server }) => {
     await participant.moveTo({ x: x + right, z: z - ahead, yaw });
     participants.push(participant);
   }
-  await drawFrame(page);
   await participants[0].request('chat:send', { text: 'The meetup starts here at 17:30. Coming?' });
   await captureWorld(page, 'showcase-plaza', README_VIEWPORTS);
+});
+
+test('The editor with a demo world', async ({ openApp, server }) => {
+  await seedAccounts(server);
+  await seedLocations(server);
+  const user = await signInAs(server, 'ana@kestrel.example');
+  const [draft] = getSuccessBody(await user.get('/location-drafts')).items;
+  const page = await openEditor(openApp, user, draft, README_CANVAS);
+  for (const objectName of ['sign', 'screen', 'textPlate']) await waitForObjects(page, objectName);
+  await waitForObjects(page, 'prop', 4);
+  await captureScreen(page, 'showcase-editor', README_VIEWPORTS);
 });

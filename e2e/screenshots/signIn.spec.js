@@ -1,7 +1,13 @@
 import { getButton, submitCode, submitEmail } from '../support/appActions.js';
 import { expect, test } from '../support/fixtures.js';
-import { failRequests, goOffline, goOnline } from '../support/network.js';
+import { goOffline, goOnline } from '../support/network.js';
 import { captureScreen } from './captureScreen.js';
+import { openInterruptedApp } from './loadStates.js';
+
+test.use({
+  serverOptions: ({ previewUrl }, provide) =>
+    provide({ settings: { SSO_REDIRECT_URLS: `${previewUrl}/sso` } }),
+});
 
 test('sign-in', async ({ openApp }) => {
   const page = await openApp(null);
@@ -14,6 +20,12 @@ test('sign-in', async ({ openApp }) => {
   await captureScreen(page, 'signIn-offline');
 
   await goOnline(page);
+  const refusal = page.waitForResponse('**/auth/sso/start');
+  await getButton(page, 'Continue with your organisation').click();
+  await refusal;
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'signIn-noOrganisation');
+
   await submitEmail(page, 'ana@example.com');
   await submitCode(page, '1234 5678');
   await expect(page.getByRole('alert')).toBeVisible();
@@ -25,9 +37,15 @@ test('sign-in', async ({ openApp }) => {
 });
 
 test('account that fails to load', async ({ openApp, server }) => {
-  const page = await openApp(await server.createUser(), {
-    beforeLoad: (newPage) => failRequests(newPage, '/me'),
-  });
+  const { page, interruption } = await openInterruptedApp(
+    openApp,
+    await server.createUser(),
+    '/me',
+  );
+  await page.getByLabel('Loading').waitFor();
+  await captureScreen(page, 'signIn-accountLoading');
+
+  interruption.releaseRequests();
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'signIn-accountError');
 });

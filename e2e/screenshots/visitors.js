@@ -6,6 +6,7 @@ import {
   SKIN_TONES,
 } from '@rotunda/protocol/avatarOptions.js';
 import { getSuccessBody } from '../../server/test/support/testSessions.js';
+import { ARABIC_NAME, JAPANESE_NAME, LONG_NAME } from './sampleText.js';
 
 const VISITORS = [
   {
@@ -20,9 +21,9 @@ const VISITORS = [
     ahead: 4,
     text: 'Enterprise. Take the blue portal by the pool, it starts at half past.',
   },
-  { displayName: '佐藤 美咲', right: 2.6, ahead: 5, text: 'こんにちは、よろしくお願いします' },
-  { displayName: 'مينا رشيد', right: 1.3, ahead: 4.6, text: 'مرحبا بالجميع' },
-  { displayName: 'Anastasia Konstantinopoulou-Reid', right: 0.4, ahead: 9 },
+  { displayName: JAPANESE_NAME, right: 2.6, ahead: 5, text: 'こんにちは、よろしくお願いします' },
+  { displayName: ARABIC_NAME, right: 1.3, ahead: 4.6, text: 'مرحبا بالجميع' },
+  { displayName: LONG_NAME, right: 0.4, ahead: 9 },
 ];
 
 /** Joins the visitors in front of a user who faces -Z. */

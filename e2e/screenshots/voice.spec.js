@@ -5,16 +5,13 @@ import { test } from '../support/fixtures.js';
 import { joinOwnSession } from '../support/sessionActions.js';
 import { WITH_VOICE, unmuteMicrophone } from '../support/voiceActions.js';
 import { getOwnPose, getPoseInFront, joinPlaza, openMenu } from '../support/worldActions.js';
-import { STILL_CANVAS } from '../support/worldCanvas.js';
-import { captureScreen } from './captureScreen.js';
-import { LANDSCAPE_VIEWPORTS, captureWorld } from './captureWorld.js';
+import { ALL_VIEWPORTS, captureScreen } from './captureScreen.js';
 
 function getAppOptions(voice) {
-  return { ...WITH_VOICE, ...STILL_CANVAS, query: { ...STILL_CANVAS.query, voice } };
+  return { ...WITH_VOICE, query: { voice } };
 }
 
 test('voice as a host', async ({ openApp, server }) => {
-  test.slow();
   const host = await server.createUser({ tier: 'plus' });
   const session = await createSession(host);
   const page = await openApp(host, getAppOptions('webrtc'));
@@ -24,17 +21,17 @@ test('voice as a host', async ({ openApp, server }) => {
   await guest.request('mute', { muted: false });
   (await connectVoicePeer(guest)).startTalking('speech');
   await unmuteMicrophone(page);
-  await captureWorld(page, 'voice-speaker');
+  await captureScreen(page, 'voice-speaker');
   await getButton(page, 'Mute').click();
-  await captureWorld(page, 'voice-speaker-muted', LANDSCAPE_VIEWPORTS);
+  await captureScreen(page, 'voice-speaker-muted', ALL_VIEWPORTS);
 
   const menu = await openMenu(page);
-  await captureWorld(page, 'voice-host-menu');
+  await captureScreen(page, 'voice-host-menu');
   await getButton(menu, 'Lock mics').click();
-  await captureWorld(page, 'voice-lock-question');
+  await captureScreen(page, 'voice-lock-question');
   await getButton(page, 'Cancel').click();
   await menu.getByRole('button', { name: /^Mina R/ }).click();
-  await captureWorld(page, 'voice-participant-actions');
+  await captureScreen(page, 'voice-participant-actions');
 });
 
 test('voice with the microphone denied', async ({ openApp, server }) => {
@@ -43,7 +40,7 @@ test('voice with the microphone denied', async ({ openApp, server }) => {
     permissions: [],
   });
   await joinPlaza(page);
-  await captureWorld(page, 'voice-denied');
+  await captureScreen(page, 'voice-denied');
   await getButton(page, 'Leave').click();
   await openTab(page, 'Profile');
   await captureScreen(page, 'voice-denied-profile');
@@ -52,5 +49,5 @@ test('voice with the microphone denied', async ({ openApp, server }) => {
 test('voice without the native modules', async ({ openApp, server }) => {
   const page = await openApp(await server.createUser(), getAppOptions('unsupported'));
   await joinPlaza(page);
-  await captureWorld(page, 'voice-unsupported');
+  await captureScreen(page, 'voice-unsupported');
 });

@@ -11,18 +11,13 @@ import { getSuccessBody } from '../../server/test/support/testSessions.js';
 import { openLiveEvent } from '../support/facilitationActions.js';
 import { test } from '../support/fixtures.js';
 import { openMenu } from '../support/worldActions.js';
-import { captureScreen } from './captureScreen.js';
-import { LANDSCAPE_VIEWPORTS } from './captureWorld.js';
+import { ALL_VIEWPORTS, captureScreen } from './captureScreen.js';
+import { ARABIC_NAME, LONG_NAME } from './sampleText.js';
 
 const EVENT = {
   title: 'Laboratory safety and emergency procedures for new staff',
-  guestName: 'Anastasia Konstantinopoulou-Reid',
+  guestName: LONG_NAME,
 };
-
-async function captureOrientations(page, name) {
-  await captureScreen(page, name);
-  await captureScreen(page, name, LANDSCAPE_VIEWPORTS);
-}
 
 test('World view with all the banners of a guest', async ({ openApp, server }) => {
   const { event, host, guest } = await startLiveEvent(server, EVENT);
@@ -40,17 +35,17 @@ test('World view with all the banners of a guest', async ({ openApp, server }) =
   });
   getSuccessBody(await guest.user.put(`/contacts/${user.id}`));
   await page.getByText('Wants to exchange details').waitFor();
-  await captureOrientations(page, 'world-banners');
+  await captureScreen(page, 'world-banners', ALL_VIEWPORTS);
 });
 
 test('World view with all the tools of a host', async ({ openApp, server }) => {
   const { event, host, guest } = await startLiveEvent(server, EVENT);
-  await joinEvent(await server.createUser({ displayName: 'مينا رشيد' }), event);
+  await joinEvent(await server.createUser({ displayName: ARABIC_NAME }), event);
   await askQuestion(guest);
   const page = await openLiveEvent(openApp, host.user, event);
   const menu = await openMenu(page);
-  await captureOrientations(page, 'world-host-tools');
+  await captureScreen(page, 'world-host-tools', ALL_VIEWPORTS);
   await menu.getByRole('button', { name: EVENT.guestName }).click();
   await page.getByText('Remove from session').waitFor();
-  await captureOrientations(page, 'world-host-participant');
+  await captureScreen(page, 'world-host-participant', ALL_VIEWPORTS);
 });
