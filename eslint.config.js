@@ -77,6 +77,7 @@ export default [
     },
     languageOptions: { globals: globals.node, parserOptions: { ecmaFeatures: { jsx: true } } },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],

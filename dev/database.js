@@ -13,10 +13,11 @@ function createMissingDatabase(databaseUrl) {
     const { rowCount } = await client.query('SELECT FROM pg_database WHERE datname = $1', [
       databaseName,
     ]);
-    if (rowCount === 0)
+    if (rowCount === 0) {
       await client.query(
         `CREATE DATABASE ${client.escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`,
       );
+    }
   });
 }
 

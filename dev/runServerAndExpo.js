@@ -36,8 +36,9 @@ function startExpo(config) {
 function printSummary(config) {
   console.log(`\nThe Rotunda server is at ${config.publicUrl}.`);
   console.log('Sign in with any address, or with one of these. The code prints here.');
-  for (const { email, description } of TEST_LOGINS)
+  for (const { email, description } of TEST_LOGINS) {
     console.log(`  ${email.padEnd(28)}${description}`);
+  }
   const { adminEmail, domain, name } = SSO_ORGANISATION;
   console.log(
     `Addresses at ${domain} use single sign-on. The admin of ${name} is ${adminEmail}.\n`,

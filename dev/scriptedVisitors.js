@@ -75,7 +75,8 @@ export async function startScriptedVisitors(server) {
     visitor.socket.offAny();
     startRandomWalk(visitor);
     const text = GREETINGS[index - HOSTED_VISITOR_COUNT];
-    if (text && visitor.snapshot.messages.length < GREETINGS.length)
+    if (text && visitor.snapshot.messages.length < GREETINGS.length) {
       await visitor.request('chat:send', { text });
+    }
   }
 }

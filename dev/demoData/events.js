@@ -84,8 +84,9 @@ async function scheduleIfMissing(
 
   const { event } = await scheduleEvent(server, { host, ...fields, ...getPeriod(schedule) });
   if (invitedEmails) await requestInvitations(host, event, invitedEmails.join()).expect(201);
-  for (const email of attendeeEmails)
+  for (const email of attendeeEmails) {
     await requestRsvp(await signInAs(server, email), event).expect(200);
+  }
 }
 
 /** Runs on every start, and schedules again each demo event that has ended. */

@@ -107,8 +107,9 @@ test("a guest's controls, cards and contacts", async ({ openApp, server }) => {
   const { host, event } = await scheduleTraining(server);
   const guests = await joinScriptedGuests(server, event, 5);
   const user = await server.createUser();
-  for (const owner of [user, guests[0].user, guests[1].user])
+  for (const owner of [user, guests[0].user, guests[1].user]) {
     await owner.put('/me/card').send(CARD_FIELDS);
+  }
   await addQuestionsAndHands(guests);
   await startPoll(await joinEvent(host, event));
   const page = await openLiveEvent(openApp, user, event);

@@ -40,8 +40,9 @@ export async function countDrawnAvatarParts(page) {
     const countsByPartName = {};
     window.canvasState?.scene.traverseVisible(({ name, geometry }) => {
       const [partName, lod] = name.split('-lod');
-      if (lod)
+      if (lod) {
         countsByPartName[partName] = (countsByPartName[partName] ?? 0) + geometry.instanceCount;
+      }
     });
     return countsByPartName;
   });

@@ -145,8 +145,9 @@ export function decodePositions(frame, table) {
         table[offset + 2] += deltaByCharCode[frame.charCodeAt(index + 1)];
       }
     } else {
-      for (; offset < endOffset; offset += stride)
+      for (; offset < endOffset; offset += stride) {
         index = decodeRecord(frame, index, RECORD_TYPES[type], table, offset);
+      }
     }
   }
 }

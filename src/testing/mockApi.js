@@ -29,16 +29,18 @@ export function mockApi(responses) {
 
     const data =
       typeof responses[route] === 'function' ? await responses[route](request) : responses[route];
-    if (data === NETWORK_FAILURE)
+    if (data === NETWORK_FAILURE) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    }
     const response = {
       data,
       status: HTTP_STATUS_BY_ERROR_CODE[data?.error] ?? 200,
       headers: {},
       config,
     };
-    if (data?.error)
+    if (data?.error) {
       throw new AxiosError(data.message, AxiosError.ERR_BAD_RESPONSE, config, null, response);
+    }
     return response;
   };
 

@@ -46,8 +46,9 @@ export async function createOrganisation(context, { name, plan, adminEmail }) {
   const account = await describeAccount(context.database, adminEmail);
   const { orgId, userId } = await context.database.runTransaction(async (transaction) => {
     const organisation = await insertOrganisation(transaction, { name: organisationName, plan });
-    if (!organisation)
+    if (!organisation) {
       throw new StartupError(`An organisation is already named "${organisationName}".`);
+    }
     const user = await upsertUser(transaction, adminEmail);
     assertNoOrganisation(user);
     await addMember(transaction, { actor, user, organisation, tier: plan, isOrgAdmin: true });

@@ -4,8 +4,9 @@ import { getEmailError, normalizeEmail } from '#protocol/text.js';
 const DOMAIN_PATTERN = /^([\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]+$/u;
 
 export function parseEmailOption(text) {
-  if (getEmailError(text))
+  if (getEmailError(text)) {
     throw new InvalidArgumentError('Expected an address such as ana@example.com.');
+  }
   return normalizeEmail(text);
 }
 
@@ -13,8 +14,9 @@ export function parseEmailOption(text) {
 export function createChoiceParser(choices) {
   return (text) => {
     const choice = text.trim().toLowerCase();
-    if (!choices.includes(choice))
+    if (!choices.includes(choice)) {
       throw new InvalidArgumentError(`Expected one of ${choices.join(', ')}.`);
+    }
     return choice;
   };
 }

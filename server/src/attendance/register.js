@@ -20,8 +20,9 @@ export function registerAttendance({ clock, database, hooks, sweeps }) {
 
   hooks.add('participantLeft', async ({ participant }) => {
     const intervalId = intervalIdsByParticipant.get(participant);
-    if (intervalIdsByParticipant.delete(participant))
+    if (intervalIdsByParticipant.delete(participant)) {
       await extendIntervals(database, [intervalId], clock.now());
+    }
   });
 
   sweeps.add('attendance', EXTENSION_INTERVAL_MS, async () => {

@@ -36,8 +36,9 @@ function getTurnAngle(pose, target) {
 /** A stage that is level with the floor in front of it has no platform, so nothing is on it. */
 export function isOnStage(layout, pose) {
   const { stage } = layout;
-  if (getDistance(stage, pose) > STAGE_RADIUS || Math.abs(pose.y - stage.y) > HEIGHT_TOLERANCE)
+  if (getDistance(stage, pose) > STAGE_RADIUS || Math.abs(pose.y - stage.y) > HEIGHT_TOLERANCE) {
     return false;
+  }
   const { findFloorHeight } = createWalkableArea(layout);
   const poseDistance = getDistance(stage, pose) * Math.cos(getTurnAngle(stage, pose));
   for (let distance = Math.max(0, poseDistance); distance <= STAGE_RADIUS; distance += 1) {

@@ -13,8 +13,9 @@ import {
 
 /** @param {'gathered' | 'seated' | 'standing'} arrangement */
 function announceMove(participants, arrangement) {
-  for (const { socket } of participants)
+  for (const { socket } of participants) {
     socket.emit(FACILITATION_SERVER_EVENTS.audienceMoved, { arrangement });
+  }
 }
 
 function assignPoses(participants, poses) {
@@ -63,8 +64,9 @@ export function seatAudience(actor) {
   const { liveSession } = actor;
   const { layout } = liveSession;
   const seats = listAudienceSeats(layout);
-  if (seats.length === 0)
+  if (seats.length === 0) {
     throw new ApiError('conflict', 'This place has no seats that face the stage.');
+  }
 
   const participants = [...liveSession.participants.values()];
   const audience = participants.filter(({ state }) => !hasSpeakerRights(state.role));

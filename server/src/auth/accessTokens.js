@@ -33,8 +33,9 @@ export async function authenticateTokenHashes({ clock, database }, tokenHashes) 
   const rows = await findTokenUsers(database, { tokenHashes, now, idleCutoff });
   const usersByTokenHash = new Map();
   for (const { tokenHash, lastUsedAt, ...user } of rows) {
-    if (now - lastUsedAt > LAST_USED_RESOLUTION_MS)
+    if (now - lastUsedAt > LAST_USED_RESOLUTION_MS) {
       await updateLastUsedAt(database, tokenHash, now);
+    }
     usersByTokenHash.set(tokenHash, user);
   }
   return usersByTokenHash;

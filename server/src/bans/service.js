@@ -14,8 +14,9 @@ export async function banUser(context, user, sessionId, userId) {
     await lockSession(transaction, session.id);
     const ban = await upsertBan(transaction, target);
     if (!ban) throw new ApiError('not_found', "We couldn't find that person.");
-    if (ban.userId === session.hostId)
+    if (ban.userId === session.hostId) {
       throw new ApiError('forbidden', "The host can't be removed.");
+    }
     const { role } = await findMembership(transaction, target);
     if (role === 'coHost' && membership.role !== 'host') {
       throw new ApiError('forbidden', 'Only the host can remove a co-host.');

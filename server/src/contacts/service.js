@@ -28,8 +28,9 @@ async function consumeRequestLimits(context, senderId, recipientId) {
 /** The only function that stores a consent. It sends a request, or accepts the other user's. */
 export async function agreeToExchange(context, user, otherUserId) {
   const { userId: recipientId, contactState } = await getVisibleCard(context, user, otherUserId);
-  if (recipientId === user.id)
+  if (recipientId === user.id) {
     throw new ApiError('invalid_request', "You can't add yourself as a contact.");
+  }
   if (contactState === 'none') await consumeRequestLimits(context, user.id, recipientId);
   await insertConsent(context.database, user.id, recipientId);
   context.changes.notifyUsers([user.id, recipientId], ['contacts']);

@@ -82,8 +82,9 @@ export function listContent(context, viewer, query) {
 
 async function getManagedContent(context, user, contentId) {
   const item = await getReadableContent(context, user, contentId);
-  if (!canManageContent(user, item))
+  if (!canManageContent(user, item)) {
     throw new ApiError('forbidden', 'Only its owner can change this item.');
+  }
   return item;
 }
 
@@ -96,8 +97,9 @@ async function assertRestrictionAllowed({ hooks }, restriction, isConfirmed) {
 }
 
 async function assertScopeChangeAllowed(context, { user, item, scope }, isConfirmed) {
-  if (item.ownerId !== user.id)
+  if (item.ownerId !== user.id) {
     throw new ApiError('forbidden', 'Only its owner can change who sees this item.');
+  }
   assertScopeAvailable(user, scope);
   if (isNarrowerScope(scope, item.scope)) {
     await assertRestrictionAllowed(context, { user, item, scope }, isConfirmed);
@@ -141,8 +143,9 @@ export async function deleteContent(context, user, contentId, { confirmed } = {}
 }
 
 export async function eraseUserContent(context, userId) {
-  for (const item of await findOwnedItems(context.database, userId))
+  for (const item of await findOwnedItems(context.database, userId)) {
     await eraseContent(context, item);
+  }
 }
 
 export async function purgeExpiredDrafts(context) {

@@ -64,10 +64,12 @@ export async function runConverter(
 
   if (reply.result) return reply.result;
   signal?.throwIfAborted();
-  if (reply.failureReason)
+  if (reply.failureReason) {
     throw new ConversionError(reply.failureReason, { cause: new Error(reply.details) });
-  if (hasTimedOut)
+  }
+  if (hasTimedOut) {
     throw new ConversionError('This file took too long to prepare. Try a shorter or simpler one.');
+  }
   if (OUT_OF_MEMORY_SIGNALS.includes(exitSignal)) {
     throw new ConversionError(
       'This file needs too much memory to prepare. Try a smaller or simpler one.',

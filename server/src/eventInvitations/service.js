@@ -60,8 +60,9 @@ export async function inviteGuests(context, host, eventId, { emails: emailText }
   assertEventCurrent(event, context.clock.now());
   assertNoInputError(getEmailListError(emailText));
   const emails = parseEmailList(emailText).emails.filter((email) => email !== host.email);
-  if (emails.length === 0)
+  if (emails.length === 0) {
     throw new ApiError('invalid_request', "That's your own address. You always have a place.");
+  }
   if (event.visibility === 'org') await assertWithinOrganisation(context, event, emails);
 
   const invitations = await context.database.runTransaction(async (transaction) => {
@@ -71,8 +72,9 @@ export async function inviteGuests(context, host, eventId, { emails: emailText }
     return rows;
   });
 
-  for (const { id } of invitations)
+  for (const { id } of invitations) {
     await context.jobs.enqueue(INVITATION_EMAIL_QUEUE, { invitationId: id });
+  }
   await addEventNotifications(context, event, 'eventInvitation', {
     emails: invitations.map(({ email }) => email),
   });

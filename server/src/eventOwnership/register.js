@@ -27,10 +27,12 @@ async function transferEvents(context, { transaction, onCommit, ...transfer }) {
   const followedEvents = await findFollowedOrganisationEvents(transaction, transfer);
   onCommit(async () => {
     notifyRemindersChanged(context, [transfer.userId, transfer.successorId]);
-    for (const { id } of [...transferredEvents, ...followedEvents])
+    for (const { id } of [...transferredEvents, ...followedEvents]) {
       await removeGuestsWithoutAccess(context, id);
-    for (const { sessionId } of transferredEvents)
+    }
+    for (const { sessionId } of transferredEvents) {
       await context.hooks.notifyAllNodes('sessionChanged', { sessionId });
+    }
   });
 }
 
@@ -54,8 +56,9 @@ async function eraseHostFromTitles({ database }, user) {
 async function eraseUserEvents(context, user) {
   const { clock, database } = context;
   await eraseHostFromTitles(context, user);
-  for (const { id } of await findUnfinishedHostedEvents(database, user.id, clock.now()))
+  for (const { id } of await findUnfinishedHostedEvents(database, user.id, clock.now())) {
     await cancelEvent(context, id);
+  }
   await eraseHostedEvents(database, user.id, getTimeAfter(clock, -CANCELLATION_RETENTION_MS));
   await deleteReceivedInvitations(database, user.email);
 }

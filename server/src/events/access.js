@@ -27,8 +27,9 @@ async function isInviteTokenValid({ clock, config, database }, event, inviteToke
  */
 export async function getVisibleEvent(context, user, eventId, inviteToken) {
   const event = await findEvent(context.database, eventId, user.id);
-  if (event && (event.isVisible || (await isInviteTokenValid(context, event, inviteToken))))
+  if (event && (event.isVisible || (await isInviteTokenValid(context, event, inviteToken)))) {
     return event;
+  }
   throw new ApiError('not_found', "We couldn't find that event. Ask the organiser for an invite.");
 }
 

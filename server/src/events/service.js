@@ -89,8 +89,9 @@ async function announceChanges(context, previousEvent, details) {
     event.startsAt.getTime() !== previousEvent.startsAt.getTime() ||
     event.endsAt.getTime() !== previousEvent.endsAt.getTime() ||
     event.locationId !== previousEvent.location.id;
-  if (!isRenamed && !isRescheduledOrMoved && event.description === previousEvent.description)
+  if (!isRenamed && !isRescheduledOrMoved && event.description === previousEvent.description) {
     return;
+  }
 
   const rsvps = await incrementCalendarSequences(context.database, event.id);
   await announceCalendarChanges(context, rsvps, { isUpdate: true });

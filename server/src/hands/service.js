@@ -26,8 +26,9 @@ export async function raiseHand(context, participant) {
 }
 
 export async function lowerHand(context, participant) {
-  if (participant.state.handRaisedAt)
+  if (participant.state.handRaisedAt) {
     await saveHands(context, participant.liveSession, [participant], null);
+  }
 }
 
 export async function lowerAllHands(context, { liveSession, state }) {

@@ -45,8 +45,9 @@ export async function revokeInvite(context, user, sessionId, inviteId) {
 
 export async function resolveInvite(context, user, token) {
   const invite = await findValidInvite(context.database, hashToken(token), context.clock.now());
-  if (!invite)
+  if (!invite) {
     throw new ApiError('not_found', 'This invite has expired or was withdrawn. Ask for a new one.');
+  }
   const { session } = await getVisibleSession(context, user, invite.sessionId, { hasInvite: true });
   return { session: formatSession(context, session) };
 }

@@ -22,8 +22,9 @@ async function admitJoins(context, liveSession, joins) {
   const results = await Promise.allSettled(joins.map((join) => acknowledgeJoin(context, join)));
 
   for (const { disconnected, data } of newSockets) {
-    if (disconnected && data.participant)
+    if (disconnected && data.participant) {
       await removeLiveParticipant(context, data.participant, 'disconnected');
+    }
   }
   return results;
 }
@@ -36,8 +37,9 @@ const enqueueClaim = createJoinQueue((context, sessionId, joins) =>
 async function assertReservation(context, user, sessionId) {
   const { membership } = await getVisibleSession(context, user, sessionId);
   assertNotBanned(membership);
-  if (!membership.holdsCapacity)
+  if (!membership.holdsCapacity) {
     throw new ApiError('forbidden', 'Your place in this session has expired. Join again.');
+  }
 }
 
 /** Handles `session:join`, and acknowledges it with the snapshot. */
@@ -50,10 +52,12 @@ export async function claimReservation(context, socket, sessionId, acknowledge) 
     userId: user.id,
     now: clock.now(),
   });
-  if (membership.isBanned || !membership.holdsCapacity)
+  if (membership.isBanned || !membership.holdsCapacity) {
     await assertReservation(context, user, sessionId);
-  if (socket.data.participant?.liveSession.id !== sessionId)
+  }
+  if (socket.data.participant?.liveSession.id !== sessionId) {
     await leaveSession(context, socket, 'left');
+  }
 
   const isAdmitted = await enqueueClaim(context, sessionId, { user, socket, acknowledge });
   if (!isAdmitted) {

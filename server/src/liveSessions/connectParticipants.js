@@ -48,8 +48,9 @@ export async function connectParticipants(context, liveSession, sockets) {
   const users = sockets.map((socket) => socket.data.user);
   const connections = await saveConnections(context, liveSession.id, users);
   if (connections.length === 0) return;
-  for (const connection of connections)
+  for (const connection of connections) {
     await replacePreviousParticipant(context, liveSession, connection);
+  }
 
   const arrivals = connections.map((connection) => {
     const socket = sockets.find(({ data }) => data.user.id === connection.userId);

@@ -65,7 +65,8 @@ export async function removeLiveParticipant(context, participant, reason) {
 export async function leaveSession(context, socket, reason) {
   const { participant } = socket.data;
   await participant?.liveSession.mutex.runExclusive(async () => {
-    if (socket.data.participant === participant)
+    if (socket.data.participant === participant) {
       await removeLiveParticipant(context, participant, reason);
+    }
   });
 }

@@ -94,8 +94,9 @@ export function releaseEmptySessions(context) {
 export async function releaseLostSessions(context) {
   for (const lease of await findLeases(context.database, [...context.liveSessions.keys()])) {
     await withLiveSession(context, lease.sessionId, async (liveSession) => {
-      if (lease.epoch > liveSession.epoch)
+      if (lease.epoch > liveSession.epoch) {
         await releaseLiveSession(context, liveSession, 'leaseLost');
+      }
     });
   }
 }

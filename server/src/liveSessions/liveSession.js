@@ -87,8 +87,9 @@ export function applyParticipantUpdates(liveSession, updates) {
     Object.entries(changes).some(([key, value]) => participant.state[key] !== value),
   );
   if (effectiveUpdates.length === 0) return;
-  for (const { participant, changes } of effectiveUpdates)
+  for (const { participant, changes } of effectiveUpdates) {
     participant.state = { ...participant.state, ...changes };
+  }
   broadcastParticipants(liveSession, {
     updated: effectiveUpdates.map(({ participant }) => participant.state),
   });

@@ -20,8 +20,9 @@ async function leaveOtherSessions(context, { userId, sessionId }) {
 function applyUserChange(context, socket) {
   const { participant, user } = socket.data;
   return withLiveSession(context, participant?.liveSession.id, async (liveSession) => {
-    if (socket.data.participant === participant)
+    if (socket.data.participant === participant) {
       updateParticipant(participant, getPublicProfile(user));
+    }
     await refreshLiveSession(context, liveSession);
   });
 }

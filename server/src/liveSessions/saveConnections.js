@@ -58,8 +58,9 @@ export function saveConnections(context, sessionId, users) {
     const now = context.clock.now();
     const connections = await admitUsers(transaction, sessionId, users, now);
     await markConnected(transaction, { sessionId, nodeId: context.node.id, connections, now });
-    if (session.kind !== 'hostless')
+    if (session.kind !== 'hostless') {
       await insertConnectedMembers(transaction, sessionId, connections);
+    }
     return connections;
   });
 }

@@ -6,8 +6,9 @@ const SPIRAL_SPACING = 0.75;
 const walkableAreasByLayout = new WeakMap();
 
 function getWalkableArea(layout) {
-  if (!walkableAreasByLayout.has(layout))
+  if (!walkableAreasByLayout.has(layout)) {
     walkableAreasByLayout.set(layout, createWalkableArea(layout));
+  }
   return walkableAreasByLayout.get(layout);
 }
 

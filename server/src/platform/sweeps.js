@@ -27,8 +27,9 @@ export function createSweeps(logger) {
   }
 
   function start() {
-    for (const sweep of sweeps)
+    for (const sweep of sweeps) {
       timers.push(setInterval(runScheduledSweep, sweep.intervalMs, sweep));
+    }
   }
 
   async function stop() {

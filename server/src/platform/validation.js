@@ -28,8 +28,9 @@ export function parseEmail(email) {
 
 /** @param {string} action Starts the message, for example "Hosting a session". */
 export function assertPaidTier(user, action) {
-  if (!hasPaidTier(user))
+  if (!hasPaidTier(user)) {
     throw new ApiError('upgrade_required', `${action} needs Plus or Enterprise.`);
+  }
 }
 
 export function assertScopeAvailable(user, scope) {

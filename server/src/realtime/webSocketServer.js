@@ -17,8 +17,9 @@ class InterceptingWebSocket extends WebSocket {
   interceptor = null;
 
   emit(eventName, ...eventArguments) {
-    if (eventName === 'message' && this.interceptor?.interceptMessage(eventArguments[0]))
+    if (eventName === 'message' && this.interceptor?.interceptMessage(eventArguments[0])) {
       return true;
+    }
     return super.emit(eventName, ...eventArguments);
   }
 

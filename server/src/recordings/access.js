@@ -22,6 +22,7 @@ export function assertRecordingHost(user, recording) {
 }
 
 export function assertRecordingReady(recording) {
-  if (recording.state !== 'ready')
+  if (recording.state !== 'ready') {
     throw new ApiError('conflict', "This recording isn't ready yet.");
+  }
 }

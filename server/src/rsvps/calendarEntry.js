@@ -40,7 +40,8 @@ export function createCalendarEntry({ clock, config }, method, event, rsvp) {
     attendees: [{ name: attendeeAddress, email: attendeeAddress, rsvp: false }],
     ...(method === 'REQUEST' ? getRequestProperties(config, event) : { status: 'CANCELLED' }),
   });
-  if (error)
+  if (error) {
     throw new Error(`Cannot create the calendar entry of eventId ${event.id}: ${error.name}`);
+  }
   return { method, content, filename: 'invite.ics' };
 }

@@ -63,8 +63,9 @@ async function composeCalendarEmail(context, { eventId, userId, calendarSequence
 
 async function composeReminderEmail({ clock, config, database }, { eventId, userId }) {
   const event = await findEvent(database, eventId, userId);
-  if (!event?.isGoing || !event.isVisible || getEventState(event, clock.now()) !== 'live')
+  if (!event?.isGoing || !event.isVisible || getEventState(event, clock.now()) !== 'live') {
     return null;
+  }
   return composeEventEmail(config, event, {
     recipient: await findRsvp(database, eventId, userId),
     heading: `Starting soon: ${event.title}`,

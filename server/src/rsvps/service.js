@@ -42,8 +42,9 @@ async function saveRsvp({ clock }, transaction, user, { eventId, timeZone }) {
 export async function createRsvp(context, user, eventId, body = {}) {
   const { database } = context;
   const event = await getVisibleEvent(context, user, eventId, body.inviteToken);
-  if (isEventHost(user, event))
+  if (isEventHost(user, event)) {
     throw new ApiError('conflict', "You're the host, so you always have a place.");
+  }
   const timeZone = parseTimeZone(body.timeZone ?? event.timeZone);
   await consumeRateLimit(context, { ...RSVP_RATE_LIMIT, key: `rsvp:${user.id}` });
 

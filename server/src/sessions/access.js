@@ -43,8 +43,9 @@ export async function getVisibleSession(context, user, sessionId, { hasInvite = 
     role: getRole(user, session, stored.role),
     isInvited: stored.isInvited || hasInvite,
   };
-  if (!(await canSeeSession(context, user, session, membership)))
+  if (!(await canSeeSession(context, user, session, membership))) {
     throw createSessionNotFoundError();
+  }
   return { session, membership };
 }
 

@@ -46,8 +46,9 @@ export async function verifyPassword({ clock, database }, user, session, passwor
     await deletePasswordAttempts(database, session.id, user.id);
     return;
   }
-  if (attempt.lockedUntil === null)
+  if (attempt.lockedUntil === null) {
     throw new ApiError('wrong_password', "That password isn't right.");
+  }
   throw new ApiError('wrong_password', LOCKOUT_MESSAGE, {
     retryAfterSeconds: getSecondsUntil(clock, attempt.lockedUntil),
   });

@@ -34,8 +34,9 @@ export function assertNotBanned(membership) {
 }
 
 export function assertNodeAvailable({ node }) {
-  if (node.isDraining)
+  if (node.isDraining) {
     throw new ApiError('unavailable', 'Rotunda is restarting. Try again in a moment.');
+  }
 }
 
 /** One unit of `maxParticipants` always belongs to the host. */
@@ -81,8 +82,9 @@ async function reserveBatch(context, sessionId, joins) {
   const refusalsByUserId = await context.database.runTransaction(async (transaction) => {
     const refusals = await reserveCapacity(context, transaction, users, sessionId);
     for (const { user, hasInvite } of joins) {
-      if (hasInvite && !refusals.has(user.id))
+      if (hasInvite && !refusals.has(user.id)) {
         await upsertMember(transaction, { sessionId, userId: user.id, isInvited: true });
+      }
     }
     return refusals;
   });

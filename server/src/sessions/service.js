@@ -103,8 +103,9 @@ export async function closeSession(context, sessionId) {
 
 export async function endSession(context, user, sessionId) {
   const { session, membership } = await getVisibleSession(context, user, sessionId);
-  if (membership.role !== 'host')
+  if (membership.role !== 'host') {
     throw new ApiError('forbidden', 'Only the host can end this session.');
+  }
   await closeSession(context, session.id);
 }
 

@@ -6,8 +6,9 @@ import { hashPassword } from './passwords.js';
 
 async function resolvePasswordHash(session, visibility, password) {
   if (visibility !== 'password') {
-    if (password)
+    if (password) {
       throw new ApiError('invalid_request', 'Only a password session can have a password.');
+    }
     return null;
   }
   if (password !== undefined) return hashPassword(password);

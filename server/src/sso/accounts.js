@@ -21,8 +21,9 @@ function createAddressConflictError(email) {
 /** Follows a change of address at the provider, which can give the previous one to someone else. */
 async function updateBoundUser(database, user, identity) {
   if (user.email === identity.email) return;
-  if (await findUserByEmail(database, identity.email))
+  if (await findUserByEmail(database, identity.email)) {
     throw createAddressConflictError(identity.email);
+  }
   await database.runTransaction(async (transaction) => {
     const { email: previousEmail } = await findLockedUser(transaction, user.id);
     if (previousEmail === identity.email) return;

@@ -137,8 +137,9 @@ export async function exchangeCode(context, { code, codeVerifier }) {
     appCodeChallenge: hashToken(codeVerifier),
     now: context.clock.now(),
   });
-  if (!identity)
+  if (!identity) {
     throw new ApiError('invalid_code', 'That sign-in no longer works. Please try again.');
+  }
 
   const user = await resolveUser(context, identity);
   const expiresAt = getTimeAfter(context.clock, SSO_TOKEN_LIFETIME_MS);

@@ -22,8 +22,9 @@ export async function receiveFile(request, response, directory) {
   try {
     await promisify(parseBody)(request, response);
   } catch (error) {
-    if (error.code === 'LIMIT_FILE_SIZE')
+    if (error.code === 'LIMIT_FILE_SIZE') {
       throw new ApiError('file_too_large', FILE_TOO_LARGE_MESSAGE);
+    }
     const isFileSystemError = Boolean(error.syscall);
     if (isFileSystemError) throw error;
     throw new ApiError(
@@ -31,7 +32,8 @@ export async function receiveFile(request, response, directory) {
       `The body must be a complete multipart form with one field named file (${error.message}).`,
     );
   }
-  if (!request.file)
+  if (!request.file) {
     throw new ApiError('invalid_request', 'The multipart field named file is missing.');
+  }
   return request.file.path;
 }

@@ -146,8 +146,9 @@ describe('questions', () => {
 
   test("refuses a question past the author's limit of unanswered ones", async () => {
     const { nonHost } = await startHostedSession(server);
-    for (let index = 0; index < MAX_UNANSWERED_QUESTION_COUNT; index += 1)
+    for (let index = 0; index < MAX_UNANSWERED_QUESTION_COUNT; index += 1) {
       await askQuestion(nonHost);
+    }
 
     assert.equal((await nonHost.request('question:ask', { text: 'And?' })).error, 'conflict');
   });

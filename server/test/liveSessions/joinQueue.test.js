@@ -56,8 +56,9 @@ describe('concurrent joins', () => {
   test('gives everyone the same participants and poses', async () => {
     const { host, nonHosts } = await joinCrowd();
 
-    for (const nonHost of nonHosts)
+    for (const nonHost of nonHosts) {
       assert.deepEqual(getPosesByUserId(nonHost), getPosesByUserId(host));
+    }
   });
 
   test('refuses the REST join of only the banned user', async () => {

@@ -64,8 +64,9 @@ describe('positions', () => {
     let tickCount = 0;
     server.context.liveSessions.get(session.id).events.on('tick', () => (tickCount += 1));
 
-    for (let index = 0; index < 200; index += 1)
+    for (let index = 0; index < 200; index += 1) {
       host.socket.emit('position', { ...POSE, x: index / 100 });
+    }
     await waitForTick(host, nonHost);
 
     assert.ok(nonHost.getEvents('positions').length <= tickCount);

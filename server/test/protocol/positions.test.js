@@ -37,8 +37,9 @@ test('a receiver that decodes every frame has exactly the table of the sender', 
       const receiverTable = createPositionTable();
       for (const poses of ticks) {
         const previousTable = senderTable.slice();
-        for (const [participantIndex, pose] of poses)
+        for (const [participantIndex, pose] of poses) {
           writePose(senderTable, participantIndex, pose);
+        }
         decodePositions(encodePositions(previousTable, senderTable), receiverTable);
       }
       assert.deepEqual(receiverTable, senderTable);

@@ -29,8 +29,9 @@ export function addGrid(document, { cellCount = 1, material = document.createMat
       const index = coordinates.length;
       const indexAbove = index + cellCount + 1;
       coordinates.push([column / cellCount, row / cellCount]);
-      if (row < cellCount && column < cellCount)
+      if (row < cellCount && column < cellCount) {
         indices.push(index, index + 1, indexAbove, index + 1, indexAbove + 1, indexAbove);
+      }
     }
   }
   const positions = coordinates.flatMap(([x, y]) => [x, y, Math.sin(20 * x * y) / 50]);

@@ -26,8 +26,9 @@ async function startNodeProcess(settings) {
   child.stdout.on('data', (chunk) => (log += chunk));
 
   await waitUntil(() => {
-    if (child.exitCode !== null)
+    if (child.exitCode !== null) {
       throw new Error(`The node exited with code ${child.exitCode}: ${log}`);
+    }
     return fetch(`${url}/health`).catch(() => null);
   });
 

@@ -26,8 +26,9 @@ function trackSession(socket, sessionId) {
 
   function applyParticipants({ updated, removedIndexes = [] }) {
     for (const participantIndex of removedIndexes) state.participants.delete(participantIndex);
-    for (const participant of updated)
+    for (const participant of updated) {
       state.participants.set(participant.participantIndex, participant);
+    }
   }
 
   function applySnapshot(snapshot) {

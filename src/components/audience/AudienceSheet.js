@@ -13,8 +13,9 @@ function describeGathering({ gatheredCount }) {
 }
 
 function describeSeating({ seatedCount, standingCount }) {
-  if (standingCount > 0)
+  if (standingCount > 0) {
     return `Seated ${formatPeople(seatedCount)}, with ${standingCount} standing behind.`;
+  }
   return seatedCount === 0 ? "There's nobody to seat." : `Seated ${formatPeople(seatedCount)}.`;
 }
 

@@ -135,8 +135,9 @@ export function createCrowdRenderer({ parts, animation }) {
   function appendInstance(instance, lod, timeSeconds, deltaSeconds) {
     const { appearance, record } = instance;
     // Sliding feet are not visible at the distance of lod2.
-    if (lod < 2 && instance.clip === clips.walk && instance.isDrawn)
+    if (lod < 2 && instance.clip === clips.walk && instance.isDrawn) {
       matchWalkRate(instance, poses, deltaSeconds);
+    }
     if (instance.previousClipWeight > 0) advanceCrossFade(instance, deltaSeconds);
     writeRecord(instance, poses, timeSeconds);
     appendRecord(partBatches[appearance.outfitId][lod], record);

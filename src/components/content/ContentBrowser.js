@@ -25,7 +25,7 @@ const EMPTY_MESSAGES = {
 const MIXED_TYPES = { pluralNoun: 'content', icon: 'folder-outline' };
 
 function NoContent({ source, types, search }) {
-  if (search)
+  if (search) {
     return (
       <EmptyState
         icon="magnify"
@@ -33,6 +33,7 @@ function NoContent({ source, types, search }) {
         message="Check the spelling, or try a shorter word."
       />
     );
+  }
   const { pluralNoun, icon } = types?.length === 1 ? CONTENT_TYPES[types[0]] : MIXED_TYPES;
   return <EmptyState icon={icon} title={`No ${pluralNoun} yet`} message={EMPTY_MESSAGES[source]} />;
 }

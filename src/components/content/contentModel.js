@@ -19,8 +19,9 @@ function prepareMesh(mesh) {
   const { material } = mesh;
   // The bounds of the rest pose do not contain an animated one.
   if (mesh.isSkinnedMesh) mesh.frustumCulled = false;
-  if (material.isMeshStandardMaterial)
+  if (material.isMeshStandardMaterial) {
     material.metalness = Math.min(material.metalness, MAX_METALNESS);
+  }
   // A transparent, double-sided material would otherwise cost two draw calls.
   material.forceSinglePass = true;
   // expo-gl needs this flag to upload a file, and GLTFLoader drops it when it clones a texture.

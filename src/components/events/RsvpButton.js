@@ -19,8 +19,9 @@ export function RsvpButton({ event, inviteToken, pill = false }) {
       <Button pill={pill} loading={isPending} onPress={confirmRsvpCancellation} {...appearance} />
     );
   }
-  if (isEventFull(event))
+  if (isEventFull(event)) {
     return <Button disabled pill={pill} label={pill ? 'Full' : 'This event is full'} />;
+  }
   return (
     <Button
       pill={pill}

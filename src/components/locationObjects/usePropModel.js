@@ -18,8 +18,9 @@ export function usePropModel(modelUrl) {
       try {
         const { scene } = await downloadGltf(files, modelUrl, { signal });
         scene.updateMatrixWorld();
-        if (!signal.aborted)
+        if (!signal.aborted) {
           setResult({ mesh: scene.getObjectByProperty('isMesh', true), error: null });
+        }
       } catch (loadError) {
         if (!signal.aborted) setResult({ mesh: null, error: loadError });
       }

@@ -70,8 +70,9 @@ test('marks a lightmap that is a local file as a data texture, for expo-gl', () 
 test('dispose releases the geometry, the material and the lightmap', () => {
   const { model, mesh, material } = createLayerModel('ground', { map: new Texture() });
   const handleDispose = jest.fn();
-  for (const resource of [mesh.geometry, material, material.map])
+  for (const resource of [mesh.geometry, material, material.map]) {
     resource.addEventListener('dispose', handleDispose);
+  }
 
   model.dispose();
 

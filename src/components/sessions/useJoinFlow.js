@@ -40,8 +40,9 @@ export function useJoinFlow({ inviteToken, replace } = {}) {
   }
 
   async function startJoin(session) {
-    if (session.kind !== 'event' || (await confirmWalkIn(session)))
+    if (session.kind !== 'event' || (await confirmWalkIn(session))) {
       await joinOrShowRefusal(session);
+    }
   }
 
   const sheets = refusedSession && (

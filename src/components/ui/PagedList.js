@@ -50,8 +50,9 @@ export function PagedList({
   }
 
   function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
       query.fetchNextPage();
+    }
   }
 
   return (

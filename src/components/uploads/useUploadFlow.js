@@ -58,9 +58,9 @@ export function useUploadFlow() {
   }
 
   async function pickFromPhotoLibrary() {
-    if (await uploadFiles.requestPhotoPermission())
+    if (await uploadFiles.requestPhotoPermission()) {
       await pickFile(uploadFiles.pickFromPhotoLibrary);
-    else setStep({ name: 'source', isPhotoAccessDenied: true });
+    } else setStep({ name: 'source', isPhotoAccessDenied: true });
   }
 
   return {

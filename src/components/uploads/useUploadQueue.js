@@ -14,7 +14,8 @@ subscribeToSignOut(() => {
 export function useUploadQueue() {
   const { id: userId } = useCurrentUser();
   const { uploadFiles } = useServices();
-  if (!queuesByUserId.has(userId))
+  if (!queuesByUserId.has(userId)) {
     queuesByUserId.set(userId, createUploadQueue(userId, uploadFiles));
+  }
   return queuesByUserId.get(userId);
 }

@@ -9,8 +9,9 @@ export function listDrawCalls(document) {
     .getRoot()
     .getDefaultScene()
     .traverse((node) => {
-      for (const primitive of node.getMesh()?.listPrimitives() ?? [])
+      for (const primitive of node.getMesh()?.listPrimitives() ?? []) {
         drawCalls.push({ node, primitive });
+      }
     });
   return drawCalls;
 }

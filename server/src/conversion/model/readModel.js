@@ -13,8 +13,9 @@ const READABLE_EXTENSIONS = ALL_EXTENSIONS.filter((extension) => extension !== K
 
 function getGlbJsonChunk(bytes) {
   if (bytes.readUInt32LE(GLB_OFFSETS.version) !== 2) throw new ConversionError(NOT_GLTF_MESSAGE);
-  if (bytes.readUInt32LE(GLB_OFFSETS.totalLength) > bytes.length)
+  if (bytes.readUInt32LE(GLB_OFFSETS.totalLength) > bytes.length) {
     throw createDamagedFileError('model');
+  }
   return bytes.subarray(
     GLB_OFFSETS.json,
     GLB_OFFSETS.json + bytes.readUInt32LE(GLB_OFFSETS.jsonLength),

@@ -31,10 +31,12 @@ function retainDefaultScene(root) {
 
 function retainTriangles(root) {
   for (const primitive of root.listMeshes().flatMap((mesh) => mesh.listPrimitives())) {
-    if ([TRIANGLE_STRIP, TRIANGLE_FAN].includes(primitive.getMode()))
+    if ([TRIANGLE_STRIP, TRIANGLE_FAN].includes(primitive.getMode())) {
       convertPrimitiveToTriangles(primitive);
-    if (primitive.getMode() !== TRIANGLES || !primitive.getAttribute('POSITION'))
+    }
+    if (primitive.getMode() !== TRIANGLES || !primitive.getAttribute('POSITION')) {
       primitive.dispose();
+    }
   }
 }
 

@@ -121,8 +121,9 @@ export async function finishRecording(context, liveSession, stopReason, writeErr
   let stoppedRecording = null;
   try {
     stoppedRecording = await markStopped(context.database, active.recording.id, outcome);
-    if (stoppedRecording?.state === 'processing')
+    if (stoppedRecording?.state === 'processing') {
       await enqueueProcessing(context, stoppedRecording);
+    }
     if (stoppedRecording?.state === 'failed') await notifyHost(context, stoppedRecording);
   } catch (saveError) {
     // The sweeps finish the row when the database is available again.

@@ -34,8 +34,9 @@ export function Turntable({ model, dimensions: { width, height, depth }, rotatio
 
   useLayoutEffect(() => positionCamera(camera, aspectRatio), [camera, aspectRatio]);
   useFrame((_state, deltaSeconds) => {
-    if (rotation.current.isAutomatic && !isMotionReduced)
+    if (rotation.current.isAutomatic && !isMotionReduced) {
       rotation.current.yaw += RADIANS_PER_SECOND * deltaSeconds;
+    }
     group.current.rotation.y = rotation.current.yaw;
   });
 

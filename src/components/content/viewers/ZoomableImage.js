@@ -13,8 +13,9 @@ export function ZoomableImage({ url, aspectRatio, label, onSwipe }) {
   const [hasLoaded, setHasLoaded] = useState(false);
   const [failedUrl, setFailedUrl] = useState(null);
 
-  if (failedUrl === url)
+  if (failedUrl === url) {
     return <ViewerError title="The picture didn't load" onRetry={() => setFailedUrl(null)} />;
+  }
   return (
     <GestureDetector gesture={gesture}>
       <View

@@ -43,9 +43,9 @@ export function useLogoUpload(onUploaded) {
   }
 
   async function uploadFromPhotos() {
-    if (await uploadFiles.requestPhotoPermission())
+    if (await uploadFiles.requestPhotoPermission()) {
       await uploadFrom(uploadFiles.pickFromPhotoLibrary);
-    else setErrorMessage('Photo access is off. Allow it in Settings, or choose from Files.');
+    } else setErrorMessage('Photo access is off. Allow it in Settings, or choose from Files.');
   }
 
   return {

@@ -18,8 +18,9 @@ import {
 } from './itemGeometry.js';
 
 function getLimitMessage(document, kind) {
-  if (document.items.length >= MAX_ITEM_COUNT)
+  if (document.items.length >= MAX_ITEM_COUNT) {
     return `A world can hold ${MAX_ITEM_COUNT} items. Remove one first.`;
+  }
   const isFull = kind === 'character' && filterItems(document, kind).length >= MAX_CHARACTER_COUNT;
   return isFull ? `A world can have ${MAX_CHARACTER_COUNT} characters. Remove one first.` : null;
 }

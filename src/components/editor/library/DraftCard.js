@@ -7,11 +7,13 @@ import { IconButton } from '../../ui/IconButton.js';
 import { useHasUnsentChanges } from './useHasUnsentChanges.js';
 
 function getStatusBadge({ publishedVersion, hasUnpublishedChanges }, hasUnsentChanges) {
-  if (hasUnsentChanges)
+  if (hasUnsentChanges) {
     return { label: 'Changes on this phone only', tone: 'warning', icon: 'cellphone' };
+  }
   if (publishedVersion === null) return { label: 'Draft', tone: 'world', icon: 'pencil-outline' };
-  if (hasUnpublishedChanges)
+  if (hasUnpublishedChanges) {
     return { label: 'Unpublished changes', tone: 'warning', icon: 'pencil-outline' };
+  }
   return { label: 'Published', tone: 'success', icon: 'check' };
 }
 

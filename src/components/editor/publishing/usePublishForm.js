@@ -50,8 +50,9 @@ export function usePublishForm(cover) {
       await publishLocation(editor.locationId, options);
       return true;
     } catch (error) {
-      if (error.details?.narrowerItems)
+      if (error.details?.narrowerItems) {
         return (await widenContent(error, options.scope)) && requestPublication(options);
+      }
       if (error.code !== 'in_use') throw error;
       return (
         (await confirmEndingUses(error)) && requestPublication({ ...options, confirmed: true })

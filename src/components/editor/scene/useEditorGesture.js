@@ -55,18 +55,20 @@ export function useEditorGesture(steps) {
     // The average touch position jumps when a finger is added or lifted.
     drag.current.isMultiTouch ||= numberOfPointers > 1;
     const point = findPlanePoint(world, { x: x + offsetX, y: y + offsetY }, floorHeight);
-    if (point && !drag.current.isMultiTouch)
+    if (point && !drag.current.isMultiTouch) {
       previewItem(getMoveChanges(point, steps, templateArea));
+    }
   }
 
   function handlePan(event) {
     if (drag.current) moveItem(event);
     else if (event.numberOfPointers === 1) panCamera(world, event);
-    else
+    else {
       setOrbit({
         yaw: orbit.yaw - event.changeX * RADIANS_PER_POINT,
         pitch: orbit.pitch + event.changeY * RADIANS_PER_POINT,
       });
+    }
   }
 
   function handlePinch({ scale, scaleChange }) {

@@ -45,8 +45,9 @@ export function useWalkThrough() {
     const participant = selectOwnParticipant(state);
     if (!participant) return;
     const seat = selectOwnSeat(state);
-    if (seat && getPlanarDistance(seat, movement.pose) > MAX_SEATED_DISTANCE)
+    if (seat && getPlanarDistance(seat, movement.pose) > MAX_SEATED_DISTANCE) {
       updateParticipant({ seatId: null });
+    }
     const region = findActiveRegion(selectLayout(state).regions, movement.pose, 'outfit');
     const outfitOverrideId = region?.outfitOverrideId ?? null;
     if (outfitOverrideId !== participant.outfitOverrideId) updateParticipant({ outfitOverrideId });

@@ -17,8 +17,9 @@ import { MAX_RECORDING_MINUTES, useRecordingControls } from './useRecordingContr
 function selectNotice(state) {
   const recording = selectRecording(state);
   if (!recording) return null;
-  if (!selectHasHostRights(state))
+  if (!selectHasHostRights(state)) {
     return recording.state === 'recording' ? ParticipantNotice : null;
+  }
   if (recording.state === 'failed') return FailureNotice;
   if (recording.stopReason === 'limit') return NextPartNotice;
   return recording.isEndingSoon ? LimitNotice : null;

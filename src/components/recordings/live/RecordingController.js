@@ -8,8 +8,9 @@ import { selectIsRecording, selectRecording } from './recordingSlice.js';
 function selectChangeMessage(state) {
   const { state: recordingState, stopReason } = selectRecording(state) ?? {};
   if (recordingState === 'recording') return selectHasHostRights(state) ? 'Recording is on' : null;
-  if ((recordingState === 'failed' || stopReason === 'limit') && selectHasHostRights(state))
+  if ((recordingState === 'failed' || stopReason === 'limit') && selectHasHostRights(state)) {
     return null;
+  }
   return selectOwnRole(state) === 'host'
     ? 'Recording stopped. Find it in Create, under Recordings.'
     : 'Recording stopped';

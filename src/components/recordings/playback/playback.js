@@ -111,8 +111,9 @@ export function createPlayback({ manifest: initialManifest, title, fetchChunk })
 
   function applyDueRecords() {
     const { records } = cursor.chunk;
-    while (records[cursor.recordIndex]?.[0] <= positionMs)
+    while (records[cursor.recordIndex]?.[0] <= positionMs) {
       applyRecord(records[cursor.recordIndex++]);
+    }
   }
 
   /** The next chunk's snapshot is needed only when it has another location. */
@@ -135,8 +136,9 @@ export function createPlayback({ manifest: initialManifest, title, fetchChunk })
     applyDueRecords();
     const nextStartMs = chunkStartsMs[cursor.chunkIndex + 1] ?? Infinity;
     if (positionMs >= nextStartMs) enterNextChunk();
-    else if (positionMs >= nextStartMs - PREFETCH_LEAD_MS)
+    else if (positionMs >= nextStartMs - PREFETCH_LEAD_MS) {
       cache.prefetchChunk(cursor.chunkIndex + 1);
+    }
     updateState();
   }
 

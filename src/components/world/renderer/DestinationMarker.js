@@ -17,8 +17,9 @@ export function DestinationMarker() {
   useFrame(() => {
     const destination = movement.getDestination();
     meshRef.current.visible = destination !== null;
-    if (destination)
+    if (destination) {
       meshRef.current.position.set(destination.x, destination.y + FLOOR_OFFSET, destination.z);
+    }
   });
 
   return (

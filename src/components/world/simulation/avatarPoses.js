@@ -78,8 +78,9 @@ export function createAvatarPoses() {
 
       startInterpolation(index, offset);
       walkingFlags[index] = hasMoved;
-      if (Math.hypot(deltaX, deltaZ) > MAX_INTERPOLATED_UNITS)
+      if (Math.hypot(deltaX, deltaZ) > MAX_INTERPOLATED_UNITS) {
         advanceInterpolation(index, Infinity);
+      }
     }
   }
 

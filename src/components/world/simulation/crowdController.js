@@ -37,8 +37,9 @@ export function createCrowdController(world, crowd) {
     for (const { avatarIndex, appearance } of avatars) appearances[avatarIndex] = appearance;
     appearances.forEach((appearance, avatarIndex) => {
       const appearanceKey = JSON.stringify(appearance);
-      if (appearanceKey !== appearanceKeys[avatarIndex])
+      if (appearanceKey !== appearanceKeys[avatarIndex]) {
         crowd.setAppearance(avatarIndex, appearance);
+      }
       appearanceKeys[avatarIndex] = appearanceKey;
     });
     for (const { avatarIndex, isSpeaking } of avatars) crowd.setSpeaking(avatarIndex, isSpeaking);
