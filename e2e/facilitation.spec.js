@@ -72,8 +72,10 @@ test.describe('with a frozen clock', () => {
         await raiseHand(earlyGuest);
         await server.advanceTime(30 * MINUTE_MS);
 
-        const page = await openLiveEvent(openApp, lateUser, event);
-        await expect(page.getByRole('alert').filter({ hasText: 'name, email' })).toBeVisible();
+        const page = await openApp(lateUser, { path: `/event/${event.id}` });
+        await expect(page.getByText('The organiser sees your name, email')).toBeVisible();
+        await getButton(page, 'Join Lab safety').click();
+        await waitForWorld(page);
         await expect(page.getByRole('toolbar', { name: 'On screen' })).toContainText('Slide 2 of');
         await getButton(page, 'Raise hand').click();
         await expect(page.getByText('Hand raised · 1 ahead of you')).toBeVisible();
