@@ -2,6 +2,8 @@ import { registerRootComponent } from 'expo';
 import { App } from '../../src/App.js';
 import { liveWorld } from '../../src/components/world/liveWorld.js';
 import { resolveApiUrl } from '../../src/services/apiUrl.js';
+import { emulateFontScale } from './emulateFontScale.js';
+import { emulateKeyboardEvents } from './emulateKeyboardEvents.js';
 import { ignoreInterruptedPlayback } from './ignoreInterruptedPlayback.js';
 import { capturePreviewCanvas } from './capturePreviewCanvas.js';
 import { preventEmulatedClicks } from './preventEmulatedClicks.js';
@@ -39,6 +41,8 @@ const previewServices = {
 // Poses are not in the DOM, so end-to-end tests and the console read them here.
 window.liveWorld = liveWorld;
 
+emulateFontScale();
+emulateKeyboardEvents();
 ignoreInterruptedPlayback();
 preventEmulatedClicks();
 registerRootComponent(() => <App services={previewServices} />);

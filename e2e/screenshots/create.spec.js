@@ -5,7 +5,7 @@ import { uploadContent } from '../../server/test/support/testContent.js';
 import { getButton, openTab } from '../support/appActions.js';
 import { expect, test } from '../support/fixtures.js';
 import { getContentCard, pickFile, uploadFile } from '../support/uploadActions.js';
-import { captureScreen } from './captureScreen.js';
+import { captureConfirmation, captureScreen } from './captureScreen.js';
 import { SCENE_CANVAS, waitForModel } from './sceneCanvas.js';
 
 const LONG_TITLE = 'Seating plan for the winter concert in the Creative Plaza, final version';
@@ -45,6 +45,8 @@ test('Create with a library, and each kind of item', async ({ openApp, server })
   await getButton(page, 'Rename').click();
   await captureScreen(page, 'content-edit');
   await getButton(page, 'Save').click();
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await captureConfirmation(page, 'Delete “Welcome film”?', 'delete-content');
   await getButton(page, 'Back').click();
 
   await getContentCard(page, 'Onboarding deck').click();
@@ -85,4 +87,6 @@ test('Create while uploading', async ({ openApp, server }) => {
   });
   await expect(page.getByText('single GLB file')).toBeVisible();
   await captureScreen(page, 'create-uploads');
+  await getButton(page, 'Remove Turbine model').click();
+  await captureConfirmation(page, 'Remove “Turbine model”?', 'remove-upload');
 });

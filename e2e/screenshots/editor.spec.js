@@ -8,6 +8,7 @@ import {
   createPublishedLocation,
 } from '../../server/test/support/testLocations.js';
 import { createStaffedOrganisation } from '../../server/test/support/testOrganisations.js';
+import { createSession } from '../../server/test/support/testSessions.js';
 import { getButton } from '../support/appActions.js';
 import {
   addItem,
@@ -20,7 +21,12 @@ import {
 import { test } from '../support/fixtures.js';
 import { goOffline, goOnline } from '../support/network.js';
 import { closeSheet } from '../support/worldActions.js';
-import { ALL_VIEWPORTS, captureScreen, captureWithText } from './captureScreen.js';
+import {
+  ALL_VIEWPORTS,
+  captureConfirmation,
+  captureScreen,
+  captureWithText,
+} from './captureScreen.js';
 import { SCENE_CANVAS, setDrawingEnabled, waitForObjects } from './sceneCanvas.js';
 
 const [{ email, logoPath, ...EXPO }] = DEMO_LOCATIONS;
@@ -36,13 +42,16 @@ test('the list of worlds and the new world form', async ({ openApp, server }) =>
     name: 'Leadership offsite and quarterly planning workshop 2027',
     templateId: 'workshop',
   });
-  await createPublishedLocation(admin, EXPO);
+  const { id: locationId } = await createPublishedLocation(admin, EXPO);
+  await createSession(admin, { locationId });
   await page.getByText('Published').waitFor();
   await captureScreen(page, 'worlds-full');
 
   await getButton(page, `More for ${EXPO.name}`).click();
   await captureScreen(page, 'worlds-actions');
-  await closeSheet(page);
+  await getButton(page, 'Delete world').click();
+  await captureConfirmation(page, `Delete “${EXPO.name}”?`, 'delete-world', 'Delete');
+  await captureConfirmation(page, 'Still in use', 'in-use');
 
   await getButton(page, 'New world').click();
   await page.getByRole('textbox', { name: 'World name' }).fill('Kestrel HQ');

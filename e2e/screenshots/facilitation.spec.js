@@ -19,9 +19,14 @@ import {
 } from '../support/facilitationActions.js';
 import { test } from '../support/fixtures.js';
 import { goOffline } from '../support/network.js';
-import { getSheet, pressMenuTile } from '../support/sessionActions.js';
+import { pressMenuTile } from '../support/sessionActions.js';
 import { closeSheet } from '../support/worldActions.js';
-import { ALL_VIEWPORTS, captureScreen, captureWithText } from './captureScreen.js';
+import {
+  ALL_VIEWPORTS,
+  captureConfirmation,
+  captureScreen,
+  captureWithText,
+} from './captureScreen.js';
 
 const CARD_FIELDS = {
   jobTitle: 'Head of laboratory safety',
@@ -81,11 +86,16 @@ test("a host's controls", async ({ openApp, server }) => {
   await captureScreen(page, 'questions-host', ALL_VIEWPORTS);
   await getButton(page, 'Question options').last().click();
   await captureWithText(page, 'Remove question', 'questions-actions');
+  await getButton(page, 'Remove question').click();
+  await captureConfirmation(page, 'Remove this question?', 'remove-question');
+  await getButton(page, 'Question options').last().click();
   await getButton(page, 'Mark as answered').click();
   await page.getByRole('tab', { name: 'Polls' }).click();
   await getButton(page, 'End poll').click();
-  await getButton(getSheet(page, 'End this poll?'), 'End poll').click();
+  await captureConfirmation(page, 'End this poll?', 'end-poll', 'End poll');
   await captureWithText(page, 'Ended', 'polls-ended');
+  await page.getByRole('button', { name: 'Delete the poll' }).click();
+  await captureConfirmation(page, 'Delete this poll?', 'delete-poll');
   await closeSheet(page);
 
   await getButton(page, 'Reactions').click();
@@ -94,6 +104,8 @@ test("a host's controls", async ({ openApp, server }) => {
   await getButton(page, 'Invite Mina R to speak').click();
   await getButton(page, "End Mina R's turn").waitFor();
   await captureScreen(page, 'hands-queue', ALL_VIEWPORTS);
+  await getButton(page, 'Lower all').click();
+  await captureConfirmation(page, 'Lower all hands?', 'lower-hands');
   await closeSheet(page);
   await pressMenuTile(page, 'Audience');
   await captureScreen(page, 'audience-sheet', ALL_VIEWPORTS);
@@ -170,6 +182,8 @@ test("the report and the event's recording", async ({ openApp, server }) => {
 
   await page.getByRole('button', { name: 'Share with attendees' }).waitFor();
   await captureScreen(page, 'event-recording');
+  await page.getByRole('button', { name: 'Share with attendees' }).click();
+  await captureConfirmation(page, /^Share with \d+ attendees/, 'share-with-attendees');
   await page.getByRole('button', { name: 'Attendance report' }).click();
   await page.getByRole('img', { name: /^Attendance from/ }).waitFor();
   await captureScreen(page, 'event-report');

@@ -11,7 +11,7 @@ import {
   tapCharacter,
 } from '../support/sessionActions.js';
 import { closeSheet, joinPlaza, openMenu, teleportTo } from '../support/worldActions.js';
-import { ALL_VIEWPORTS, captureWithText } from './captureScreen.js';
+import { ALL_VIEWPORTS, captureConfirmation, captureWithText } from './captureScreen.js';
 import { captureWorld } from './captureWorld.js';
 import { SCENE_CANVAS } from './sceneCanvas.js';
 
@@ -30,7 +30,7 @@ test('The host menu and its sheets', async ({ openApp, server }) => {
   await menu.getByRole('button', { name: 'Tom B' }).click();
   await captureWithText(page, 'Remove from session', 'host-participant');
   await getButton(page, 'Remove from session').click();
-  await getButton(page, 'Remove').click();
+  await captureConfirmation(page, /^Remove Tom B/, 'remove-participant', 'Remove');
   await pressMenuTile(page, 'Removed people');
   await captureWithText(page, 'Allow back', 'host-bans');
   await closeSheet(page);

@@ -25,7 +25,7 @@ import {
 import { createHost, createInvite, pressMenuTile } from '../support/sessionActions.js';
 import { getContentCard } from '../support/uploadActions.js';
 import { closeSheet, getWorldState, teleportTo } from '../support/worldActions.js';
-import { ALL_VIEWPORTS, captureScreen } from './captureScreen.js';
+import { ALL_VIEWPORTS, captureConfirmation, captureScreen } from './captureScreen.js';
 import { captureWorld } from './captureWorld.js';
 import { SCENE_CANVAS } from './sceneCanvas.js';
 
@@ -101,6 +101,8 @@ test('presenting', async ({ openApp, server }) => {
   await captureWorld(page, 'presenting-slides');
   await getButton(page, 'Open full screen').click();
   await captureScreen(page, 'presenting-slides-full-screen');
+  await getButton(page, 'Stop showing').click();
+  await captureConfirmation(page, 'Stop showing this?', 'stop-stream');
 
   await streamContent(coHost, orgItem);
   await placeContent(coHost, orgItem, { x: -0.6, y: 0.2, z: -6.6, yaw: 0.5 });
@@ -114,6 +116,8 @@ test('presenting', async ({ openApp, server }) => {
   await getButton(page, 'Done').click();
   await pressMenuTile(page, 'Placed items');
   await captureScreen(page, 'presenting-placed-items');
+  await getButton(page, 'Remove Concert poster').click();
+  await captureConfirmation(page, 'Remove it from the session?', 'remove-object');
   await closeSheet(page);
 
   (await mockVideoSite(page, film)).isAvailable = false;

@@ -39,7 +39,12 @@ import {
   openMenu,
   openPeople,
 } from '../support/worldActions.js';
-import { ALL_VIEWPORTS, captureScreen, captureWithText } from './captureScreen.js';
+import {
+  ALL_VIEWPORTS,
+  captureConfirmation,
+  captureScreen,
+  captureWithText,
+} from './captureScreen.js';
 import { captureLoadStates, interruptRequests } from './loadStates.js';
 import { SCENE_CANVAS, waitForObjects } from './sceneCanvas.js';
 
@@ -93,7 +98,8 @@ test('recordings: in a session', async ({ openApp, server }) => {
   await getButton(page, 'Start recording').click();
   await openMenu(page);
   await captureWithText(page, 'Stop recording', 'recordings-live-menu');
-  await closeSheet(page);
+  await getButton(page, 'Stop recording').click();
+  await captureConfirmation(page, 'Stop recording?', 'stop-recording', 'Keep recording');
 
   const guestPage = await openApp(await createGuest(server));
   await joinListedSession(guestPage);
