@@ -3,7 +3,7 @@ import { joinLocation } from '../server/test/support/testSessions.js';
 import { getPlanarDistance } from '../src/components/world/simulation/collisions.js';
 import { getButton } from './support/appActions.js';
 import { expect, test } from './support/fixtures.js';
-import { dragFingers } from './support/touchActions.js';
+import { dragFingers, holdFinger } from './support/touchActions.js';
 import {
   getCameraOrbit,
   getJoystickCenter,
@@ -63,6 +63,19 @@ test('walks with one finger while another turns the camera @core', async () => {
   await expect
     .poll(() => getPlanarDistance(observer.getPose(user.id), startPose))
     .toBeGreaterThan(distanceAfterTurn + 1);
+});
+
+test('presses a button once while another finger holds the joystick', async () => {
+  const startPose = await getOwnPose(page);
+  const { x, y } = await getJoystickCenter(page);
+  const tapWithSecondFinger = await holdFinger(page, { x, y: y - 30 });
+  await expect
+    .poll(() => getPlanarDistance(observer.getPose(user.id), startPose))
+    .toBeGreaterThan(0.5);
+
+  await tapWithSecondFinger(getButton(page, 'Reactions'));
+
+  await expect(getButton(page, 'Wave')).toBeVisible();
 });
 
 test('zooms in with a pinch', async () => {

@@ -19,3 +19,19 @@ export async function dragFingers(page, fingers) {
   }
   return () => client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
+
+/** Holds one finger on `heldPoint`, and returns a function that taps a locator with a second one. */
+export async function holdFinger(page, heldPoint) {
+  const client = await page.context().newCDPSession(page);
+  const sendTouch = (type, touchPoints) =>
+    client.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const heldFinger = { id: 0, ...heldPoint };
+  await sendTouch('touchStart', [heldFinger]);
+
+  return async function tapWithSecondFinger(locator) {
+    const { x, y, width, height } = await locator.boundingBox();
+    const secondFinger = { id: 1, x: x + width / 2, y: y + height / 2 };
+    await sendTouch('touchStart', [heldFinger, secondFinger]);
+    await sendTouch('touchEnd', [secondFinger]);
+  };
+}

@@ -24,3 +24,9 @@ export function useIsWorldVisible() {
   const isCovered = useIsWorldCovered();
   return isInForeground && isFocused && !isCovered;
 }
+
+/** True while WorldRenderer shows its error card instead of the scene. */
+export function useHasGraphicsFailed() {
+  const { getValue, subscribe } = useWorld().hasGraphicsFailed;
+  return useSyncExternalStore(subscribe, getValue);
+}

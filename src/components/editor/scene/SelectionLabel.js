@@ -18,7 +18,7 @@ export function SelectionLabel({ item, resources }) {
   const gap = item.kind === 'character' ? sizes.touchTarget : spacing.medium;
   useAnnouncement(`${label} selected`);
   return (
-    <WorldAnchor position={position} gap={gap}>
+    <WorldAnchor displacesNameTags position={position} gap={gap}>
       <View testID="selection-label" style={styles.label}>
         <Icon name="cursor-move" size={sizes.iconSmall} color={colors.white} />
         <Text

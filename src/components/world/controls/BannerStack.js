@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { sizes, spacing } from '../../../global/theme.js';
 import { Badge } from '../../ui/Badge.js';
+import { useIsLandscape } from '../../ui/useIsLandscape.js';
 import { ExtensionPoint } from '../ExtensionPoint.js';
 
 const MAX_HEIGHT_FRACTION = 0.43;
@@ -15,8 +16,8 @@ const SIDE_COLUMN_WIDTH = 320;
  */
 export function BannerStack({ isOverScene = true, children }) {
   const [contentHeight, setContentHeight] = useState(0);
-  const { width, height } = useWindowDimensions();
-  const isSideColumn = width > height && isOverScene;
+  const { height } = useWindowDimensions();
+  const isSideColumn = useIsLandscape() && isOverScene;
   const maxHeight = height * MAX_HEIGHT_FRACTION;
   const isOverflowing = contentHeight > maxHeight;
   return (

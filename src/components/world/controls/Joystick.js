@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors, radii, shadows } from '../../../global/theme.js';
 import { useWorld } from '../worldContext.js';
+import { useHasGraphicsFailed } from '../worldVisibility.js';
 import { SetIsJoystickHeldContext } from './ControlsFrame.js';
 
 const BASE_SIZE = 120;
@@ -16,6 +17,7 @@ const BASE_OPACITY = 0.55;
 export function Joystick({ cameraGesture }) {
   const { setJoystick } = useWorld().movement;
   const setIsHeld = useContext(SetIsJoystickHeldContext);
+  const hasGraphicsFailed = useHasGraphicsFailed();
   const knobOffset = useSharedValue({ x: 0, y: 0 });
   useEffect(() => () => setJoystick(0, 0), [setJoystick]);
   useEffect(() => () => setIsHeld(false), [setIsHeld]);
@@ -55,6 +57,7 @@ export function Joystick({ cameraGesture }) {
     transform: [{ translateX: knobOffset.get().x }, { translateY: knobOffset.get().y }],
   }));
 
+  if (hasGraphicsFailed) return null;
   return (
     <GestureDetector gesture={gesture}>
       <View

@@ -9,7 +9,7 @@ const NAME_TAG_CLEARANCE = 28;
 /** Shows `text` above the name tag of an avatar. Other props are those of WorldAnchor. */
 export function SpeechBubble({ text, numberOfLines, ...anchorProps }) {
   return (
-    <WorldAnchor gap={NAME_TAG_CLEARANCE} {...anchorProps}>
+    <WorldAnchor displacesNameTags gap={NAME_TAG_CLEARANCE} {...anchorProps}>
       <View style={styles.bubble}>
         <Text isUserText variant="caption" color={colors.body} numberOfLines={numberOfLines}>
           {text}

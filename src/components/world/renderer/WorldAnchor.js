@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import Animated from 'react-native-reanimated';
 import { MathUtils } from 'three';
 import { spacing } from '../../../global/theme.js';
@@ -23,10 +24,23 @@ function getPointAboveAvatar({ store, poses }, avatarIndex) {
  * @param {number} [props.avatarIndex] Follows that avatar's head instead of `position`.
  * @param {number} [props.gap] Points between the anchor and the bottom of the children.
  * @param {number} [props.maxDistance] Metres from the camera beyond which they are hidden.
+ * @param {boolean} [props.displacesNameTags] A name tag that they would cover moves up or hides.
  */
-export function WorldAnchor({ position, avatarIndex, gap = 0, maxDistance = Infinity, children }) {
+export function WorldAnchor({
+  position,
+  avatarIndex,
+  gap = 0,
+  maxDistance = Infinity,
+  displacesNameTags = false,
+  children,
+}) {
   const world = useWorld();
   const { size, show, hide, style, onLayout } = useLabelPosition();
+  const boundsRef = useRef({});
+  useEffect(() => {
+    const bounds = boundsRef.current;
+    return () => world.labelBounds.delete(bounds);
+  }, [world]);
 
   useWorldFrame(() => {
     const { x, y, z } = position ?? getPointAboveAvatar(world, avatarIndex);
@@ -34,13 +48,16 @@ export function WorldAnchor({ position, avatarIndex, gap = 0, maxDistance = Infi
     const { width } = world.cameraRig.viewport;
     if (!size || !point || point.depth > maxDistance || point.x < 0 || point.x > width) {
       hide();
+      world.labelBounds.delete(boundsRef.current);
       return;
     }
     const maxLeft = width - size.width - EDGE_MARGIN;
-    show(
-      MathUtils.clamp(point.x - size.width / 2, EDGE_MARGIN, maxLeft),
-      point.y - size.height - gap,
-    );
+    const left = MathUtils.clamp(point.x - size.width / 2, EDGE_MARGIN, maxLeft);
+    const bottom = point.y - gap;
+    show(left, bottom - size.height);
+    if (!displacesNameTags) return;
+    Object.assign(boundsRef.current, size, { x: left + size.width / 2, y: bottom });
+    world.labelBounds.add(boundsRef.current);
   });
 
   return (

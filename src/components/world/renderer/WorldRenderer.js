@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { colors } from '../../../global/theme.js';
@@ -7,6 +7,7 @@ import { useGraphicsQuality } from '../../graphics/useGraphicsQuality.js';
 import { LocationObjects } from '../../locationObjects/LocationObjects.js';
 import { selectLayout, selectLocation, selectTitle } from '../state/selectors.js';
 import { useWorld, useWorldSelector } from '../worldContext.js';
+import { useHasGraphicsFailed } from '../worldVisibility.js';
 import { Crowd } from './Crowd.js';
 import { DestinationMarker } from './DestinationMarker.js';
 import { GraphicsErrorCard } from './GraphicsErrorCard.js';
@@ -50,7 +51,8 @@ export function WorldRenderer({
   const isLoaded = scene.sceneModel !== null && avatars.avatarAssets !== null;
   const failedLoads = [scene, avatars].filter(({ error }) => error);
   const { maxAvatarCount, hasReflections } = useGraphicsQuality();
-  const [graphicsError, setGraphicsError] = useState(null);
+  const hasGraphicsFailed = useHasGraphicsFailed();
+  const setHasGraphicsFailed = world.hasGraphicsFailed.setValue;
   useEffect(() => {
     onLoadChange?.(isLoaded);
   }, [onLoadChange, isLoaded]);
@@ -65,12 +67,12 @@ export function WorldRenderer({
       onLayout={resizeViewport}
       style={[StyleSheet.absoluteFill, styles.container, LEFT_TO_RIGHT]}
     >
-      {underlay}
-      {!graphicsError && (
+      {!hasGraphicsFailed && underlay}
+      {!hasGraphicsFailed && (
         <WorldCanvas
           isFrozen={isFrozen}
           isLoaded={isLoaded}
-          onError={onGraphicsError ?? setGraphicsError}
+          onError={onGraphicsError ?? (() => setHasGraphicsFailed(true))}
         >
           {isLoaded && (
             <>
@@ -103,10 +105,15 @@ export function WorldRenderer({
           style={StyleSheet.absoluteFill}
         />
       </GestureDetector>
-      <NameTags />
-      {overlay}
-      {graphicsError && <GraphicsErrorCard onRetry={() => setGraphicsError(null)} />}
-      {!isLoaded && !graphicsError && (
+      {hasGraphicsFailed ? (
+        <GraphicsErrorCard onRetry={() => setHasGraphicsFailed(false)} />
+      ) : (
+        <>
+          <NameTags />
+          {overlay}
+        </>
+      )}
+      {!isLoaded && !hasGraphicsFailed && (
         <SceneCover
           location={location}
           progress={scene.progress}

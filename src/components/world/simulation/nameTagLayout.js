@@ -18,23 +18,23 @@ const SPEAKING_RANK_OFFSET = 1000;
 /** Hysteresis in metres: without it, two tags at a similar depth would alternate. */
 const VISIBLE_RANK_OFFSET = 1;
 
-function findOverlappingTag(placedTags, { x, y, width, height }) {
-  for (let index = 0; index < placedTags.length; index += 1) {
-    const placedTag = placedTags[index];
-    if (y <= placedTag.y - placedTag.height || y - height >= placedTag.y) continue;
-    const minDistance = (placedTag.width + width) / 2 + TAG_GAP;
-    if (x > placedTag.x - minDistance && x < placedTag.x + minDistance) return placedTag;
+function findOverlappingBounds(occupiedBounds, { x, y, width, height }) {
+  for (let index = 0; index < occupiedBounds.length; index += 1) {
+    const bounds = occupiedBounds[index];
+    if (y <= bounds.y - bounds.height || y - height >= bounds.y) continue;
+    const minDistance = (bounds.width + width) / 2 + TAG_GAP;
+    if (x > bounds.x - minDistance && x < bounds.x + minDistance) return bounds;
   }
   return null;
 }
 
-/** Moves `tag` above the tags that it overlaps. Returns false when that is too far from its avatar. */
-function raiseUntilClear(placedTags, tag) {
+/** Moves `tag` above the bounds that it overlaps. Returns false when that is too far from its avatar. */
+function raiseUntilClear(occupiedBounds, tag) {
   const minY = tag.y - MAX_RAISE_IN_TAG_HEIGHTS * tag.height;
   while (tag.y >= minY) {
-    const overlappingTag = findOverlappingTag(placedTags, tag);
-    if (!overlappingTag) return true;
-    tag.y = overlappingTag.y - overlappingTag.height - TAG_GAP;
+    const bounds = findOverlappingBounds(occupiedBounds, tag);
+    if (!bounds) return true;
+    tag.y = bounds.y - bounds.height - TAG_GAP;
   }
   return false;
 }
@@ -49,7 +49,7 @@ function insertCandidate(candidates, tag) {
 }
 
 /** Chooses the name tags to show (speaking, then nearest) and positions them without overlaps. */
-export function createNameTagLayout({ poses, cameraRig }) {
+export function createNameTagLayout({ poses, cameraRig, labelBounds }) {
   const tags = [];
   const candidates = [];
   let visibleTags = [];
@@ -112,9 +112,12 @@ export function createNameTagLayout({ poses, cameraRig }) {
     if (selectionAgeSeconds >= SELECTION_INTERVAL_SECONDS) selectCandidates();
 
     const placedTags = [];
+    const occupiedBounds = [...labelBounds];
     for (const tag of candidates) {
       if (placedTags.length === MAX_VISIBLE_TAG_COUNT) break;
-      if (projectTag(tag) && raiseUntilClear(placedTags, tag)) placedTags.push(tag);
+      if (!projectTag(tag) || !raiseUntilClear(occupiedBounds, tag)) continue;
+      placedTags.push(tag);
+      occupiedBounds.push(tag);
     }
 
     for (const tag of visibleTags) tag.isVisible = false;

@@ -5,8 +5,10 @@ import { MAX_TAG_DISTANCE, MAX_VISIBLE_TAG_COUNT, createNameTagLayout } from './
 const TAG_SIZE = { width: 70, height: 22 };
 
 /** Returns `{ avatarIndex, left, top }` for each shown tag. `poses[0]` has avatar index 1. */
-function listShownTags(poses, tagOverrides) {
-  const tagLayout = createNameTagLayout(createTestWorld({ poses: [{}, ...poses] }));
+function listShownTags(poses, tagOverrides, labelBounds) {
+  const world = createTestWorld({ poses: [{}, ...poses] });
+  if (labelBounds) world.labelBounds.add(labelBounds);
+  const tagLayout = createNameTagLayout(world);
   const shownTags = [];
   poses.forEach((_pose, index) => {
     const avatarIndex = index + 1;
@@ -36,6 +38,22 @@ test('shows only the nearest MAX_VISIBLE_TAG_COUNT tags', () => {
 
   expect(shownTags).toHaveLength(MAX_VISIBLE_TAG_COUNT);
   expect(Math.min(...shownTags.map(({ avatarIndex }) => avatarIndex))).toBe(6);
+});
+
+test('raises a tag above a label that covers it', () => {
+  const [{ left, top }] = listShownTags([{ z: 2 }]);
+  const labelBounds = { x: left, y: top + TAG_SIZE.height, ...TAG_SIZE };
+
+  const [raisedTag] = listShownTags([{ z: 2 }], {}, labelBounds);
+
+  expect(raisedTag.top + TAG_SIZE.height).toBeLessThanOrEqual(top);
+});
+
+test('hides a tag that a tall label covers', () => {
+  const [{ left, top }] = listShownTags([{ z: 2 }]);
+  const labelBounds = { x: left, y: top + TAG_SIZE.height, width: 240, height: 80 };
+
+  expect(listShownTags([{ z: 2 }], {}, labelBounds)).toEqual([]);
 });
 
 test('never shows two overlapping tags', () => {

@@ -123,6 +123,9 @@ export function createWorld({ getServerTimeMs } = {}) {
     clock,
     taps: createTapDispatcher({ store, poses, cameraRig, getWalkableArea }),
     fullScreenViewCount: createObservableValue(0),
+    hasGraphicsFailed: createObservableValue(false),
+    /** The `{ x, y, width, height }` of each label that name tags avoid, from its bottom centre. */
+    labelBounds: new Set(),
     isIdle: () => idleSeconds >= IDLE_DELAY_SECONDS,
     getWalkableArea,
     applyEvent,
