@@ -1,5 +1,5 @@
+import { PLAZA_LOCATION_IDS } from '@rotunda/protocol/plazas.js';
 import sharp from 'sharp';
-import { PLAZA_LOCATION_IDS } from '../../server/protocol/plazas.js';
 import { uploadContent } from '../../server/test/support/testContent.js';
 import { buildItem, createPublishedLocation } from '../../server/test/support/testLocations.js';
 import { signInAs } from './accounts.js';
