@@ -1,9 +1,13 @@
 import assert from 'node:assert/strict';
-import { readFile, readdir } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { describe, test } from 'node:test';
 import { LAYOUT_VERSION, containsPoint } from '@rotunda/protocol/layout.js';
 import { INTERACTION_DISTANCE, createWalkableArea } from '@rotunda/protocol/walkableArea.js';
 import sharp from 'sharp';
+import { assembleLayout } from '../scenes/builder/layoutBuilder.js';
+import { createSceneBuilder } from '../scenes/builder/sceneBuilder.js';
+import { INTERIOR_SCENES } from '../scenes/interiors/interiorScenes.js';
+import { PLAZA_SCENES } from '../scenes/plazas/plazaScenes.js';
 import { assertEvery } from './assertEvery.js';
 import { findValidationIssues, measureModel } from './builtModel.js';
 import { sampleCameraViews } from './cameraOcclusion.js';
@@ -20,11 +24,13 @@ const MINIMUMS_BY_SCENE_ID = {
   auditorium: { audienceSeatCount: 100 },
 };
 
-async function loadScene(sceneId) {
+async function loadScene(definition) {
+  const sceneId = definition.id;
   const readSceneFile = (fileName) => readFile(new URL(`${sceneId}/${fileName}`, SCENES_URL));
   const bytes = new Uint8Array(await readSceneFile('scene.glb'));
   return {
     sceneId,
+    definition,
     bytes,
     model: await measureModel(bytes),
     layout: JSON.parse(await readSceneFile('layout.json')),
@@ -32,9 +38,9 @@ async function loadScene(sceneId) {
   };
 }
 
-const scenes = await Promise.all((await readdir(SCENES_URL)).map(loadScene));
+const scenes = await Promise.all([...PLAZA_SCENES, ...INTERIOR_SCENES].map(loadScene));
 
-for (const { sceneId, bytes, model, layout, cover } of scenes) {
+for (const { sceneId, definition, bytes, model, layout, cover } of scenes) {
   const { spawnPointCount, audienceSeatCount } = {
     ...DEFAULT_MINIMUMS,
     ...MINIMUMS_BY_SCENE_ID[sceneId],
@@ -67,6 +73,14 @@ for (const { sceneId, bytes, model, layout, cover } of scenes) {
   });
 
   describe(`${sceneId} layout`, () => {
+    test('matches the source', () => {
+      const builder = createSceneBuilder(definition);
+
+      definition.addContent(builder);
+
+      assert.deepEqual(assembleLayout(builder.getContent(), definition), layout);
+    });
+
     test('has the current version', () => {
       assert.equal(layout.version, LAYOUT_VERSION);
     });
