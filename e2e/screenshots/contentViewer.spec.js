@@ -28,7 +28,10 @@ async function uploadDemoItem(owner, contentType) {
 }
 
 for (const [type, errorTitle] of DOWNLOAD_ERRORS) {
-  test(`A ${type} item while its file loads, and after it fails`, async ({ openApp, server }) => {
+  test(`An item of type ${type} while its file loads, and after it fails`, async ({
+    openApp,
+    server,
+  }) => {
     const owner = await server.createUser({ tier: 'plus' });
     const item = await uploadDemoItem(owner, type);
     let abortDownloads;

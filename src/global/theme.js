@@ -65,12 +65,9 @@ export const brandColorPresets = {
 };
 
 export const gradients = {
-  coverShade: [
-    'rgba(1, 13, 55, 0)',
-    'rgba(1, 13, 55, 0.04)',
-    'rgba(1, 13, 55, 0.52)',
-    'rgba(1, 13, 55, 0.88)',
-  ],
+  /** From the top of a cover's texts down. White text on it meets WCAG AA over any picture. */
+  coverShade: ['rgba(1, 13, 55, 0.58)', 'rgba(1, 13, 55, 0.82)'],
+  coverFade: ['rgba(1, 13, 55, 0)', 'rgba(1, 13, 55, 0.2)', 'rgba(1, 13, 55, 0.58)'],
   brandFade: [
     'rgba(73, 0, 255, 0.24)',
     'rgba(73, 0, 255, 0.1)',
@@ -144,5 +141,5 @@ export const opacities = { pressed: 0.7, disabled: 0.45 };
 
 export const durationsMs = { quick: 140, slide: 240 };
 
-/** Upper limits of the system's text scaling: for running text, and for fixed-size controls. */
-export const maxFontScales = { text: 2, control: 1.3 };
+/** Upper limits of the system's text scaling: for running text, headings and fixed-size controls. */
+export const maxFontScales = { text: 2, heading: 1.6, control: 1.3 };

@@ -3,9 +3,20 @@ import { NotificationRow } from '../components/notifications/NotificationRow.js'
 import { useNotificationActions } from '../components/notifications/useNotificationActions.js';
 import { Button } from '../components/ui/Button.js';
 import { EmptyState } from '../components/ui/EmptyState.js';
+import { IconButton } from '../components/ui/IconButton.js';
 import { PagedList } from '../components/ui/PagedList.js';
 import { StackScreen } from '../components/ui/StackScreen.js';
 import { useCurrentTime } from '../components/ui/useCurrentTime.js';
+import { useIsTextLarge } from '../components/ui/useIsTextLarge.js';
+
+/** With large text, a labelled button would leave the title too little room. */
+function MarkAllReadButton(buttonProps) {
+  return useIsTextLarge() ? (
+    <IconButton variant="onBrand" icon="check-all" label="Mark all read" {...buttonProps} />
+  ) : (
+    <Button pill variant="onBrandOutline" label="Mark all read" {...buttonProps} />
+  );
+}
 
 export function NotificationsScreen() {
   const query = useNotificationsQuery();
@@ -17,17 +28,7 @@ export function NotificationsScreen() {
     <StackScreen
       title="Notifications"
       scroll={false}
-      action={
-        hasUnread && (
-          <Button
-            pill
-            variant="onBrandOutline"
-            label="Mark all read"
-            loading={isMarkingAll}
-            onPress={markAllRead}
-          />
-        )
-      }
+      action={hasUnread && <MarkAllReadButton loading={isMarkingAll} onPress={markAllRead} />}
     >
       <PagedList
         query={query}

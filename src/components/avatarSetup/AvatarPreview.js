@@ -32,6 +32,7 @@ export function AvatarPreview({ avatar, framing }) {
       <AvatarPortrait avatar={avatar} size={sizes.portraitLarge} />
       {error || graphicsError ? (
         <Banner
+          floating
           message="The 3D preview didn't load."
           actionLabel="Try again"
           onAction={error ? retry : () => setGraphicsError(null)}

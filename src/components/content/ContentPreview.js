@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../global/theme.js';
 import { useIsScreenFocused } from '../../global/useIsScreenFocused.js';
 import { IconButton } from '../ui/IconButton.js';
+import { LimitedFontScale } from '../ui/LimitedFontScale.js';
 import { ContentViewer } from './viewers/ContentViewer.js';
 
 const ASPECT_RATIO = 4 / 3;
@@ -16,7 +17,11 @@ export function ContentPreview({ item }) {
 
   return (
     <View style={styles.frame}>
-      {isFocused && <ContentViewer item={item} pageIndex={pageIndex} onPageChange={setPageIndex} />}
+      {isFocused && (
+        <LimitedFontScale>
+          <ContentViewer item={item} pageIndex={pageIndex} onPageChange={setPageIndex} />
+        </LimitedFontScale>
+      )}
       {item.type !== 'video' && (
         <IconButton
           icon="arrow-expand"

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { shadows, sizes, spacing, tones } from '../../global/theme.js';
+import { maxFontScales, shadows, sizes, spacing, tones } from '../../global/theme.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 import { useAnnouncement } from './useAnnouncement.js';
 
-/** A pill that reports an ongoing condition. `floating` adds a shadow for use over other content. */
+/** A pill that reports an ongoing condition. `floating` is for use over other content. */
 export function Banner({
   message,
   icon,
@@ -16,6 +16,10 @@ export function Banner({
   style,
 }) {
   const { foreground, background } = tones[tone];
+  const textProps = {
+    color: foreground,
+    ...(floating && { maxFontSizeMultiplier: maxFontScales.control }),
+  };
   useAnnouncement(message);
   return (
     <View
@@ -23,12 +27,12 @@ export function Banner({
       style={[styles.banner, floating && shadows.floating, { backgroundColor: background }, style]}
     >
       {icon && <Icon name={icon} size={sizes.iconSmall} color={foreground} />}
-      <Text variant="caption" color={foreground} style={styles.message}>
+      <Text variant="caption" {...textProps} style={styles.message}>
         {message}
       </Text>
       {onAction && (
         <Touchable onPress={() => onAction()} style={styles.action}>
-          <Text variant="label" color={foreground} style={styles.actionLabel}>
+          <Text variant="label" {...textProps} style={styles.actionLabel}>
             {actionLabel}
           </Text>
         </Touchable>

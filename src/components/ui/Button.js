@@ -70,7 +70,7 @@ export function Button({
           <Text
             variant={pill ? 'label' : 'bodyStrong'}
             color={foreground}
-            maxFontSizeMultiplier={pill ? maxFontScales.control : maxFontScales.text}
+            {...(pill && { maxFontSizeMultiplier: maxFontScales.control })}
             style={styles.label}
           >
             {label}

@@ -2,10 +2,12 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, durationsMs, gradients, opacities, radii, spacing } from '../../global/theme.js';
+import { LimitedFontScale } from './LimitedFontScale.js';
 import { Text } from './Text.js';
 
 export const COVER_CARD_HEIGHT = 128;
 const LARGE_COVER_CARD_HEIGHT = 176;
+const FADE_HEIGHT = 36;
 
 /**
  * An image with `badge` at its top and `title`, `subtitle` and `action` (a pill Button) along its
@@ -23,6 +25,7 @@ export function CoverCard({
   accessibilityLabel = title,
   style,
 }) {
+  const padding = large ? spacing.medium : spacing.small;
   return (
     <View style={[styles.card, large && styles.largeCard, style]}>
       <Image
@@ -31,7 +34,6 @@ export function CoverCard({
         transition={durationsMs.quick}
         style={[StyleSheet.absoluteFill, greyed && styles.fadedImage]}
       />
-      <LinearGradient colors={gradients.coverShade} style={StyleSheet.absoluteFill} />
       {greyed && <View style={[StyleSheet.absoluteFill, styles.desaturation]} />}
       {onPress && (
         <Pressable
@@ -41,17 +43,24 @@ export function CoverCard({
           style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
         />
       )}
-      <View style={styles.badge}>{badge}</View>
-      <View style={styles.footer}>
+      <View style={[styles.badge, { padding }]}>{badge}</View>
+      <View style={[styles.footer, { padding }]}>
+        <LinearGradient colors={gradients.coverFade} style={styles.fade} />
+        <LinearGradient
+          colors={gradients.coverShade}
+          style={[StyleSheet.absoluteFill, styles.shade]}
+        />
         <View style={styles.texts}>
-          <Text variant={large ? 'heading' : 'cardTitle'} color={colors.white} numberOfLines={2}>
-            {title}
-          </Text>
-          {Boolean(subtitle) && (
-            <Text variant="metadata" color={colors.white} numberOfLines={2}>
-              {subtitle}
+          <LimitedFontScale>
+            <Text variant={large ? 'heading' : 'cardTitle'} color={colors.white} numberOfLines={2}>
+              {title}
             </Text>
-          )}
+            {Boolean(subtitle) && (
+              <Text variant="metadata" color={colors.white} numberOfLines={2}>
+                {subtitle}
+              </Text>
+            )}
+          </LimitedFontScale>
         </View>
         {action}
       </View>
@@ -63,19 +72,26 @@ const styles = StyleSheet.create({
   card: {
     minHeight: COVER_CARD_HEIGHT,
     justifyContent: 'space-between',
-    gap: spacing.small,
-    padding: spacing.small,
     overflow: 'hidden',
     isolation: 'isolate',
     borderRadius: radii.card,
     backgroundColor: colors.brandTint,
   },
-  largeCard: { minHeight: LARGE_COVER_CARD_HEIGHT, padding: spacing.medium },
+  largeCard: { minHeight: LARGE_COVER_CARD_HEIGHT },
   fadedImage: { opacity: opacities.disabled },
   // iOS has no grayscale filter, but both platforms have this blend mode.
   desaturation: { backgroundColor: colors.muted, mixBlendMode: 'saturation' },
   pressed: { backgroundColor: colors.onBrandBorder },
   badge: { pointerEvents: 'none' },
-  footer: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
+  footer: { flexDirection: 'row', alignItems: 'center', paddingTop: 0, pointerEvents: 'box-none' },
+  fade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: -FADE_HEIGHT,
+    height: FADE_HEIGHT,
+    pointerEvents: 'none',
+  },
+  shade: { pointerEvents: 'none' },
   texts: { flex: 1, paddingLeft: spacing.tiny, pointerEvents: 'none' },
 });

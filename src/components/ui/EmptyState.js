@@ -22,7 +22,7 @@ export function EmptyState({
         {title}
       </Text>
       {Boolean(message) && (
-        <Text variant="caption" align="center">
+        <Text variant="caption" align="center" style={styles.message}>
           {message}
         </Text>
       )}
@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.large,
   },
   icon: { marginBottom: spacing.small, borderRadius: radii.panel },
+  message: { maxWidth: '100%' },
   action: { marginTop: spacing.small },
 });

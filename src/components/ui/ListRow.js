@@ -64,7 +64,7 @@ export function ListRow({
             {children}
           </View>
           {value !== undefined && (
-            <Text variant="metadata" numberOfLines={1} style={styles.value}>
+            <Text variant="metadata" numberOfLines={1} style={!isTextLarge && styles.value}>
               {value}
             </Text>
           )}
@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   details: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.medium },
   texts: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   value: { maxWidth: '45%' },
   trailing: {
     flexDirection: 'row',
@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
 
 const largeTextStyles = StyleSheet.create({
   row: { flexWrap: 'wrap', justifyContent: 'flex-end' },
-  content: { minWidth: '72%' },
+  content: { minWidth: '80%' },
   details: { flexWrap: 'wrap', rowGap: spacing.tiny },
   texts: { minWidth: '72%' },
 });

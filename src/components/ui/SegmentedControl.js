@@ -3,16 +3,23 @@ import { colors, maxFontScales, opacities, radii, sizes, spacing } from '../../g
 import { playHaptic } from './haptics.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { useIsTextLarge } from './useIsTextLarge.js';
 
 /** @param {{ label: string, options: { value: unknown, label: string, disabled?: boolean }[] }} props */
 export function SegmentedControl({ label, options, value, onChange, style }) {
+  const isTextLarge = useIsTextLarge();
+
   function selectOption(option) {
     playHaptic('selection');
     onChange(option.value);
   }
 
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.track, isTextLarge && styles.wrappingTrack, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -44,6 +51,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.track },
+  wrappingTrack: { flexWrap: 'wrap', borderRadius: sizes.touchTarget / 2 },
   target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.tiny },
   segment: {
     minHeight: sizes.pill,

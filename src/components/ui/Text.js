@@ -1,6 +1,10 @@
+import { useContext } from 'react';
 import { Text as NativeText } from 'react-native';
 import { isolateRightToLeftRuns } from '../../global/textDirection.js';
 import { maxFontScales, typography } from '../../global/theme.js';
+import { MaxFontScaleContext } from './LimitedFontScale.js';
+
+const HEADING_VARIANTS = new Set(['display', 'title', 'heading']);
 
 /**
  * Text in one of the theme's `typography` variants. English text reads from left to right, also
@@ -15,9 +19,13 @@ export function Text({
   children,
   ...textProps
 }) {
+  const variantFontScale = HEADING_VARIANTS.has(variant)
+    ? maxFontScales.heading
+    : maxFontScales.text;
+  const maxFontScale = Math.min(variantFontScale, useContext(MaxFontScaleContext));
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScales.text}
+      maxFontSizeMultiplier={maxFontScale}
       style={[typography[variant], color && { color }, { textAlign: align }, style]}
       {...textProps}
     >

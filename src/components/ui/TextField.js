@@ -90,6 +90,7 @@ export function TextField({
           <Text
             variant="metadata"
             color={countCharacters(value) > maxCharacters ? colors.error : colors.secondary}
+            maxFontSizeMultiplier={maxFontScales.control}
             style={multiline && styles.multilineCounter}
           >
             {countCharacters(value)}/{maxCharacters}

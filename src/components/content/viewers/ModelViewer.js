@@ -4,10 +4,10 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { colors, spacing } from '../../../global/theme.js';
 import { SafeCanvas } from '../../graphics/SafeCanvas.js';
 import { EmptyState } from '../../ui/EmptyState.js';
-import { ErrorState } from '../../ui/ErrorState.js';
 import { Text } from '../../ui/Text.js';
 import { useContentModel } from '../useContentModel.js';
 import { Turntable } from './Turntable.js';
+import { ViewerError } from './ViewerError.js';
 
 const INITIAL_YAW = -0.6;
 const YAW_RADIANS_PER_POINT = 0.012;
@@ -40,14 +40,11 @@ export function ModelViewer({ item }) {
       />
     );
   }
+  if (error) return <ViewerError title="The model didn't load" onRetry={retry} />;
   if (!model) {
     return (
-      <View style={[styles.viewer, error && styles.failed]}>
-        {error ? (
-          <ErrorState error={error} title="The model didn't load" onRetry={retry} />
-        ) : (
-          <ActivityIndicator aria-label="Loading the model" color={colors.action} />
-        )}
+      <View style={styles.viewer}>
+        <ActivityIndicator aria-label="Loading the model" color={colors.action} />
       </View>
     );
   }

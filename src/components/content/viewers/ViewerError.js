@@ -17,5 +17,5 @@ export function ViewerError({ title, onRetry }) {
 }
 
 const styles = StyleSheet.create({
-  error: { flex: 1, justifyContent: 'center', backgroundColor: colors.sunken },
+  error: { flex: 1, justifyContent: 'center', paddingVertical: 0, backgroundColor: colors.sunken },
 });

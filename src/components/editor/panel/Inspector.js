@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../global/theme.js';
 import { Button } from '../../ui/Button.js';
 import { IconButton } from '../../ui/IconButton.js';
+import { LimitedFontScale } from '../../ui/LimitedFontScale.js';
 import { ListGroup } from '../../ui/ListGroup.js';
+import { useIsTextLarge } from '../../ui/useIsTextLarge.js';
 import { useItemActions } from '../draft/useItemActions.js';
 import { useEditor } from '../editorContext.js';
 import { DestinationRow } from './DestinationRow.js';
@@ -21,19 +23,20 @@ import {
 function InspectorFooter({ item, onDone }) {
   const { removeSelectedItem } = useEditor();
   const { duplicateItem } = useItemActions();
+  const hasIcons = !useIsTextLarge();
   if (item.kind === 'spawn') return <Button variant="outline" label="Done" onPress={onDone} />;
   return (
     <View style={styles.footer}>
       <Button
         variant="outline"
-        icon="content-copy"
+        icon={hasIcons ? 'content-copy' : undefined}
         label="Duplicate"
         onPress={() => duplicateItem(item)}
         style={styles.button}
       />
       <Button
         variant="dangerOutline"
-        icon="trash-can-outline"
+        icon={hasIcons ? 'trash-can-outline' : undefined}
         label="Remove"
         onPress={() => removeSelectedItem()}
         style={styles.button}
@@ -49,7 +52,13 @@ export function Inspector({ item, steps, onDone }) {
   const rowProps = { item, steps, onChange: updateSelectedItem };
   const isRegion = isRegionItem(item);
   return (
-    <PanelBody footer={<InspectorFooter item={item} onDone={onDone} />}>
+    <PanelBody
+      footer={
+        <LimitedFontScale>
+          <InspectorFooter item={item} onDone={onDone} />
+        </LimitedFontScale>
+      }
+    >
       <ListGroup>
         {item.kind === 'character' && <CharacterRow {...rowProps} />}
         {item.kind === 'portal' && <DestinationRow {...rowProps} />}

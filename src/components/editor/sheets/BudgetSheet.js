@@ -93,5 +93,11 @@ function BudgetDetails({ onClose }) {
 
 const styles = StyleSheet.create({
   bar: { gap: spacing.tiny },
-  labels: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.small,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../../global/theme.js';
 import { Icon } from '../../ui/Icon.js';
+import { LimitedFontScale } from '../../ui/LimitedFontScale.js';
 import { Text } from '../../ui/Text.js';
 
 const CARD_WIDTH = 300;
@@ -11,16 +12,18 @@ export function StatusCard({ icon, title, message, children }) {
     <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
       <View style={styles.spaceAbove} />
       <View style={styles.card}>
-        <View style={styles.texts}>
-          {icon && <Icon name={icon} size={sizes.iconTile} color={colors.white} />}
-          <Text variant="heading" color={colors.white} align="center" numberOfLines={3}>
-            {title}
-          </Text>
-          <Text variant="caption" color={colors.onWorldSecondary} align="center">
-            {message}
-          </Text>
-        </View>
-        {children}
+        <LimitedFontScale>
+          <View style={styles.texts}>
+            {icon && <Icon name={icon} size={sizes.iconTile} color={colors.white} />}
+            <Text variant="heading" color={colors.white} align="center" numberOfLines={3}>
+              {title}
+            </Text>
+            <Text variant="caption" color={colors.onWorldSecondary} align="center">
+              {message}
+            </Text>
+          </View>
+          {children}
+        </LimitedFontScale>
       </View>
       <View style={styles.spaceBelow} />
     </View>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, shadows, spacing } from '../../../global/theme.js';
+import { colors, maxFontScales, radii, shadows, spacing } from '../../../global/theme.js';
 import { Text } from '../../ui/Text.js';
 import { WorldAnchor } from './WorldAnchor.js';
 
@@ -11,7 +11,13 @@ export function SpeechBubble({ text, numberOfLines, ...anchorProps }) {
   return (
     <WorldAnchor displacesNameTags gap={NAME_TAG_CLEARANCE} {...anchorProps}>
       <View style={styles.bubble}>
-        <Text isUserText variant="caption" color={colors.body} numberOfLines={numberOfLines}>
+        <Text
+          isUserText
+          variant="caption"
+          color={colors.body}
+          numberOfLines={numberOfLines}
+          maxFontSizeMultiplier={maxFontScales.control}
+        >
           {text}
         </Text>
       </View>
