@@ -86,9 +86,10 @@ export function createServer({ config, mailer, replyProvider, clock = systemCloc
   async function start() {
     await assertMigrationsApplied(config.databaseUrl);
     await assertStorageWritable(context);
-    await joinCluster(context);
     await context.jobs.start();
     await context.hooks.run('serverStarting');
+    // After the slow steps, because other nodes delete a node whose heartbeats have not begun.
+    await joinCluster(context);
     await listenOnPort(httpServer, config, 'HOST and PORT');
     context.sweeps.start();
   }

@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
+import { mkdtempDisposable } from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
 import { after, describe, test } from 'node:test';
 import { loadConfig } from '../../src/config.js';
+import { createServer } from '../../src/createServer.js';
 import { createDatabase } from '../../src/platform/database.js';
 import { assertMigrationsApplied } from '../../src/platform/migrations.js';
 import { assertStorageWritable, createStorage } from '../../src/platform/storage.js';
@@ -36,6 +40,19 @@ describe('loadConfig', () => {
 
     assert.deepEqual(config.trustedProxies, ['loopback', '10.0.0.0/8', 'fd00::1']);
   });
+});
+
+test('a node that starts slowly is in the cluster when its port opens', async (testContext) => {
+  const directory = await mkdtempDisposable(path.join(os.tmpdir(), 'rotunda-storage-'));
+  const config = loadConfig({ ...settings, STORAGE_DIRECTORY: directory.path });
+  const { context, start, stop } = createServer({ config });
+  testContext.after(() => stop().finally(directory.remove));
+  // A running node deletes the row of one that has sent no heartbeat for 6 seconds.
+  context.hooks.add('serverStarting', () => database.query('DELETE FROM nodes'));
+
+  await start();
+
+  assert.deepEqual(await database.query('SELECT id FROM nodes'), [{ id: context.node.id }]);
 });
 
 describe('assertMigrationsApplied', () => {
