@@ -31,15 +31,6 @@ after(async () => {
 const startNode = () => cluster.startNode({ DATABASE_URL: databaseProxy.url, LOG_LEVEL: 'info' });
 const [firstNode, secondNode] = await Promise.all([startNode(), startNode()]);
 
-/** Moves stored times back, so that no test waits for the node timeout. */
-function backdateHeartbeats(nodes) {
-  return cluster.database.query(
-    `UPDATE nodes SET available_since = available_since - interval '2 minutes',
-       heartbeat_at = CASE WHEN url = ANY ($1) THEN heartbeat_at - interval '1 minute' ELSE heartbeat_at END`,
-    [nodes.map(({ url }) => url)],
-  );
-}
-
 async function countRecentHeartbeats() {
   return (
     await cluster.database.query(
@@ -167,7 +158,7 @@ describe('when the database restarts', () => {
   describe('afterwards', () => {
     before(async () => {
       await leaver.leave();
-      await backdateHeartbeats([firstNode, secondNode]);
+      await cluster.backdateHeartbeats([firstNode, secondNode]);
       await databaseProxy.start();
       await waitUntil(async () => (await countRecentHeartbeats()) === 2);
     });
@@ -227,7 +218,7 @@ describe('when the owner is killed', () => {
     await firstNode.stop('SIGKILL');
     const user = secondNode.routeUser(nonHost.user);
     await waitUntil(async () => {
-      await backdateHeartbeats([firstNode]);
+      await cluster.backdateHeartbeats([firstNode]);
       return (await requestJoin(user, session)).body.realtimeUrl === secondNode.url;
     });
     ({ snapshot } = await joinSession(user, session));

@@ -90,7 +90,7 @@ test('a server shutdown keeps everything that was recorded', async () => {
 test('another node recovers the saved segments of a node that was killed', async (testContext) => {
   const cluster = await createTestCluster();
   testContext.after(() => cluster.stop());
-  const [killedNode, otherNode] = await Promise.all([cluster.startNode(), cluster.startNode()]);
+  const killedNode = await cluster.startNode();
   const { host } = await startHostedSession(killedNode);
   const recording = await startRecording(host);
   await host.request('chat:send', { text: 'Before the kill' });
@@ -100,6 +100,12 @@ test('another node recovers the saved segments of a node that was killed', async
   );
 
   await killedNode.stop('SIGKILL');
+  // Started after the kill, so that it cannot take the session from a node that is only slow.
+  const otherNode = await cluster.startNode();
+  await waitUntil(async () => {
+    await cluster.backdateHeartbeats([killedNode]);
+    return !(await cluster.database.queryOne('SELECT FROM nodes WHERE url = $1', [killedNode.url]));
+  });
 
   const user = otherNode.routeUser(host.user);
   const { state, stopReason } = await waitUntilFinished(user, recording);

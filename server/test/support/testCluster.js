@@ -25,12 +25,15 @@ async function startNodeProcess(settings) {
   let log = '';
   child.stdout.on('data', (chunk) => (log += chunk));
 
-  await waitUntil(() => {
-    if (child.exitCode !== null) {
-      throw new Error(`The node exited with code ${child.exitCode}: ${log}`);
-    }
-    return fetch(`${url}/health`).catch(() => null);
-  });
+  try {
+    await waitUntil(() => {
+      if (child.exitCode !== null) throw new Error(`The node exited with code ${child.exitCode}`);
+      return fetch(`${url}/health`).catch(() => null);
+    });
+  } catch (error) {
+    child.kill('SIGKILL');
+    throw new Error(`The node at ${url} did not start. Its log: ${log}`, { cause: error });
+  }
 
   return {
     url,
@@ -74,6 +77,15 @@ export async function createTestCluster() {
     return node;
   }
 
+  /** Moves stored times back, so that no test waits for the node timeout. */
+  function backdateHeartbeats(staleNodes) {
+    return database.query(
+      `UPDATE nodes SET available_since = available_since - interval '2 minutes',
+         heartbeat_at = CASE WHEN url = ANY ($1) THEN heartbeat_at - interval '1 minute' ELSE heartbeat_at END`,
+      [staleNodes.map(({ url }) => url)],
+    );
+  }
+
   async function stop() {
     await Promise.all(nodes.map((node) => node.stop()));
     await database.close();
@@ -81,5 +93,5 @@ export async function createTestCluster() {
     await rm(storageDirectory, { recursive: true, force: true });
   }
 
-  return { databaseUrl, database, startNode, stop };
+  return { databaseUrl, database, startNode, backdateHeartbeats, stop };
 }
