@@ -4,7 +4,7 @@ import { hasHostRights } from '#protocol/permissions.js';
 import { insertInvitations } from '../eventInvitations/queries.js';
 import { findLocation } from '../locations/queries.js';
 import { assertCanHoldAtLocation, canSeeLocation } from '../locations/service.js';
-import { upsertReservation } from '../participants/queries.js';
+import { upsertReservations } from '../participants/queries.js';
 import { getTimeAfter } from '../platform/clock.js';
 import { ApiError } from '../platform/errors.js';
 import { countOtherGuests } from '../rsvps/queries.js';
@@ -103,9 +103,9 @@ async function reserveUnclaimedCapacity({ clock }, transaction, user, eventId) {
     now: clock.now(),
   });
   if (guestCount >= event.capacity) throw new ApiError('session_full', 'Session full');
-  await upsertReservation(transaction, {
+  await upsertReservations(transaction, {
     sessionId: event.sessionId,
-    userId: user.id,
+    userIds: [user.id],
     expiresAt: getTimeAfter(clock, RESERVATION_TIMEOUT_MS),
   });
 }

@@ -22,10 +22,6 @@ export function upsertReservations(database, { sessionId, userIds, expiresAt }) 
   );
 }
 
-export function upsertReservation(database, { userId, ...reservation }) {
-  return upsertReservations(database, { ...reservation, userIds: [userId] });
-}
-
 /** The reservation sweep then deletes them. */
 export function expireOtherReservations(database, { sessionId, userIds, now }) {
   return database.query(

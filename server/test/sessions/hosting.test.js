@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { EMPTY_SESSION_TIMEOUT_MS, MINUTE_MS } from '#protocol/limits.js';
 import { PLAZA_LOCATION_IDS } from '#protocol/plazas.js';
-import { upsertReservation } from '../../src/participants/queries.js';
+import { upsertReservations } from '../../src/participants/queries.js';
 import { getTimeAfter } from '../../src/platform/clock.js';
 import { lockSession } from '../../src/sessions/queries.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
@@ -175,7 +175,11 @@ describe('session lifecycle', () => {
 
     const { sweep } = await database.runTransaction(async (transaction) => {
       await lockSession(transaction, session.id);
-      await upsertReservation(transaction, { sessionId: session.id, userId: user.id, expiresAt });
+      await upsertReservations(transaction, {
+        sessionId: session.id,
+        userIds: [user.id],
+        expiresAt,
+      });
       const pendingSweep = server.advanceTime(EMPTY_SESSION_TIMEOUT_MS);
       await waitUntil(() =>
         transaction.queryOne(
