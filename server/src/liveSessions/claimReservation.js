@@ -34,8 +34,8 @@ const enqueueClaim = createJoinQueue((context, sessionId, joins) =>
 );
 
 /** Throws the refusal that applies to `user`, if any. */
-async function assertReservation(context, user, sessionId) {
-  const { membership } = await getVisibleSession(context, user, sessionId);
+async function assertReservation(context, user, sessionId, storedMembership) {
+  const { membership } = await getVisibleSession(context, user, sessionId, { storedMembership });
   assertNotBanned(membership);
   if (!membership.holdsCapacity) {
     throw new ApiError('forbidden', 'Your place in this session has expired. Join again.');
@@ -53,7 +53,7 @@ export async function claimReservation(context, socket, sessionId, acknowledge) 
     now: clock.now(),
   });
   if (membership.isBanned || !membership.holdsCapacity) {
-    await assertReservation(context, user, sessionId);
+    await assertReservation(context, user, sessionId, membership);
   }
   if (socket.data.participant?.liveSession.id !== sessionId) {
     await leaveSession(context, socket, 'left');

@@ -30,14 +30,23 @@ async function canSeeSession(context, user, session, membership) {
 /**
  * Loads a session that is not closed and that `user` may see, or throws `not_found`.
  *
+ * @param {{ hasInvite?: boolean, storedMembership?: object }} [options] `storedMembership` is the
+ *   result of `findMembership`, if the caller has it.
  * @returns {Promise<{ session: object, membership: { role: string, isInvited: boolean, isBanned: boolean, holdsCapacity: boolean } }>}
  */
-export async function getVisibleSession(context, user, sessionId, { hasInvite = false } = {}) {
+export async function getVisibleSession(
+  context,
+  user,
+  sessionId,
+  { hasInvite = false, storedMembership } = {},
+) {
   const { clock, database } = context;
   const session = await findSession(database, sessionId);
   if (!session || session.state === 'closed') throw createSessionNotFoundError();
 
-  const stored = await findMembership(database, { sessionId, userId: user.id, now: clock.now() });
+  const stored =
+    storedMembership ??
+    (await findMembership(database, { sessionId, userId: user.id, now: clock.now() }));
   const membership = {
     ...stored,
     role: getRole(user, session, stored.role),
