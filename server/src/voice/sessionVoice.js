@@ -82,7 +82,7 @@ export function broadcastSpeakingChanges(liveSession) {
   broadcastEvent(liveSession, VOICE_SERVER_EVENTS.speaking, { speakingIndexes });
 }
 
-/** Only the first onset in a tick updates the routes at once, which bounds the cost of a crowd. */
+/** Only the first onset in a tick updates the routes at once, which bounds the cost of many talkers. */
 export function handleSpeechOnset(liveSession) {
   if (liveSession.voice.hasOnsetInTick) return;
   liveSession.voice.hasOnsetInTick = true;

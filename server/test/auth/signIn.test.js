@@ -5,6 +5,7 @@ import { DAY_MS, MINUTE_MS } from '#protocol/limits.js';
 import { createSmtpMailer } from '../../src/platform/mailer.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { startSmtpServer } from '../support/smtpServer.js';
+import { createTestClock } from '../support/testClock.js';
 import { joinLocation } from '../support/testSessions.js';
 import { createApiClient } from '../support/testUsers.js';
 
@@ -12,7 +13,7 @@ const WRONG_CODE = '1234';
 
 const smtpServer = await startSmtpServer();
 const mailer = createSmtpMailer({ smtpUrl: smtpServer.url, mailFrom: 'rotunda@example.com' });
-const server = await setUpTestServer({ mailer });
+const server = await setUpTestServer({ mailer, clock: createTestClock({ isFrozen: true }) });
 after(() => smtpServer.stop());
 
 const createEmail = () => `${randomUUID()}@example.com`;

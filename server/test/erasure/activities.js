@@ -1,5 +1,4 @@
 import { updateFlag } from '../../src/flags/queries.js';
-import { encodeTone } from '../support/sampleAudio.js';
 import { createPng, createSolidImage } from '../support/sampleFiles.js';
 import { askCharacter } from '../support/testCharacters.js';
 import { createDraft, createReadyContent, uploadContent } from '../support/testContent.js';
@@ -20,7 +19,7 @@ import {
 } from '../support/testFacilitation.js';
 import { buildItem, createPublishedLocation } from '../support/testLocations.js';
 import { placeContent, streamContent } from '../support/testPresenting.js';
-import { recordSession, sendAudio } from '../support/testRecordings.js';
+import { recordSession, speakTone } from '../support/testRecordings.js';
 import { blockUser, sendChat, sendReport } from '../support/testSafety.js';
 import {
   createSession,
@@ -30,7 +29,6 @@ import {
   joinSession,
   requestJoin,
 } from '../support/testSessions.js';
-import { connectVoicePeer } from '../support/testVoicePeer.js';
 import { joinOrganisation, signInAtProvider } from './accountActivities.js';
 
 // Whatever the user types contains their name, so that the search also finds copies of that text.
@@ -94,12 +92,6 @@ async function hostPersonalEvent({ server, user, colleague }) {
   getSuccessBody(await requestRsvp(colleague, event));
 }
 
-async function speak(participant) {
-  const voicePeer = await connectVoicePeer(participant);
-  await sendEvent(participant, 'mute', { muted: false });
-  await sendAudio(voicePeer, await encodeTone(700, 600));
-}
-
 async function attendRecordedEvent({ server, user, colleague }) {
   const { event } = await scheduleEvent(server, { host: colleague, startOffsetMs: 0 });
   getSuccessBody(await requestInvitations(colleague, event, `${user.displayName} <${user.email}>`));
@@ -113,7 +105,7 @@ async function attendRecordedEvent({ server, user, colleague }) {
 
   const recording = await recordSession(host, async () => {
     await guest.moveTo({ x: 3, z: 24 });
-    await speak(guest);
+    await speakTone(guest, 700);
     await sendChat(guest, `I am ${user.displayName}`);
     await raiseHand(guest);
     await sendVote(guest, await startPoll(host), 1);

@@ -35,9 +35,10 @@ async function listSources(terms) {
 describe('before the deletion', () => {
   before(async () => {
     for (const runActivity of ACTIVITIES) await runActivity({ server, user, colleague, admin });
+    await waitForJobs();
+    // After the wait, because the reservation expires.
     getSuccessBody(await requestJoin(user, await createSession(colleague)));
     await admin.put(`/suspensions/${user.id}`).expect(204);
-    await waitForJobs();
   });
 
   test('the search finds the user in every table that can refer to one', async () => {

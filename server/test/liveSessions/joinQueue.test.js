@@ -4,12 +4,14 @@ import { RESERVATION_TIMEOUT_MS } from '#protocol/limits.js';
 import { upsertBan } from '../../src/bans/queries.js';
 import { upsertMember } from '../../src/sessions/queries.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
+import { createTestClock } from '../support/testClock.js';
 import { createSession, joinSession, requestJoin } from '../support/testSessions.js';
 import { waitUntil } from '../support/waitUntil.js';
 
-const CROWD_SIZE = 30;
+const CONCURRENT_JOIN_COUNT = 30;
 
-const server = await setUpTestServer();
+// With a running clock, a reservation could expire before the last of many joins.
+const server = await setUpTestServer({ clock: createTestClock({ isFrozen: true }) });
 
 async function startSession() {
   const user = await server.createUser({ tier: 'plus' });
@@ -27,9 +29,11 @@ function sendJoin(connection, session) {
 }
 
 describe('concurrent joins', () => {
-  async function joinCrowd() {
+  async function runConcurrentJoins() {
     const host = await startSession();
-    const users = await Promise.all(Array.from({ length: CROWD_SIZE }, () => server.createUser()));
+    const users = await Promise.all(
+      Array.from({ length: CONCURRENT_JOIN_COUNT }, () => server.createUser()),
+    );
     const nonHosts = await Promise.all(users.map((user) => joinSession(user, host.session)));
     // An acknowledgement follows every earlier event on its socket.
     await Promise.all([host, ...nonHosts].map((participant) => participant.request('unknown')));
@@ -46,15 +50,15 @@ describe('concurrent joins', () => {
   }
 
   test('gives each joiner a different participant index', async () => {
-    const { nonHosts } = await joinCrowd();
+    const { nonHosts } = await runConcurrentJoins();
 
     const indexes = new Set(nonHosts.map(({ snapshot }) => snapshot.participantIndex));
 
-    assert.equal(indexes.size, CROWD_SIZE);
+    assert.equal(indexes.size, CONCURRENT_JOIN_COUNT);
   });
 
   test('gives everyone the same participants and poses', async () => {
-    const { host, nonHosts } = await joinCrowd();
+    const { host, nonHosts } = await runConcurrentJoins();
 
     for (const nonHost of nonHosts) {
       assert.deepEqual(getPosesByUserId(nonHost), getPosesByUserId(host));

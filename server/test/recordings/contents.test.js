@@ -4,7 +4,7 @@ import { MINUTE_MS, SECOND_MS } from '#protocol/limits.js';
 import { PLAZA_LOCATION_IDS } from '#protocol/plazas.js';
 import { removeMessage } from '../../src/chat/service.js';
 import { broadcastEvent, updateParticipant } from '../../src/liveSessions/liveSession.js';
-import { encodeTone, findTones } from '../support/sampleAudio.js';
+import { findTones } from '../support/sampleAudio.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createReadyContent, requestFile } from '../support/testContent.js';
 import { placeContent, setPage, streamContent, streamUrl } from '../support/testPresenting.js';
@@ -14,28 +14,13 @@ import {
   listPayloads,
   recordSession,
   replayPoses,
-  sendAudio,
+  speakTone,
   stopRecording,
 } from '../support/testRecordings.js';
 import { startHostedSession } from '../support/testSessions.js';
-import { connectVoicePeer } from '../support/testVoicePeer.js';
-import { waitUntil } from '../support/waitUntil.js';
 import { createRecording, recordAndDownload, startRecordedSession } from './recordingScenarios.js';
 
 const server = await setUpTestServer();
-
-/** Repeats a tone until the server reports the participant as speaking. */
-async function speakTone(participant, frequencyHz) {
-  const packets = await encodeTone(frequencyHz, 600);
-  await participant.request('mute', { muted: false });
-  const voicePeer = await connectVoicePeer(participant);
-  const hasParticipant = ({ speakingIndexes }) =>
-    speakingIndexes.includes(participant.snapshot.participantIndex);
-  await waitUntil(async () => {
-    await sendAudio(voicePeer, packets);
-    return participant.getEvents('voice:speaking').some(hasParticipant);
-  });
-}
 
 test('acceptance 10: a 2-minute recording becomes ready with the movement and voice of two participants', async () => {
   const { host, nonHost, recording } = await startRecordedSession(server);

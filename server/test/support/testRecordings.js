@@ -7,7 +7,9 @@ import { findChunkIndex, restorePayload, restoreSnapshot } from '#protocol/recor
 import { SEGMENT_DURATION_MS } from '../../src/recordings/capture/segmentCapture.js';
 import { getStorageKeys } from '../../src/recordings/storedFiles.js';
 import { OPUS_FRAME_MS } from '../../src/voice/sfu/rtpPackets.js';
+import { encodeTone } from './sampleAudio.js';
 import { getSuccessBody } from './testSessions.js';
+import { connectVoicePeer } from './testVoicePeer.js';
 import { waitUntil } from './waitUntil.js';
 
 export async function startRecording(participant) {
@@ -64,12 +66,25 @@ export async function advanceRecording(server, recording, durationMs = SEGMENT_D
 }
 
 /** Sends Opus packets through a voice peer at the rate of a microphone. */
-export async function sendAudio(voicePeer, packets) {
+async function sendAudio(voicePeer, packets) {
   const startTimeMs = performance.now();
   for (const [index, packet] of packets.entries()) {
     await setTimeout(Math.max(0, startTimeMs + index * OPUS_FRAME_MS - performance.now()));
     voicePeer.sendFrame(packet);
   }
+}
+
+/** Repeats a tone until the server reports the participant as speaking. */
+export async function speakTone(participant, frequencyHz) {
+  const packets = await encodeTone(frequencyHz, 600);
+  await participant.request('mute', { muted: false });
+  const voicePeer = await connectVoicePeer(participant);
+  const hasParticipant = ({ speakingIndexes }) =>
+    speakingIndexes.includes(participant.snapshot.participantIndex);
+  await waitUntil(async () => {
+    await sendAudio(voicePeer, packets);
+    return participant.getEvents('voice:speaking').some(hasParticipant);
+  });
 }
 
 /** Downloads the manifest and every chunk as `user`. */

@@ -123,7 +123,6 @@ export async function connectVoicePeer(participant, { onPacket } = {}) {
     receivedPackets,
     sendFrame,
     startTalking,
-    stopTalking,
     close,
   };
 }
