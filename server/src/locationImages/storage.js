@@ -40,6 +40,11 @@ function getLogoFileName(contentId) {
   return `logo-${contentId}.png`;
 }
 
+/** The inverse of `getLogoFileName`. */
+export function getLogoContentId(logoFileName) {
+  return logoFileName.slice('logo-'.length, -'.png'.length);
+}
+
 /** Stores a copy of an image content item as a logo, and returns its file name. */
 export async function storeLogo({ storage }, locationId, item) {
   const fileName = getLogoFileName(item.id);

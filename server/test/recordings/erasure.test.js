@@ -1,11 +1,15 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { MINUTE_MS } from '#protocol/limits.js';
+import { PLAZA_LOCATION_IDS } from '#protocol/plazas.js';
 import { createPositionTable, decodePositions, readPose } from '#protocol/positions.js';
 import { removeParticipant } from '../../src/recordings/erasure/service.js';
 import { deliverPackets } from '../../src/voice/packetCapture.js';
 import { encodeTone } from '../support/sampleAudio.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
+import { createReadyContent } from '../support/testContent.js';
+import { eraseAccount } from '../support/testFacilitation.js';
+import { createPublishedLocation } from '../support/testLocations.js';
 import { createStaffedOrganisation } from '../support/testOrganisations.js';
 import {
   advanceRecording,
@@ -20,20 +24,13 @@ import {
   waitUntilFinished,
 } from '../support/testRecordings.js';
 import { createSession, joinSession, startHostedSession } from '../support/testSessions.js';
+import { joinAsHost } from './recordingScenarios.js';
 
 const server = await setUpTestServer();
-const operator = await server.createUser({ isOperator: true });
 const [, VOICE_PAYLOAD] = await encodeTone(700, 100);
 const ERASED_POSE = { x: -7.25, y: 0, z: 21.5, yaw: 0 };
 const KEPT_POSE = { x: 3, y: 0, z: 24, yaw: 0 };
 const ERASED_TEXT = 'My phone number is 555 0100';
-
-async function eraseUser(user) {
-  const { body: request } = await user.post('/deletion-requests').expect(201);
-  await operator
-    .post(`/deletion-requests/${request.id}/complete`)
-    .expect(({ ok }) => assert.ok(ok));
-}
 
 function sendVoicePacket({ session, user }) {
   const participant = server.context.liveSessions.get(session.id).participants.get(user.id);
@@ -100,7 +97,7 @@ describe('a ready recording', () => {
     await host.user.post(`/recordings/${recording.id}/shares`).send({ emails: tom.user.email });
     const kindsBefore = await listStoredData(fixture);
 
-    await eraseUser(tom.user);
+    await eraseAccount(server, tom.user);
 
     assert.deepEqual(kindsBefore, ['id', 'name', 'chat', 'movement', 'voice', 'email']);
     assert.deepEqual(await listStoredData(fixture), []);
@@ -155,7 +152,7 @@ describe('a recording in progress', () => {
     await fixture.tom.request('chat:send', { text: ERASED_TEXT });
     sendVoicePacket(fixture.tom);
 
-    await eraseUser(fixture.tom.user);
+    await eraseAccount(server, fixture.tom.user);
     await joinSession(await server.createUser(), fixture.session);
     await advanceRecording(server, fixture.recording);
 
@@ -168,7 +165,59 @@ describe('a recording in progress', () => {
 
     const recording = await recordSession(host, async () => {
       const visitor = await joinSession(await server.createUser({ displayName: 'Ida V' }), session);
-      await eraseUser(visitor.user);
+      await eraseAccount(server, visitor.user);
+    });
+
+    assert.doesNotMatch(JSON.stringify(await readStoredFiles(server, recording)), /Ida V/);
+  });
+});
+
+describe("a recording of another user's location", () => {
+  /** Connects a host at the location of Ida V, who is not in the session. */
+  async function joinAtLocation({ logoOwner } = {}) {
+    const owner = await server.createUser({ tier: 'plus', displayName: 'Ida V' });
+    const logo = await createReadyContent(server, logoOwner ?? owner, { scope: 'public' });
+    const location = await createPublishedLocation(owner, {
+      name: 'Ida V Studio',
+      logoContentId: logo.id,
+    });
+    return { owner, host: await joinAsHost(server, {}, { locationId: location.id }) };
+  }
+
+  async function getStoredLogo({ user }, recording) {
+    const [{ location }] = (await downloadRecording(user, recording)).manifest.locations;
+    const files = await readStoredFiles(server, recording);
+    return { hasUrl: location.logoUrl !== null, hasFile: 'logos/0.png' in files };
+  }
+
+  test('loses the copy of a logo that the erased owner uploaded', async () => {
+    const { owner, host } = await joinAtLocation();
+    const recording = await recordSession(host);
+
+    await eraseAccount(server, owner);
+
+    assert.deepEqual(await getStoredLogo(host, recording), { hasUrl: false, hasFile: false });
+  });
+
+  test('keeps the copy of a logo that someone else uploaded', async () => {
+    const logoOwner = await server.createUser({ tier: 'plus' });
+    const { owner, host } = await joinAtLocation({ logoOwner });
+    const recording = await recordSession(host);
+
+    await eraseAccount(server, owner);
+
+    assert.deepEqual(await getStoredLogo(host, recording), { hasUrl: true, hasFile: true });
+  });
+
+  test("does not regain the erased owner's name while it continues elsewhere", async () => {
+    const { owner, host } = await joinAtLocation();
+    const move = { locationId: PLAZA_LOCATION_IDS.creative };
+
+    const recording = await recordSession(host, async (startedRecording) => {
+      await host.user.patch(`/sessions/${host.session.id}`).send(move).expect(200);
+      await advanceRecording(server, startedRecording);
+      await eraseAccount(server, owner);
+      await joinSession(await server.createUser(), host.session);
     });
 
     assert.doesNotMatch(JSON.stringify(await readStoredFiles(server, recording)), /Ida V/);
@@ -184,7 +233,7 @@ test("data deletion leaves none of the user's data in a failed recording", async
   const { state } = await waitUntilFinished(fixture.host.user, fixture.recording);
   mock.restore();
 
-  await eraseUser(fixture.tom.user);
+  await eraseAccount(server, fixture.tom.user);
 
   assert.equal(state, 'failed');
   assert.deepEqual(await listStoredData(fixture), []);
@@ -194,7 +243,7 @@ test("data deletion removes the files of the user's own recordings", async () =>
   const { host } = await startHostedSession(server);
   const recording = await recordSession(host);
 
-  await eraseUser(host.user);
+  await eraseAccount(server, host.user);
 
   assert.deepEqual(await readStoredFiles(server, recording), {});
 });

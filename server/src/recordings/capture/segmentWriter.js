@@ -6,7 +6,7 @@ import { insertContents } from '../contents/queries.js';
 import { eraseFromManifest, eraseFromSegment } from '../erasure/filters.js';
 import { findErasedPersonIndexes, insertPeople } from '../erasure/queries.js';
 import { lockRecording, updateProgress } from '../queries.js';
-import { getStorageKeys, replaceJsonFile, writeJsonFile } from '../storedFiles.js';
+import { getStorageKeys, readJsonFile, replaceJsonFile, writeJsonFile } from '../storedFiles.js';
 
 /** A write holds a pool connection, so stalled storage must not be able to take all of them. */
 export const MAX_CONCURRENT_WRITE_COUNT = 4;
@@ -53,6 +53,15 @@ export function createSegmentWriter(context, recording, { registry, getLocationO
     };
   }
 
+  async function writeManifest(manifest, erasedPeople) {
+    // The registry has no name for a location's absent owner, so it cannot repeat their erasure.
+    if (erasedPeople.length > 0 && segmentCount > 0) {
+      const { locations: storedLocations } = await readJsonFile(context, keys.manifest);
+      manifest.locations.splice(0, storedLocations.length, ...storedLocations);
+    }
+    await replaceJsonFile(context, keys.manifest, erasedPeople.reduce(eraseFromManifest, manifest));
+  }
+
   /** Returns the segment's stored size in bytes. */
   async function writeSegment(transaction, segment, hasManifestChanged) {
     const current = await lockRecording(transaction, recording.id);
@@ -66,13 +75,7 @@ export function createSegmentWriter(context, recording, { registry, getLocationO
     const erasedIndexes = await findErasedPersonIndexes(transaction, recording.id);
     const erasedPeople = erasedIndexes.map((personIndex) => registry.people[personIndex]);
 
-    if (hasManifestChanged) {
-      await replaceJsonFile(
-        context,
-        keys.manifest,
-        erasedPeople.reduce(eraseFromManifest, manifest),
-      );
-    }
+    if (hasManifestChanged) await writeManifest(manifest, erasedPeople);
     const segmentSizeBytes = await writeJsonFile(
       context,
       keys.getSegmentKey(segmentCount),

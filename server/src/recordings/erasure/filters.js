@@ -8,8 +8,8 @@ import { createPositionEncoder } from '../positionEncoder.js';
 
 /** @typedef {{ personIndex: number, profiles: { displayName: string }[] }} ErasedPerson */
 
-function eraseFromText(entry, person) {
-  return 'text' in entry ? { ...entry, text: eraseNames(entry.text, person) } : entry;
+function eraseFromField(entry, field, person) {
+  return field in entry ? { ...entry, [field]: eraseNames(entry[field], person) } : entry;
 }
 
 function excludePerson(entries, person) {
@@ -49,7 +49,7 @@ function createTimelineFilter(person) {
     },
     [SERVER_EVENTS.positions]: filterPositions,
     [SERVER_EVENTS.chatMessage]: (message) =>
-      message.personIndex !== person.personIndex && eraseFromText(message, person),
+      message.personIndex !== person.personIndex && eraseFromField(message, 'text', person),
     [VOICE_SERVER_EVENTS.speaking]: (payload) => {
       const previousIndexes = keptSpeakingIndexes;
       const speakingIndexes = filterSpeakingIndexes(payload.speakingIndexes);
@@ -94,12 +94,25 @@ export function eraseFromSegment(segment, person) {
 export function eraseFromChunk(chunk, person) {
   const timeline = eraseFromTimeline(chunk, person);
   const messages = excludePerson(chunk.snapshot.messages, person).map((message) =>
-    eraseFromText(message, person),
+    eraseFromField(message, 'text', person),
   );
   return {
     ...timeline,
     snapshot: { ...timeline.snapshot, messages },
     speakingIntervals: excludePerson(chunk.speakingIntervals, person),
+  };
+}
+
+/** Covers every text that a location's owner can type into a layout. */
+function eraseFromLayout(layout, person) {
+  const eraseFromEach = (entries, field) =>
+    entries.map((entry) => eraseFromField(entry, field, person));
+  return {
+    ...layout,
+    characters: eraseFromEach(layout.characters, 'name'),
+    objects: eraseFromEach(layout.objects, 'text'),
+    portals: eraseFromEach(layout.portals, 'label'),
+    regions: eraseFromEach(layout.regions, 'name'),
   };
 }
 
@@ -110,8 +123,8 @@ export function eraseFromManifest(manifest, person) {
     people: excludePerson(manifest.people, person),
     tracks: excludePerson(manifest.tracks, person),
     locations: manifest.locations.map(({ location, layout }) => ({
-      location: { ...location, name: eraseNames(location.name, person) },
-      layout: { ...layout, objects: layout.objects.map((object) => eraseFromText(object, person)) },
+      location: eraseFromField(location, 'name', person),
+      layout: eraseFromLayout(layout, person),
     })),
   };
 }

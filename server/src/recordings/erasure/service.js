@@ -1,3 +1,5 @@
+import { findContentItem } from '../../content/queries.js';
+import { getLogoContentId } from '../../locationImages/storage.js';
 import { updateNotificationTitles } from '../../notifications/queries.js';
 import { eraseNames } from '../../users/eraseNames.js';
 import { findUser } from '../../users/queries.js';
@@ -35,29 +37,42 @@ async function eraseFromSegments(context, keys, segmentCount, person) {
   }
 }
 
+/** Deletes the copies of the logos that the user uploaded, and clears them in `manifest`. */
+async function eraseLogos({ storage }, transaction, keys, manifest, userId) {
+  for (const [locationIndex, { location }] of manifest.locations.entries()) {
+    if (!location.logoFileName) continue;
+    // An earlier step of the erasure can have deleted the item.
+    const item = await findContentItem(transaction, getLogoContentId(location.logoFileName));
+    if (item && item.ownerId !== userId) continue;
+    await storage.delete(keys.getLogoKey(locationIndex));
+    location.logoFileName = null;
+  }
+}
+
 /** Returns the person with every name that they had in the recording. */
-async function eraseFromFiles(context, recording, { personIndex, profiles: currentProfiles }) {
+async function eraseFromFiles(context, transaction, recording, { personIndex, user }) {
   const keys = getStorageKeys(recording);
   if (recording.segmentCount === 0) {
     await context.storage.deleteAll(keys.prefix);
-    return { personIndex, profiles: currentProfiles };
+    return { personIndex, profiles: [user] };
   }
 
   const manifest = await readJsonFile(context, keys.manifest);
   const recordedPerson = manifest.people.find((entry) => entry.personIndex === personIndex);
-  const person = { personIndex, profiles: currentProfiles.concat(recordedPerson?.profiles ?? []) };
+  const person = { personIndex, profiles: [user, ...(recordedPerson?.profiles ?? [])] };
   if (recording.state === 'ready') {
     await eraseFromChunks(context, keys, manifest.chunkStartsMs.length, person);
   } else {
     await eraseFromSegments(context, keys, recording.segmentCount, person);
   }
+  await eraseLogos(context, transaction, keys, manifest, user.id);
   await replaceJsonFile(context, keys.manifest, eraseFromManifest(manifest, person));
   return person;
 }
 
 /**
- * Erases a user's id, name, movement, chat and voice from a recording in any state. The row that
- * links them to it goes last, so a failed call can be repeated.
+ * Erases a user's id, name, movement, chat, voice and logos from a recording in any state. The row
+ * that links them to it goes last, so a failed call can be repeated.
  */
 export async function removeParticipant(context, recordingId, userId) {
   const changedRecording = await context.database.runTransaction(async (transaction) => {
@@ -67,7 +82,7 @@ export async function removeParticipant(context, recordingId, userId) {
 
     const { personIndex } = row;
     const user = await findUser(transaction, userId);
-    const person = await eraseFromFiles(context, recording, { personIndex, profiles: [user] });
+    const person = await eraseFromFiles(context, transaction, recording, { personIndex, user });
     const title = eraseNames(recording.title, person);
     if (title !== recording.title) {
       await updateDetails(transaction, recordingId, { title });
