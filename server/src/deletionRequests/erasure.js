@@ -62,6 +62,7 @@ export async function eraseUser(context, actor, request) {
   if (!claim) return false;
 
   const user = await findUser(database, request.userId);
+  await context.hooks.run('userNameErasing', { user });
   if (user.orgId) await transferAssetsToSuccessor(context, user);
   await context.hooks.run('userErasing', { user });
   await context.jobs.deleteUserJobs(user.id);

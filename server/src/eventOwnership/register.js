@@ -44,7 +44,7 @@ async function removePreviousHost(context, { liveSession, previousSession }) {
   if (participant) await removeLiveParticipant(context, participant, 'accessRevoked');
 }
 
-/** A cancelled event outlives its host, and its title can name them. */
+/** A cancelled or transferred event outlives its host, and its title can name them. */
 async function eraseHostFromTitles({ database }, user) {
   for (const event of await findHostedEventTitles(database, user.id)) {
     const title = eraseNames(event.title, { profiles: [user] });
@@ -55,7 +55,6 @@ async function eraseHostFromTitles({ database }, user) {
 
 async function eraseUserEvents(context, user) {
   const { clock, database } = context;
-  await eraseHostFromTitles(context, user);
   for (const { id } of await findUnfinishedHostedEvents(database, user.id, clock.now())) {
     await cancelEvent(context, id);
   }
@@ -68,6 +67,7 @@ export function registerEventOwnership(context) {
   const { clock, database, hooks, sweeps } = context;
   hooks.add('organisationAssetsTransferring', (payload) => transferEvents(context, payload));
   hooks.add('liveSessionUpdated', (payload) => removePreviousHost(context, payload));
+  hooks.add('userNameErasing', ({ user }) => eraseHostFromTitles(context, user));
   hooks.add('userErasing', ({ user }) => eraseUserEvents(context, user));
   sweeps.add('hostlessEvents', HOUR_MS, () =>
     deleteHostlessEvents(database, getTimeAfter(clock, -CANCELLATION_RETENTION_MS)),

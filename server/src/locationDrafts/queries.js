@@ -159,13 +159,17 @@ export function findOwnedLocations(database, ownerId) {
   ]);
 }
 
-/** Without an owner, the row and other people's closed sessions survive the user's deletion. */
+/**
+ * Without an owner, the row and other people's closed sessions survive the user's deletion. The
+ * replies of its characters quote the owner's notes.
+ */
 export function anonymizeLocation(database, locationId) {
   return database.query(
     `WITH versions AS (
        UPDATE location_versions SET layout = NULL, brand_color = NULL WHERE location_id = $1),
      hostless_sessions AS (
-       UPDATE sessions SET title = 'Deleted world' WHERE location_id = $1 AND kind = 'hostless')
+       UPDATE sessions SET title = 'Deleted world' WHERE location_id = $1 AND kind = 'hostless'),
+     replies AS (DELETE FROM ai_replies WHERE location_id = $1)
      UPDATE locations SET name = 'Deleted world', owner_id = NULL WHERE id = $1`,
     [locationId],
   );

@@ -77,6 +77,9 @@ const HOOK_NAMES = new Set([
   // { transaction, userId, orgId, successorId, onCommit }. Passes what a leaving member holds for
   // the organisation to `successorId`. `onCommit(callback)` defers work until after the commit.
   'organisationAssetsTransferring',
+  // { user }. The first step of an erasure. Replaces the user's name in the titles that outlive
+  // them, while those records still refer to the user. Must be idempotent.
+  'userNameErasing',
   // { user }. Before the user row is deleted. Erases what no ON DELETE CASCADE reaches, such as
   // files. Must be idempotent.
   'userErasing',

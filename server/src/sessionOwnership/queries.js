@@ -35,3 +35,11 @@ export function findDependentSessions(database, userId) {
     [userId],
   );
 }
+
+export function findHostedSessionTitles(database, hostId) {
+  return database.query('SELECT id, title FROM sessions WHERE host_id = $1', [hostId]);
+}
+
+export function updateSessionTitle(database, sessionId, title) {
+  return database.query('UPDATE sessions SET title = $2 WHERE id = $1', [sessionId, title]);
+}

@@ -1,8 +1,11 @@
 import { closeSession } from '../sessions/service.js';
+import { eraseNames } from '../users/eraseNames.js';
 import {
   findDependentSessions,
+  findHostedSessionTitles,
   findSessionsAtOrganisationLocations,
   transferOrganisationSessions,
+  updateSessionTitle,
 } from './queries.js';
 
 async function closeSessions(context, sessions) {
@@ -23,10 +26,19 @@ async function transferSessions(context, { transaction, onCommit, ...transfer })
   });
 }
 
+/** A transferred session outlives its host, and the app's default title names them. */
+async function eraseHostFromTitles({ database }, user) {
+  for (const session of await findHostedSessionTitles(database, user.id)) {
+    const title = eraseNames(session.title, { profiles: [user] });
+    if (title !== session.title) await updateSessionTitle(database, session.id, title);
+  }
+}
+
 /** Handles the sessions of a user who leaves their organisation or is erased. */
 export function registerSessionOwnership(context) {
   const { database, hooks } = context;
   hooks.add('organisationAssetsTransferring', (payload) => transferSessions(context, payload));
+  hooks.add('userNameErasing', ({ user }) => eraseHostFromTitles(context, user));
   hooks.add('userErasing', async ({ user }) =>
     closeSessions(context, await findDependentSessions(database, user.id)),
   );

@@ -32,32 +32,49 @@ import {
 import { joinOrganisation, signInAtProvider } from './accountActivities.js';
 
 // Whatever the user types contains their name, so that the search also finds copies of that text.
-// What passes to their organisation has a neutral title.
+// The content and locations that pass to their organisation keep their titles, which are neutral.
 
-/** The colleague then records a session at that location. */
+/** The colleague then asks its character a question, and records a session there. */
 async function publishLocation({ user, colleague }) {
   const title = `Portrait of ${user.displayName}`;
   const item = await uploadContent(user, await createPng(), { title, scope: 'public' });
   await createDraft(user, { title });
+  const character = buildItem('character', {
+    x: 3,
+    name: user.displayName,
+    notes: `For lunch, write to ${user.email}.`,
+  });
   const location = await createPublishedLocation(user, {
     name: `${user.displayName} Studio`,
     cover: await createSolidImage({ width: 640, height: 480 }).jpeg().toBuffer(),
     items: [
       buildItem('content', { contentId: item.id }),
-      buildItem('character', { x: 3, notes: `Write to ${user.email}.` }),
+      character,
+      buildItem('portal', { x: 6, name: `More by ${user.displayName}` }),
+      buildItem('tableRegion', { x: -6, name: `Meet ${user.displayName}` }),
       buildItem('text', { x: -3, text: user.email }),
     ],
   });
-  await joinLocation(colleague, location.id);
+  const visitor = await joinLocation(colleague, location.id);
+  await askCharacter(visitor, 'When is lunch?', { characterId: character.id });
   const session = await createSession(colleague, { locationId: location.id });
   await recordSession(await joinSession(colleague, session));
 }
 
-async function createOrganisationAssets({ server, user }) {
+async function createOrganisationAssets({ server, user, colleague }) {
   await createReadyContent(server, user, { scope: 'org' });
   await createPublishedLocation(user, { scope: 'org' });
-  await scheduleEvent(server, { host: user, visibility: 'org' });
-  const session = await createSession(user, { visibility: 'org', persistent: true });
+  const { event } = await scheduleEvent(server, {
+    host: user,
+    visibility: 'org',
+    title: `Ask ${user.displayName}`,
+  });
+  getSuccessBody(await requestInvitations(user, event, colleague.email));
+  const session = await createSession(user, {
+    title: `${user.displayName}'s session`,
+    visibility: 'org',
+    persistent: true,
+  });
   const recording = await recordSession(await joinSession(user, session));
   getSuccessBody(await user.patch(`/recordings/${recording.id}`).send({ scope: 'org' }));
 }
