@@ -46,8 +46,9 @@ async function loadOperations() {
   const { paths } = parse(await readFile(new URL('../../openapi.yaml', import.meta.url), 'utf8'));
   const operations = new Map();
   for (const [pathTemplate, pathItem] of Object.entries(paths)) {
-    for (const [method, { operationId }] of Object.entries(pathItem)) {
-      if (method !== 'parameters') operations.set(operationId, { method, pathTemplate });
+    for (const [method, operation] of Object.entries(pathItem)) {
+      if (method !== 'parameters')
+        operations.set(operation.operationId, { ...operation, method, pathTemplate });
     }
   }
   return operations;
@@ -81,6 +82,20 @@ test('the table has a rule for every OpenAPI operation', () => {
     [...operationsById.keys()].filter((operationId) => !coveredIds.has(operationId)),
     [],
   );
+});
+
+test('an inactive account reaches only its profile, sign-out and data deletion', () => {
+  const allowedIds = [...operationsById.values()]
+    .filter((operation) => operation['x-allow-inactive-account'])
+    .map(({ operationId }) => operationId);
+
+  assert.deepEqual(allowedIds.sort(), [
+    'cancelDeletionRequest',
+    'getCurrentUser',
+    'getOwnDeletionRequest',
+    'requestDeletion',
+    'signOut',
+  ]);
 });
 
 for (const rule of RULES) {

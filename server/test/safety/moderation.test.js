@@ -175,6 +175,22 @@ describe('/suspensions', () => {
     );
   });
 
+  test("refuses a suspended member's requests", async () => {
+    const { admin, member } = await createStaffedOrganisation(server);
+
+    await admin.put(`/suspensions/${member.id}`).expect(204);
+
+    await member.get('/sessions').expect(403, /account_suspended/);
+  });
+
+  test("refuses a suspended member's socket", async () => {
+    const { admin, member } = await createStaffedOrganisation(server);
+
+    await admin.put(`/suspensions/${member.id}`).expect(204);
+
+    await assert.rejects(member.connect(), { message: 'account_suspended' });
+  });
+
   test('restores access when the suspension is lifted', async () => {
     const { admin, member } = await createStaffedOrganisation(server);
     await admin.put(`/suspensions/${member.id}`).expect(204);
