@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { STORAGE_QUOTA_BYTES } from '#protocol/content.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
+import { createPublishedLocation } from '../support/testLocations.js';
 import { createStaffedOrganisation } from '../support/testOrganisations.js';
 import { createSession, joinSession } from '../support/testSessions.js';
 
@@ -13,18 +14,6 @@ function getMemberPath(user) {
 
 function getNames(response) {
   return response.body.items.map(({ displayName }) => displayName);
-}
-
-async function createOrganisationLocation(owner) {
-  const { locationId } = await server.context.database.queryOne(
-    `WITH location AS (
-       INSERT INTO locations (name, kind, scene_id, scope, owner_id, owner_org_id, published_version)
-       VALUES ('HQ', 'client', 'central', 'org', $1, $2, 1) RETURNING id)
-     INSERT INTO location_versions (location_id, version) SELECT id, 1 FROM location
-     RETURNING location_id`,
-    [owner.id, owner.orgId],
-  );
-  return locationId;
 }
 
 function insertContentItem(owner, { scope, sizeBytes }) {
@@ -201,7 +190,7 @@ test('leaves a removed member their private session', async () => {
 test("closes a removed member's private session at an org location", async () => {
   const { admin, orgId } = await createStaffedOrganisation(server);
   const host = await server.createUser({ orgId, tier: 'plus', isOrgAdmin: true });
-  const locationId = await createOrganisationLocation(admin);
+  const { id: locationId } = await createPublishedLocation(admin, { scope: 'org' });
   const session = await createSession(host, { visibility: 'private', locationId });
 
   await admin.delete(getMemberPath(host));
