@@ -53,7 +53,7 @@ export async function openTrackWriter(filePath) {
   }
 
   /** Drops a packet whose time is already written, such as a duplicate. */
-  async function placePacket({ offsetMs, payload }) {
+  async function writePacketAtOffset({ offsetMs, payload }) {
     startMs ??= Math.max(0, Math.round(offsetMs));
     const gapFrameCount = Math.round((offsetMs - startMs - writtenMs) / OPUS_FRAME_MS);
     if (gapFrameCount < 0) return;
@@ -72,7 +72,7 @@ export async function openTrackWriter(filePath) {
         payload,
       }))
       .sort((first, second) => first.offsetMs - second.offsetMs);
-    for (const packet of orderedPackets) await placePacket(packet);
+    for (const packet of orderedPackets) await writePacketAtOffset(packet);
   }
 
   /** Returns the part of the timeline that the file covers. */
