@@ -47,8 +47,9 @@ async function loadOperations() {
   const operations = new Map();
   for (const [pathTemplate, pathItem] of Object.entries(paths)) {
     for (const [method, operation] of Object.entries(pathItem)) {
-      if (method !== 'parameters')
+      if (method !== 'parameters') {
         operations.set(operation.operationId, { ...operation, method, pathTemplate });
+      }
     }
   }
   return operations;
