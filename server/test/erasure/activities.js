@@ -1,5 +1,4 @@
 import { updateFlag } from '../../src/flags/queries.js';
-import { encodeTone } from '../support/sampleAudio.js';
 import { createPng, createSolidImage } from '../support/sampleFiles.js';
 import { askCharacter } from '../support/testCharacters.js';
 import { createDraft, createReadyContent, uploadContent } from '../support/testContent.js';
@@ -20,7 +19,7 @@ import {
 } from '../support/testFacilitation.js';
 import { buildItem, createPublishedLocation } from '../support/testLocations.js';
 import { placeContent, streamContent } from '../support/testPresenting.js';
-import { recordSession, sendAudio } from '../support/testRecordings.js';
+import { recordSession, speakTone } from '../support/testRecordings.js';
 import { blockUser, sendChat, sendReport } from '../support/testSafety.js';
 import {
   createSession,
@@ -30,36 +29,52 @@ import {
   joinSession,
   requestJoin,
 } from '../support/testSessions.js';
-import { connectVoicePeer } from '../support/testVoicePeer.js';
 import { joinOrganisation, signInAtProvider } from './accountActivities.js';
 
 // Whatever the user types contains their name, so that the search also finds copies of that text.
-// What passes to their organisation has a neutral title.
+// The content and locations that pass to their organisation keep their titles, which are neutral.
 
-/** The colleague then records a session at that location. */
+/** The colleague then asks its character a question, and records a session there. */
 async function publishLocation({ user, colleague }) {
   const title = `Portrait of ${user.displayName}`;
   const item = await uploadContent(user, await createPng(), { title, scope: 'public' });
   await createDraft(user, { title });
+  const character = buildItem('character', {
+    x: 3,
+    name: user.displayName,
+    notes: `For lunch, write to ${user.email}.`,
+  });
   const location = await createPublishedLocation(user, {
     name: `${user.displayName} Studio`,
     cover: await createSolidImage({ width: 640, height: 480 }).jpeg().toBuffer(),
     items: [
       buildItem('content', { contentId: item.id }),
-      buildItem('character', { x: 3, notes: `Write to ${user.email}.` }),
+      character,
+      buildItem('portal', { x: 6, name: `More by ${user.displayName}` }),
+      buildItem('tableRegion', { x: -6, name: `Meet ${user.displayName}` }),
       buildItem('text', { x: -3, text: user.email }),
     ],
   });
-  await joinLocation(colleague, location.id);
+  const visitor = await joinLocation(colleague, location.id);
+  await askCharacter(visitor, 'When is lunch?', { characterId: character.id });
   const session = await createSession(colleague, { locationId: location.id });
   await recordSession(await joinSession(colleague, session));
 }
 
-async function createOrganisationAssets({ server, user }) {
+async function createOrganisationAssets({ server, user, colleague }) {
   await createReadyContent(server, user, { scope: 'org' });
   await createPublishedLocation(user, { scope: 'org' });
-  await scheduleEvent(server, { host: user, visibility: 'org' });
-  const session = await createSession(user, { visibility: 'org', persistent: true });
+  const { event } = await scheduleEvent(server, {
+    host: user,
+    visibility: 'org',
+    title: `Ask ${user.displayName}`,
+  });
+  getSuccessBody(await requestInvitations(user, event, colleague.email));
+  const session = await createSession(user, {
+    title: `${user.displayName}'s session`,
+    visibility: 'org',
+    persistent: true,
+  });
   const recording = await recordSession(await joinSession(user, session));
   getSuccessBody(await user.patch(`/recordings/${recording.id}`).send({ scope: 'org' }));
 }
@@ -94,12 +109,6 @@ async function hostPersonalEvent({ server, user, colleague }) {
   getSuccessBody(await requestRsvp(colleague, event));
 }
 
-async function speak(participant) {
-  const voicePeer = await connectVoicePeer(participant);
-  await sendEvent(participant, 'mute', { muted: false });
-  await sendAudio(voicePeer, await encodeTone(700, 600));
-}
-
 async function attendRecordedEvent({ server, user, colleague }) {
   const { event } = await scheduleEvent(server, { host: colleague, startOffsetMs: 0 });
   getSuccessBody(await requestInvitations(colleague, event, `${user.displayName} <${user.email}>`));
@@ -113,7 +122,7 @@ async function attendRecordedEvent({ server, user, colleague }) {
 
   const recording = await recordSession(host, async () => {
     await guest.moveTo({ x: 3, z: 24 });
-    await speak(guest);
+    await speakTone(guest, 700);
     await sendChat(guest, `I am ${user.displayName}`);
     await raiseHand(guest);
     await sendVote(guest, await startPoll(host), 1);
