@@ -11,6 +11,7 @@ import {
 } from '../server/test/support/testRecordings.js';
 import { getButton } from './support/appActions.js';
 import { expect, test } from './support/fixtures.js';
+import { disableGl } from './support/listViewActions.js';
 import { getStreamBanner, getVideoState, waitUntilPlaying } from './support/presentingActions.js';
 import {
   getSeekBar,
@@ -204,4 +205,20 @@ test('the host deletes a recording', async ({ openApp, server }) => {
 
   await openRecordings(page);
   await expect(page.getByText('No recordings yet')).toBeVisible();
+});
+
+test('plays without name tags or a joystick when GL cannot start', async ({ openApp, server }) => {
+  const { page } = await openSampleRecording(
+    { openApp, server },
+    { canvas: true, beforeLoad: disableGl },
+  );
+  // React logs the expected error, which would fail the test.
+  page.removeAllListeners('console');
+
+  await getButton(page, 'Play').click();
+
+  await expect(page.getByText("3D isn't working")).toBeVisible();
+  await expect(getButton(page, 'Pause')).toBeVisible();
+  await expect(page.getByTestId('name-tag')).toHaveCount(0);
+  await expect(page.getByLabel('Joystick')).toHaveCount(0);
 });

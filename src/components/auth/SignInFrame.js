@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import heroImage from '../../../assets/images/signInHero.jpg';
 import { colors, gradients, sizes, spacing } from '../../global/theme.js';
+import { LimitedFontScale } from '../ui/LimitedFontScale.js';
 import { Logo } from '../ui/Logo.js';
 import { Panel } from '../ui/Panel.js';
 import { ScrollBody } from '../ui/ScrollBody.js';
@@ -26,12 +27,16 @@ export function SignInFrame({ children }) {
           { paddingTop: insets.top + spacing.medium, minHeight: isCollapsed ? 0 : expandedHeight },
         ]}
       >
-        <Image aria-hidden source={heroImage} style={StyleSheet.absoluteFill} />
+        <Image
+          aria-hidden
+          source={heroImage}
+          style={[StyleSheet.absoluteFill, isCollapsed && styles.hidden]}
+        />
         <LinearGradient colors={gradients.brandFade} style={StyleSheet.absoluteFill} />
         {isCollapsed ? (
           <Logo withName />
         ) : (
-          <>
+          <LimitedFontScale>
             <Logo size={sizes.iconTile} />
             <Text role="heading" variant="display" color={colors.onBrand}>
               Rotunda
@@ -39,7 +44,7 @@ export function SignInFrame({ children }) {
             <Text variant="caption" align="center" color={colors.onBrand}>
               Meet, learn and host in one shared world
             </Text>
-          </>
+          </LimitedFontScale>
         )}
       </View>
       <Panel style={styles.panel}>
@@ -59,6 +64,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.extraLarge + sizes.panelOverlap,
     backgroundColor: colors.brand,
   },
+  hidden: { opacity: 0 },
   panel: { flex: 1, marginTop: -sizes.panelOverlap },
   content: {
     paddingTop: spacing.extraLarge,

@@ -110,5 +110,5 @@ const largeTextStyles = StyleSheet.create({
   row: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   content: { minWidth: '80%' },
   details: { flexWrap: 'wrap', rowGap: spacing.tiny },
-  texts: { minWidth: '72%' },
+  texts: { minWidth: '85%' },
 });

@@ -37,11 +37,13 @@ async function eraseFromSegments(context, keys, segmentCount, person) {
   }
 }
 
-/** Deletes the copies of the logos that the user uploaded, and clears them in `manifest`. */
+/**
+ * Deletes the copy of each logo whose image is the user's or is deleted, and clears it in
+ * `manifest`. An earlier step of the erasure deletes the user's images.
+ */
 async function eraseLogos({ storage }, transaction, keys, manifest, userId) {
   for (const [locationIndex, { location }] of manifest.locations.entries()) {
     if (!location.logoFileName) continue;
-    // An earlier step of the erasure can have deleted the item.
     const item = await findContentItem(transaction, getLogoContentId(location.logoFileName));
     if (item && item.ownerId !== userId) continue;
     await storage.delete(keys.getLogoKey(locationIndex));
