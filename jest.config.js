@@ -17,8 +17,6 @@ const NATIVE_TEST_PATTERN = '\\.native\\.test\\.js$';
 
 const commonOptions = {
   roots: ['<rootDir>/src'],
-  // The package's CommonJS entry prints a deprecation warning.
-  moduleNameMapper: { '^three$': '<rootDir>/node_modules/three/build/three.module.js' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${[...BABEL_PACKAGES, ...SWC_PACKAGES].join('|')}))`,
     '/node_modules/@react-native/babel-preset/',
