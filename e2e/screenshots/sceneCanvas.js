@@ -31,9 +31,15 @@ export const README_CANVAS = { ...SCENE_CANVAS, deviceScaleFactor: 1.5, query: {
 
 /** Draws one frame, if the page displays a canvas. */
 export function drawScene(page) {
-  return page.evaluate(() => {
+  return page.evaluate(async () => {
     const canvasState = window.canvasState?.get();
     if (!canvasState?.gl.domElement.checkVisibility() || canvasState.frameloop === 'never') return;
+    // A resize is debounced, and clears the canvas.
+    const canvas = canvasState.gl.domElement;
+    const hasParentSize = () =>
+      canvas.offsetWidth === canvas.parentElement.offsetWidth &&
+      canvas.offsetHeight === canvas.parentElement.offsetHeight;
+    while (canvas.isConnected && !hasParentSize()) await new Promise(requestAnimationFrame);
     window.isDrawingEnabled = true;
     canvasState.advance(performance.now());
     window.isDrawingEnabled = false;

@@ -34,7 +34,7 @@ export function MenuTile({ onPress, tone, ...tileProps }) {
 }
 
 const styles = StyleSheet.create({
-  cell: { width: '33.33%', padding: spacing.tiny },
+  cell: { flexGrow: 1, width: '33.33%', padding: spacing.tiny },
   wideCell: { width: '50%' },
   pill: { flexGrow: 1, marginHorizontal: spacing.tiny },
 });
