@@ -94,7 +94,8 @@ export function encodeTrack(inputPath, outputPath, { signal } = {}) {
     // Packets that cannot be decoded become silence, and cannot fail other people's tracks.
     ['-v', 'fatal', '-max_error_rate', '1'],
     ['-f', 'ogg', '-i', inputPath],
-    ['-af', 'aresample=async=1:first_pts=0'],
+    // Decoded silence holds denormal floats, which slow the encoder sixfold on Intel processors.
+    ['-af', 'aresample=async=1:first_pts=0,aformat=sample_fmts=s16'],
     ['-c:a', 'aac', '-aac_coder', 'fast', '-b:a', '48k', '-ac', '1'],
     ['-movflags', '+faststart', outputPath],
   ];
