@@ -209,6 +209,16 @@ describe("a recording of another user's location", () => {
     assert.deepEqual(await getStoredLogo(host, recording), { hasUrl: true, hasFile: true });
   });
 
+  test('loses the copy of a logo whose erased uploader does not own the location', async () => {
+    const logoOwner = await server.createUser({ tier: 'plus' });
+    const { host } = await joinAtLocation({ logoOwner });
+    const recording = await recordSession(host);
+
+    await eraseAccount(server, logoOwner);
+
+    assert.deepEqual(await getStoredLogo(host, recording), { hasUrl: false, hasFile: false });
+  });
+
   test("does not regain the erased owner's name while it continues elsewhere", async () => {
     const { owner, host } = await joinAtLocation();
     const move = { locationId: PLAZA_LOCATION_IDS.creative };

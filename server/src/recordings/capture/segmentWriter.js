@@ -2,6 +2,8 @@ import { Mutex, Semaphore } from 'async-mutex';
 import { OBJECT_SERVER_EVENTS } from '#protocol/placedObjects.js';
 import { RECORDING_FORMAT_VERSION } from '#protocol/recordingFormat.js';
 import { STREAM_SERVER_EVENTS } from '#protocol/streams.js';
+import { findContentItem } from '../../content/queries.js';
+import { getLogoContentId } from '../../locationImages/storage.js';
 import { insertContents } from '../contents/queries.js';
 import { eraseFromManifest, eraseFromSegment } from '../erasure/filters.js';
 import { findErasedPersonIndexes, insertPeople } from '../erasure/queries.js';
@@ -27,6 +29,15 @@ function listContentIds({ snapshot, records }, locations) {
     if (eventName === STREAM_SERVER_EVENTS.state) uses.push(payload);
   }
   return uses.map(({ contentId }) => contentId).filter(Boolean);
+}
+
+/** An uploader's erasure must reach the recording's copy of their logo. */
+async function addLogoUploaders(database, registry) {
+  for (const { location } of registry.locations) {
+    if (!location.logoFileName) continue;
+    const item = await findContentItem(database, getLogoContentId(location.logoFileName));
+    if (item) registry.addPerson(item.ownerId);
+  }
 }
 
 /**
@@ -69,6 +80,7 @@ export function createSegmentWriter(context, recording, { registry, getLocationO
     if (current?.state !== 'recording') {
       throw new Error(`state must be "recording" to write a segment, received ${current?.state}`);
     }
+    if (hasManifestChanged) await addLogoUploaders(transaction, registry);
     const manifest = createManifest();
     if (hasManifestChanged) await insertPeople(transaction, recording.id, manifest.people);
     await insertContents(transaction, recording.id, listContentIds(segment, manifest.locations));
