@@ -222,11 +222,11 @@ test('delivers the last captured packet before unsubscribing', async () => {
   await startTalking(talker, 'speech');
   await waitForPackets(listener.peer.receivedPackets, 'speech');
 
-  talker.peer.startTalking('last');
+  talker.peer.sendFrame('last');
   await waitUntil(() => filterPackets(listener.peer.receivedPackets, 'last').length > 0);
   await unsubscribe();
 
-  assert.notEqual(filterPackets(packets, 'last').length, 0);
+  assert.equal(filterPackets(packets, 'last').length, 1);
 });
 
 async function killSfuAndReconnect(liveSession, clients) {
