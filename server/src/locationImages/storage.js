@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { findContentItem } from '../content/queries.js';
 import { getFileKey } from '../content/storageKeys.js';
 import { JPEG_QUALITY, resizeWithin } from '../conversion/images.js';
 import { ApiError } from '../platform/errors.js';
@@ -40,9 +41,9 @@ function getLogoFileName(contentId) {
   return `logo-${contentId}.png`;
 }
 
-/** The inverse of `getLogoFileName`. */
-export function getLogoContentId(logoFileName) {
-  return logoFileName.slice('logo-'.length, -'.png'.length);
+/** Finds the content item that `storeLogo` copied to `logoFileName`. */
+export function findLogoItem(database, logoFileName) {
+  return findContentItem(database, logoFileName.slice('logo-'.length, -'.png'.length));
 }
 
 /** Stores a copy of an image content item as a logo, and returns its file name. */

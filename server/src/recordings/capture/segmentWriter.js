@@ -2,8 +2,7 @@ import { Mutex, Semaphore } from 'async-mutex';
 import { OBJECT_SERVER_EVENTS } from '#protocol/placedObjects.js';
 import { RECORDING_FORMAT_VERSION } from '#protocol/recordingFormat.js';
 import { STREAM_SERVER_EVENTS } from '#protocol/streams.js';
-import { findContentItem } from '../../content/queries.js';
-import { getLogoContentId } from '../../locationImages/storage.js';
+import { findLogoItem } from '../../locationImages/storage.js';
 import { insertContents } from '../contents/queries.js';
 import { eraseFromManifest, eraseFromSegment } from '../erasure/filters.js';
 import { findErasedPersonIndexes, insertPeople } from '../erasure/queries.js';
@@ -35,7 +34,7 @@ function listContentIds({ snapshot, records }, locations) {
 async function addLogoUploaders(database, registry) {
   for (const { location } of registry.locations) {
     if (!location.logoFileName) continue;
-    const item = await findContentItem(database, getLogoContentId(location.logoFileName));
+    const item = await findLogoItem(database, location.logoFileName);
     if (item) registry.addPerson(item.ownerId);
   }
 }

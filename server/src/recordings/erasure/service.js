@@ -1,5 +1,4 @@
-import { findContentItem } from '../../content/queries.js';
-import { getLogoContentId } from '../../locationImages/storage.js';
+import { findLogoItem } from '../../locationImages/storage.js';
 import { updateNotificationTitles } from '../../notifications/queries.js';
 import { eraseNames } from '../../users/eraseNames.js';
 import { findUser } from '../../users/queries.js';
@@ -44,7 +43,7 @@ async function eraseFromSegments(context, keys, segmentCount, person) {
 async function eraseLogos({ storage }, transaction, keys, manifest, userId) {
   for (const [locationIndex, { location }] of manifest.locations.entries()) {
     if (!location.logoFileName) continue;
-    const item = await findContentItem(transaction, getLogoContentId(location.logoFileName));
+    const item = await findLogoItem(transaction, location.logoFileName);
     if (item && item.ownerId !== userId) continue;
     await storage.delete(keys.getLogoKey(locationIndex));
     location.logoFileName = null;
