@@ -2,6 +2,7 @@ import { getButton } from '../support/appActions.js';
 import { expect, test } from '../support/fixtures.js';
 import { failRequests } from '../support/network.js';
 import { captureScreen } from './captureScreen.js';
+import { openAppWithPendingDownloads } from './loadStates.js';
 import { LONG_NAME } from './sampleText.js';
 import { SCENE_CANVAS, waitForModel } from './sceneCanvas.js';
 
@@ -36,18 +37,12 @@ test('Avatar editing with a failed save', async ({ openApp, server }) => {
 });
 
 test('Avatar setup while the meshes load, and after they fail', async ({ openApp, server }) => {
-  const { promise: failure, resolve: failMeshRequests } = Promise.withResolvers();
-  async function abortOnFailure(route) {
-    await failure;
-    await route.abort();
-  }
-  const page = await openApp(await server.createUser({ avatar: null }), {
-    beforeLoad: (newPage) => newPage.route(/\.glb/, abortOnFailure),
-  });
+  const user = await server.createUser({ avatar: null });
+  const { page, abortDownloads } = await openAppWithPendingDownloads(openApp, user, /\.glb/);
   await expect(page.getByLabel('Loading the 3D preview')).toBeVisible();
   await captureScreen(page, 'avatarSetup-loading');
 
-  failMeshRequests();
+  abortDownloads();
   await getButton(page, 'Save and explore').click();
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'avatarSetup-errors');

@@ -3,6 +3,7 @@ import { uploadContent } from '../../server/test/support/testContent.js';
 import { getButton } from '../support/appActions.js';
 import { test } from '../support/fixtures.js';
 import { ALL_VIEWPORTS, captureScreen, captureWithText } from './captureScreen.js';
+import { openAppWithPendingDownloads } from './loadStates.js';
 
 /** Rows of [content type, title of its download error]. */
 const DOWNLOAD_ERRORS = [
@@ -11,16 +12,6 @@ const DOWNLOAD_ERRORS = [
   ['model', "The model didn't load"],
   ['video', "The video didn't load"],
 ];
-
-/** Leaves each file download pending, and returns the function that aborts them. */
-async function interruptDownloads(page) {
-  const { promise: failure, resolve: abortDownloads } = Promise.withResolvers();
-  await page.route('**/files/**', async (route) => {
-    await failure;
-    await route.abort();
-  });
-  return abortDownloads;
-}
 
 async function uploadDemoItem(owner, contentType) {
   const { title, createFile } = DEMO_CONTENT.find(({ type }) => type === contentType);
@@ -34,13 +25,12 @@ for (const [type, errorTitle] of DOWNLOAD_ERRORS) {
   }) => {
     const owner = await server.createUser({ tier: 'plus' });
     const item = await uploadDemoItem(owner, type);
-    let abortDownloads;
-    const page = await openApp(owner, {
-      path: `/content/${item.id}`,
-      async beforeLoad(newPage) {
-        abortDownloads = await interruptDownloads(newPage);
-      },
-    });
+    const { page, abortDownloads } = await openAppWithPendingDownloads(
+      openApp,
+      owner,
+      '**/files/**',
+      { path: `/content/${item.id}` },
+    );
     await captureWithText(page, 'Rename', `viewer-${type}-loading`);
 
     abortDownloads();

@@ -31,6 +31,20 @@ export async function openInterruptedApp(openApp, user, path, appOptions) {
   return { page, interruption };
 }
 
+/** Opens the app with each download of `urlPattern` pending, until `abortDownloads()` fails them. */
+export async function openAppWithPendingDownloads(openApp, user, urlPattern, appOptions) {
+  const { promise: failure, resolve: abortDownloads } = Promise.withResolvers();
+  async function abortOnFailure(route) {
+    await failure;
+    await route.abort();
+  }
+  const page = await openApp(user, {
+    ...appOptions,
+    beforeLoad: (newPage) => newPage.route(urlPattern, abortOnFailure),
+  });
+  return { page, abortDownloads };
+}
+
 async function captureLoadingAndError(page, name, { releaseRequests, stopFailing }) {
   await getSkeletons(page).first().waitFor();
   await captureScreen(page, `states-${name}-loading`);
